@@ -1,0 +1,61 @@
+import { getCachedCentreValues } from "../../database/centreCache";
+import { storePulledRecords } from "../../database/pulledRecordRepository";
+import { listRecords, saveRecord } from "../../database/recordRepository";
+import { openTestDatabase } from "../support/testDatabase";
+
+const CHILD = { id: "child-1", centreId: "a", updatedAt: "2026-01-01T00:00:00.000Z", deleted: false };
+
+let database;
+let countBeneficiaries;
+beforeEach(async () => {
+  database = await openTestDatabase();
+  countBeneficiaries = jest.fn(async (centreId) => (await listRecords(database, "beneficiaries", { centreId })).length);
+});
+
+async function getCounts({ cacheKey = "day-1", computeValue = countBeneficiaries } = {}) {
+  const request = { centreIds: ["a", "b"], name: "count", cacheKey };
+  return Object.fromEntries(await getCachedCentreValues(database, request, computeValue));
+}
+
+test("computes each centre once", async () => {
+  await getCounts();
+
+  expect(await getCounts()).toEqual({ a: 0, b: 0 });
+  expect(countBeneficiaries).toHaveBeenCalledTimes(2);
+});
+
+test("recomputes for another cacheKey", async () => {
+  await getCounts();
+
+  await getCounts({ cacheKey: "day-2" });
+
+  expect(countBeneficiaries).toHaveBeenCalledTimes(4);
+});
+
+test.each([
+  ["a save", () => saveRecord(database, "beneficiaries", { centreId: "a" }), 2],
+  ["a pull", () => storePulledRecords(database, { beneficiaries: [{ ...CHILD, deleted: true }] }), 0],
+  ["a removal", () => database.run("DELETE FROM beneficiaries"), 0],
+  ["an edit of the centre", () => saveRecord(database, "centres", { id: "a" }), 1],
+])("%s invalidates only the affected centre", async (_, write, expectedCount) => {
+  await storePulledRecords(database, { beneficiaries: [CHILD] });
+  await getCounts();
+  countBeneficiaries.mockClear();
+
+  await write();
+
+  expect(await getCounts()).toEqual({ a: expectedCount, b: 0 });
+  expect(countBeneficiaries.mock.calls).toEqual([["a"]]);
+});
+
+test("does not cache a value whose records changed during the computation", async () => {
+  await getCounts({
+    async computeValue(centreId) {
+      const count = await countBeneficiaries(centreId);
+      await saveRecord(database, "beneficiaries", { centreId });
+      return count;
+    },
+  });
+
+  expect(await getCounts()).toEqual({ a: 1, b: 1 });
+});
