@@ -1,0 +1,9 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("core.urls")),
+]
+
+handler400 = "core.views.handle_bad_request"
+handler404 = "core.views.handle_not_found"
+handler500 = "core.views.handle_server_error"

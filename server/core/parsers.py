@@ -1,0 +1,33 @@
+import json
+from collections.abc import Mapping
+from typing import IO, Any
+
+from rest_framework.exceptions import ParseError
+from rest_framework.parsers import BaseParser
+
+from core.errors import TooLargeError
+
+MAX_BODY_BYTES = 5 * 1024 * 1024
+MAX_INTEGER_DIGITS = 18
+
+
+def parse_integer(text: str) -> int | float:
+    """Read an integer beyond 64 bits as a float, as JavaScript does. int() raises above 4,300 digits."""
+    return int(text) if len(text) <= MAX_INTEGER_DIGITS else float(text)
+
+
+class BoundedJSONParser(BaseParser):
+    """Lets NaN, huge numbers and lone surrogates through, so that validation refuses one field and not the body."""
+
+    media_type = "application/json"
+
+    def parse(
+        self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
+    ) -> Any:
+        body = stream.read(MAX_BODY_BYTES + 1)
+        if len(body) > MAX_BODY_BYTES:
+            raise TooLargeError
+        try:
+            return json.loads(body, parse_int=parse_integer)
+        except (ValueError, RecursionError) as error:
+            raise ParseError from error

@@ -1,0 +1,14 @@
+from django.db import models
+
+from core.models import WritableRecord
+
+
+class Region(WritableRecord):
+    name = models.CharField(max_length=80)
+    parent = models.ForeignKey("self", models.PROTECT, null=True, related_name="children")
+
+    class Meta:
+        constraints = [models.CheckConstraint(condition=~models.Q(parent=models.F("id")), name="region_not_own_parent")]
+
+    def __str__(self) -> str:
+        return self.name
