@@ -1,6 +1,6 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models.functions import Collate, Lower
+from django.db.models.functions import Lower
 
 from accounts.models import User
 from core.models import AuthoredRecord, WritableRecord
@@ -28,7 +28,8 @@ class ClosureReason(models.TextChoices):
 
 
 class Centre(WritableRecord):
-    code = models.CharField(max_length=20)
+    # The C collation folds ASCII only, so codes that differ under str.casefold() never collide in the index.
+    code = models.CharField(max_length=20, db_collation="C")
     name = models.CharField(max_length=80)
     region = models.ForeignKey(Region, models.PROTECT, related_name="centres")
     village = models.CharField(max_length=80, default="")
@@ -44,9 +45,8 @@ class Centre(WritableRecord):
 
     class Meta:
         constraints = [
-            # The C collation folds ASCII only, so codes that differ under str.casefold() never collide here.
             models.UniqueConstraint(
-                "region", Lower(Collate("code", "C")), condition=models.Q(deleted=False), name="centre_unique_code"
+                "region", Lower("code"), condition=models.Q(deleted=False), name="centre_unique_code"
             )
         ]
 
