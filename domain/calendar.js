@@ -7,8 +7,19 @@ export const INDIA_UTC_OFFSET_MINUTES = 330;
 const DATE_FORMAT = "YYYY-MM-DD";
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
-const toUtcMoment = (date) => moment.utc(Date.parse(date));
+// Month arithmetic works on integers: it runs for every entry and vaccine dose of a sector, where moment is too slow.
+function splitDate(date) {
+  return { year: Number(date.slice(0, 4)), monthIndex: Number(date.slice(5, 7)) - 1, day: Number(date.slice(8, 10)) };
+}
+
+function countMonthDays(year, monthIndex) {
+  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+  return monthIndex === 1 && isLeapYear ? 29 : MONTH_LENGTHS[monthIndex];
+}
+
+const padNumber = (number, digitCount) => String(number).padStart(digitCount, "0");
 
 /** Returns the calendar day in India of `timestamp` (an ISO string, a Date or epoch milliseconds). */
 export function toIndiaDate(timestamp) {
@@ -35,7 +46,12 @@ export function addDays(date, dayCount) {
 
 /** Clamps to the last day of a shorter month: 31 January plus one month is 28 February. */
 export function addMonths(date, monthCount) {
-  return toUtcMoment(date).add(monthCount, "months").toISOString().slice(0, 10);
+  const start = splitDate(date);
+  const totalMonths = start.year * 12 + start.monthIndex + monthCount;
+  const year = Math.floor(totalMonths / 12);
+  const monthIndex = totalMonths % 12;
+  const day = Math.min(start.day, countMonthDays(year, monthIndex));
+  return `${padNumber(year, 4)}-${padNumber(monthIndex + 1, 2)}-${padNumber(day, 2)}`;
 }
 
 export function countDays(startDate, endDate) {
@@ -44,10 +60,10 @@ export function countDays(startDate, endDate) {
 
 /** Returns the largest n for which addMonths(startDate, n) is not after `endDate`. */
 export function countCompletedMonths(startDate, endDate) {
-  const [startYear, startMonth, startDay] = startDate.split("-").map(Number);
-  const [endYear, endMonth, endDay] = endDate.split("-").map(Number);
-  const anniversaryDay = Math.min(startDay, new Date(Date.UTC(endYear, endMonth, 0)).getUTCDate());
-  return (endYear - startYear) * 12 + endMonth - startMonth - (endDay < anniversaryDay ? 1 : 0);
+  const start = splitDate(startDate);
+  const end = splitDate(endDate);
+  const anniversaryDay = Math.min(start.day, countMonthDays(end.year, end.monthIndex));
+  return (end.year - start.year) * 12 + end.monthIndex - start.monthIndex - (end.day < anniversaryDay ? 1 : 0);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
@@ -64,7 +80,8 @@ export function getMonthStart(month) {
 }
 
 export function getMonthEnd(month) {
-  return toUtcMoment(getMonthStart(month)).endOf("month").toISOString().slice(0, 10);
+  const { year, monthIndex } = splitDate(getMonthStart(month));
+  return `${month}-${countMonthDays(year, monthIndex)}`;
 }
 
 export function shiftMonth(month, monthCount) {

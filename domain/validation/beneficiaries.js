@@ -1,0 +1,63 @@
+import { z } from "zod";
+
+import { getAge } from "../age";
+import { isValidDate } from "../calendar";
+import {
+  AUTOMATIC_EXIT_REASONS,
+  BENEFICIARY_STATUSES,
+  BENEFICIARY_TYPES,
+  ID_TYPES,
+  MANUAL_EXIT_REASONS,
+  PREGNANCY_OUTCOMES,
+  SEXES,
+  SOCIAL_CATEGORIES,
+} from "../enums";
+import { AADHAAR_DIGIT_COUNT, LIMITS } from "../limits";
+import { failWith, flagField, idField, nameField, pastDateField, phoneField, textField } from "./fields";
+
+const aadhaarField = z
+  .string()
+  .refine((digits) => /^\d+$/.test(digits) && digits.length === AADHAAR_DIGIT_COUNT, failWith("invalid"));
+
+const requireIf = (isRequired, schema) => (isRequired ? schema : schema.nullish());
+
+/** The age limits hold on the registration date, so a record stays valid as the person grows older. */
+function dobField({ type, registrationDate }, today) {
+  const limit = type === "child" ? LIMITS.childAgeYears : LIMITS.womanAgeYears;
+  const getYears = (dob) => getAge(dob, isValidDate(registrationDate) ? registrationDate : today).years;
+  return pastDateField(today)
+    .refine((dob) => type === "child" || getYears(dob) >= limit.min, failWith("tooYoung", limit))
+    .refine((dob) => getYears(dob) <= limit.max, failWith("tooOld", limit));
+}
+
+function deliveryDateField({ lmpDate }, today) {
+  return pastDateField(today).refine((date) => !isValidDate(lmpDate) || date >= lmpDate, failWith("dateOrder"));
+}
+
+export function buildBeneficiarySchema(record, { today }) {
+  const needsDeliveryDate = record.type === "lactating" || record.pregnancyOutcome === "pregnancyLoss";
+  return z.object({
+    centreId: idField,
+    type: z.enum(BENEFICIARY_TYPES),
+    name: nameField,
+    dob: BENEFICIARY_TYPES.includes(record.type) ? dobField(record, today) : pastDateField(today),
+    status: z.enum(BENEFICIARY_STATUSES).optional(),
+    sex: requireIf(record.type === "child", z.enum(SEXES)),
+    motherId: idField.nullish(),
+    guardianName: nameField.nullish(),
+    phone: phoneField.nullish(),
+    idType: z.enum(ID_TYPES).nullish(),
+    idNumber: (record.idType === "aadhaar" ? aadhaarField : textField(LIMITS.idNumber)).nullish(),
+    lmpDate: requireIf(record.type === "pregnant", pastDateField(today)),
+    deliveryDate: requireIf(needsDeliveryDate, deliveryDateField(record, today)),
+    pregnancyOutcome: z.enum(PREGNANCY_OUTCOMES).nullish(),
+    registrationDate: pastDateField(today).nullish(),
+    exitDate: pastDateField(today).nullish(),
+    exitReason: z.enum([...MANUAL_EXIT_REASONS, ...AUTOMATIC_EXIT_REASONS]).nullish(),
+    socialCategory: z.enum(SOCIAL_CATEGORIES).nullish(),
+    previousRecordId: idField.nullish(),
+    isDobEstimated: flagField,
+    hasDisability: flagField,
+    isVaccineCardCopied: flagField,
+  });
+}
