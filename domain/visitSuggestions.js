@@ -1,0 +1,33 @@
+import { addDays, addMonths, countCompletedMonths } from "./calendar";
+import { COUNSELLING_TOPICS_BY_STAGE } from "./enums";
+import { hasLiveBirth } from "./pregnancy";
+import { getTypeOn } from "./statusChanges";
+
+const FLAGGED_FOLLOW_UP_DAYS = 7;
+const TOPICS_WITHOUT_BABY = ["mothersDiet", "familyPlanning"];
+
+/** Returns a key of COUNSELLING_TOPICS_BY_STAGE. */
+export function getCounsellingStage(beneficiary, date) {
+  const type = getTypeOn(beneficiary, date);
+  if (type === "pregnant") return "pregnancy";
+  const birthDate = type === "child" ? beneficiary.dob : beneficiary.deliveryDate;
+  return countCompletedMonths(birthDate, date) < 6 ? "underSixMonths" : "fromSixMonths";
+}
+
+/** Returns the topics of the stage, without those about a baby after a stillbirth. */
+export function listCounsellingTopics(beneficiary, date) {
+  if (getTypeOn(beneficiary, date) === "lactating" && !hasLiveBirth(beneficiary)) return TOPICS_WITHOUT_BABY;
+  return COUNSELLING_TOPICS_BY_STAGE[getCounsellingStage(beneficiary, date)];
+}
+
+/** Returns a week after `date` for a flagged person, a month after it in pregnancy, and otherwise null. */
+export function suggestNextDueDate(beneficiary, { date, isFlagged }) {
+  if (isFlagged) return addDays(date, FLAGGED_FOLLOW_UP_DAYS);
+  return getTypeOn(beneficiary, date) === "pregnant" ? addMonths(date, 1) : null;
+}
+
+/** Returns the purpose of `dueVisit`, a row of listDueVisits, or without one the purpose that fits the person. */
+export function suggestVisitPurpose(beneficiary, { date, dueVisit }) {
+  if (dueVisit) return dueVisit.purpose;
+  return { child: "growth", pregnant: "pregnancy", lactating: "postnatal" }[getTypeOn(beneficiary, date)];
+}
