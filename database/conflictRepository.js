@@ -1,0 +1,21 @@
+import { queryRecords } from "./recordRepository";
+
+const UNREVIEWED_CONFLICTS = "conflicts WHERE deleted = 0 AND id NOT IN (SELECT conflict_id FROM reviewed_conflicts)";
+
+/**
+ * Returns the newest conflict first. A live query subscribes to `conflicts` and `reviewed_conflicts`.
+ * @returns {Promise<import("../api/schema").components["schemas"]["Conflict"][]>}
+ */
+export function listUnreviewedConflicts(database) {
+  return queryRecords(database, `SELECT body FROM ${UNREVIEWED_CONFLICTS} ORDER BY base_updated_at DESC`);
+}
+
+export async function countUnreviewedConflicts(database) {
+  const [{ conflictCount }] = await database.query(`SELECT count(*) AS conflictCount FROM ${UNREVIEWED_CONFLICTS}`);
+  return conflictCount;
+}
+
+/** The mark stays on this phone. */
+export async function markConflictReviewed(database, conflictId) {
+  await database.run("INSERT OR IGNORE INTO reviewed_conflicts (conflict_id) VALUES (?)", [conflictId]);
+}
