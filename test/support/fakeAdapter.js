@@ -6,8 +6,15 @@ export function failWithNetworkError(config) {
   throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
 }
 
-const waitForCancellation = (signal) =>
-  new Promise((_, reject) => signal?.addEventListener("abort", () => reject(new CanceledError())));
+function waitForReply(reply, signal) {
+  return new Promise((resolve, reject) => {
+    const cancel = () => reject(new CanceledError());
+    signal?.addEventListener("abort", cancel);
+    Promise.resolve(reply)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener("abort", cancel));
+  });
+}
 
 /**
  * An axios adapter that answers from `handlers`, which maps a path to
@@ -22,7 +29,7 @@ export function createFakeAdapter(handlers) {
     const request = { path: config.url, params: config.params, authorization: config.headers.Authorization, body };
     requests.push(request);
 
-    const reply = await Promise.race([adapter.handlers[config.url](request), waitForCancellation(config.signal)]);
+    const reply = await waitForReply(adapter.handlers[config.url](request), config.signal);
     if (!reply) failWithNetworkError(config);
     const response = { status: 200, headers: {}, ...reply, config };
     if (response.status >= 300) throw new AxiosError("Request failed", undefined, config, undefined, response);
