@@ -1,3 +1,4 @@
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.tokens import Token
@@ -18,3 +19,7 @@ def get_session_user(token: Token) -> User:
 class DeviceSessionAuthentication(JWTAuthentication):
     def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
         return get_session_user(validated_token)
+
+
+class DeviceSessionScheme(SimpleJWTScheme):
+    target_class = "accounts.authentication.DeviceSessionAuthentication"

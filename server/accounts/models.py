@@ -1,4 +1,5 @@
 import uuid
+from functools import cached_property
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -41,6 +42,10 @@ class User(AbstractBaseUser, Record):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @cached_property
+    def assigned_centre_ids(self) -> list[uuid.UUID]:
+        return sorted(self.assignments.values_list("centre_id", flat=True))
 
 
 class DeviceSession(models.Model):

@@ -65,19 +65,15 @@ class NutritionStatus(models.TextChoices):
 
 
 MEASUREMENT_POSITIONS = ["lying", "standing"]
-NUTRITION_TYPES = ["meal", "takeHomeRation"]
 MEALS = ["snack", "hotMeal"]
 RATION_UNITS = ["kg", "packet"]
-HEALTH_TYPES = ["immunization", "illness", "referral", "checkUp"]
 SYMPTOMS = ["fever", "diarrhoea", "cough", "breathingDifficulty", "vomiting", "rash", "other"]
 REFERRAL_FACILITIES = ["subCentre", "phc", "chc", "districtHospital", "nrc", "other"]
 REFERRAL_OUTCOMES = ["pending", "treated", "admitted", "didNotGo"]
-EDUCATION_TYPES = ["attendance", "assessment"]
 DEVELOPMENTAL_AREAS = ["physical", "language", "cognitive", "social", "creative"]
 DEVELOPMENT_LEVELS = ["needsSupport", "developing", "achieved"]
 
-WOMAN_DOSES = ["td1", "td2", "tdBooster"]
-CHILD_DOSES = [
+DOSES = [
     *["hepB0", "opv0", "bcg"],
     *["opv1", "penta1", "rota1", "fipv1", "pcv1"],
     *["opv2", "penta2", "rota2"],
@@ -85,5 +81,5 @@ CHILD_DOSES = [
     *["mr1", "fipv3", "pcvBooster", "je1", "vitaminA1"],
     *["mr2", "dptBooster1", "opvBooster", "je2", "vitaminA2"],
     *["vitaminA3", "vitaminA4", "vitaminA5", "vitaminA6", "vitaminA7", "vitaminA8", "vitaminA9"],
-    "dptBooster2",
+    *["dptBooster2", "td1", "td2", "tdBooster"],
 ]

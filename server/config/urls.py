@@ -2,6 +2,8 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("core.urls")),
+    path("auth/", include("accounts.urls")),
+    path("sync/", include("sync.urls")),
 ]
 
 handler400 = "core.views.handle_bad_request"

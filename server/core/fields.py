@@ -6,7 +6,9 @@ from datetime import UTC, date, datetime
 from typing import Any
 from uuid import UUID
 
+from django.utils import timezone
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from core.dates import format_timestamp, truncate_to_milliseconds
 
@@ -20,9 +22,16 @@ SUPPORTED_YEARS = range(1900, 9000)
 
 
 class TextField(serializers.CharField):
+    def run_validation(self, data: Any = empty) -> Any:
+        if data is not empty and not isinstance(data, str | None):
+            self.fail("invalid")
+        return super().run_validation(data)
+
+
+class ChoiceField(serializers.ChoiceField):
     def to_internal_value(self, data: Any) -> str:
         if not isinstance(data, str):
-            self.fail("invalid")
+            self.fail("invalid_choice", input=type(data).__name__)
         return super().to_internal_value(data)
 
 
@@ -97,3 +106,32 @@ class TimestampField(serializers.DateTimeField):
 
     def to_representation(self, value: datetime) -> str:
         return format_timestamp(value)
+
+
+class PastDateField(DateField):
+    default_error_messages = {"futureDate": "Expected a date that is not after today in India."}
+
+    def to_internal_value(self, value: Any) -> date:
+        parsed_date = super().to_internal_value(value)
+        if parsed_date > timezone.localdate():
+            self.fail("futureDate")
+        return parsed_date
+
+
+class PastTimestampField(TimestampField):
+    default_error_messages = {"futureDate": "Expected a timestamp that is not after today in India."}
+
+    def to_internal_value(self, value: Any) -> datetime:
+        timestamp = super().to_internal_value(value)
+        if timezone.localdate(timestamp) > timezone.localdate():
+            self.fail("futureDate")
+        return timestamp
+
+
+class ListField(serializers.ListField):
+    """Checks max_length before the members, so that an oversized list costs no time and gets one error."""
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        if isinstance(data, list) and self.max_length is not None and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().to_internal_value(data)

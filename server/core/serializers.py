@@ -37,3 +37,8 @@ class ErrorSerializer(serializers.Serializer):
 
 class HealthSerializer(serializers.Serializer):
     status = serializers.ChoiceField(["ok"])
+
+
+def describe_errors(*status_codes: int) -> dict[int, type[ErrorSerializer]]:
+    """Return the `responses` of extend_schema() for a route's refusals."""
+    return dict.fromkeys(status_codes, ErrorSerializer)

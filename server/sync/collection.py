@@ -1,0 +1,45 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Any
+
+from django.db.models import F, QuerySet
+from django.db.models.expressions import Combinable
+from rest_framework.fields import Field
+
+from centres.scope import Scope
+from core.serializers import RecordSerializer
+from sync.rules.base import WriteRules
+
+
+def get_changed_at(scope: Scope) -> Combinable:
+    return F("changed_at")
+
+
+@dataclass(frozen=True, eq=False)
+class Collection:
+    """Everything that push and pull know about one kind of record."""
+
+    name: str
+    # A subclass of core.models.Record; of WritableRecord if the collection has rules_class.
+    model: type[Any]
+    serializer_class: type[RecordSerializer]
+    # The rows of a directory collection in a user's scope. Without it, the rows are pulled by their centre.
+    select_directory: Callable[[Scope], QuerySet[Any]] | None = None
+    # Without it, the collection is pull-only.
+    rules_class: type[WriteRules[Any]] | None = None
+    # The time that a pull compares with `since`.
+    get_change_time: Callable[[Scope], Combinable] = get_changed_at
+
+    @cached_property
+    def fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
+        """The serializer's bound fields by API name."""
+        return dict(self.serializer_class().fields)
+
+    def build_instance(self, record: dict[str, Any]) -> Any:
+        """Return an unsaved row from a trusted record of a writable collection, server-set fields included."""
+        sources = {name: str(self.fields[name].source) for name in record.keys() & self.fields.keys()}
+        get_model_field = self.model._meta.get_field
+        return self.model(
+            **{source: get_model_field(source).to_python(record[name]) for name, source in sources.items()}
+        )
