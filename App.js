@@ -1,0 +1,69 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider as StoreProvider } from "react-redux";
+
+import { createSessionManager } from "./auth/sessionManager";
+import ToastHost from "./components/ui/ToastHost";
+import { restoreLanguage } from "./hooks/useLanguage";
+import { ServicesContext } from "./hooks/useServices";
+import { SessionManagerContext } from "./hooks/useSession";
+import RootNavigator from "./navigation/RootNavigator";
+import RecoveryScreen from "./screens/app/RecoveryScreen";
+import { createAppStore } from "./store/createAppStore";
+import { fontFiles } from "./theme/fontFiles";
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App({ services }) {
+  const [sessionManager] = useState(() => createSessionManager({ services }));
+  const [store] = useState(() => createAppStore(sessionManager));
+  const [isRestored, setIsRestored] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    Promise.all([restoreLanguage(services.settingsStorage), sessionManager.restoreSession()])
+      .catch(services.crashReports.report)
+      .finally(() => setIsRestored(true));
+  }, [services, sessionManager]);
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+
+  return (
+    <ServicesContext value={services}>
+      <SessionManagerContext value={sessionManager}>
+        <StoreProvider store={store}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <StatusBar style="dark" />
+                <ErrorBoundary
+                  onError={(error) => services.crashReports.report(error)}
+                  fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRetry={resetErrorBoundary} />}
+                >
+                  <ToastHost>
+                    <RootNavigator />
+                  </ToastHost>
+                </ErrorBoundary>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </StoreProvider>
+      </SessionManagerContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing, tones } from "../../theme";
+import Icon from "./Icon";
+import Text from "./Text";
+
+/** A status word; `tone` is a key of the theme's tones. */
+export default function Badge({ label, tone = "neutral", icon = tone === "severe" ? "alert-circle" : null, style }) {
+  const color = tone === "neutral" ? "secondaryText" : tone;
+
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
+      {icon && <Icon name={icon} size={15} color={color} />}
+      <Text variant="small" weight="bold" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm + 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.small,
+  },
+  label: { flexShrink: 1 },
+});

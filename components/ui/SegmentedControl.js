@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, shadows, spacing } from "../../theme";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+export default function SegmentedControl({ label, options, value, onChange, style }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="label"
+              weight={isSelected ? "bold" : "semibold"}
+              color={isSelected ? "text" : "secondaryText"}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: "row",
+    padding: spacing.xs,
+    borderRadius: radii.small + spacing.xs,
+    backgroundColor: colors.primaryTint,
+  },
+  segment: {
+    flex: 1,
+    minHeight: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.small,
+  },
+  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+});

@@ -1,0 +1,23 @@
+import { FlashList } from "@shopify/flash-list";
+
+import { useBottomInset } from "../../hooks/useBottomInset";
+import { spacing } from "../../theme";
+import SyncRefreshControl from "./SyncRefreshControl";
+
+/** A FlashList with the screen's margins and pull to sync. */
+export default function VirtualList(listProps) {
+  const bottomInset = useBottomInset();
+
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Anchoring would hide rows that a save or a filter inserts above the first visible one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset + spacing.lg }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const consoleCrashReports = { report: (error) => console.error("Crash report:", error), setUser() {} };

@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { BackHandler, TextInput } from "react-native";
+
+import { previewDatePicker } from "./previewDatePicker";
+import { previewNetwork } from "./previewNetwork";
+import { unencryptedSqlite } from "./unencryptedSqlite";
+
+// A browser scrolls a clipping view to reveal a focused input in a sheet that is still opening; a phone does not.
+function resetClippedScroll({ target }) {
+  if (target instanceof Element && getComputedStyle(target).overflowY === "hidden") {
+    target.scrollTop = 0;
+  }
+}
+
+function prepareBrowser() {
+  document.addEventListener("scroll", resetClippedScroll, { capture: true });
+  // The browser has no back button to handle, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove() {} });
+  // BottomSheetTextInput calls this function, which react-native-web lacks.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  // A phone draws neither a focus outline nor a permanent scroll bar, and its window does not scroll.
+  const css = "input, textarea { outline: none } * { scrollbar-width: none } html, body, #root { overflow: clip }";
+  document.head.insertAdjacentHTML("beforeend", `<style>${css}</style>`);
+}
+
+/** Returns the services that the browser preview replaces. */
+export function createPreviewStandIns() {
+  prepareBrowser();
+  return {
+    datePicker: previewDatePicker,
+    network: previewNetwork,
+    secureStorage: AsyncStorage,
+    sqlite: unencryptedSqlite,
+  };
+}

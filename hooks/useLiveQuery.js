@@ -1,0 +1,65 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import { useServices } from "./useServices";
+import { useWorkspace } from "./useWorkspace";
+
+/**
+ * Runs `queryFunction(database, params)`, and again whenever one of `tables` changes while the screen is focused.
+ * `queryFunction` is declared outside the component and `params` is JSON. The previous data stays while new
+ * `params` load. Returns `{ data, error, isLoading, retry }`.
+ */
+export function useLiveQuery(queryFunction, params, tables) {
+  const { database } = useWorkspace();
+  const { crashReports } = useServices();
+  const isFocused = useIsFocused();
+  const [result, setResult] = useState({ data: undefined, error: null, isLoading: true });
+  const [attemptCount, setAttemptCount] = useState(0);
+  const serializedInputs = JSON.stringify({ params, tables });
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    const inputs = JSON.parse(serializedInputs);
+    return watchQuery(database, inputs.tables, () => queryFunction(database, inputs.params), {
+      onData: (data) => setResult({ data, error: null, isLoading: false }),
+      onError: (error) => {
+        crashReports.report(error);
+        setResult({ data: undefined, error, isLoading: false });
+      },
+    });
+  }, [attemptCount, crashReports, database, isFocused, queryFunction, serializedInputs]);
+
+  return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
+}
+
+// Changes that arrive during a run cause one further run, not one each.
+function watchQuery(database, tables, runQuery, { onData, onError }) {
+  let isWatching = true;
+  let isRunning = false;
+  let isStale = false;
+
+  async function refreshResult() {
+    isStale = true;
+    if (isRunning) {
+      return;
+    }
+    isRunning = true;
+    while (isStale && isWatching) {
+      isStale = false;
+      await runQuery().then(
+        (data) => isWatching && onData(data),
+        (error) => isWatching && onError(error),
+      );
+    }
+    isRunning = false;
+  }
+
+  const unsubscribe = database.subscribe(tables, refreshResult);
+  refreshResult();
+  return () => {
+    isWatching = false;
+    unsubscribe();
+  };
+}

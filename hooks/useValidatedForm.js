@@ -1,0 +1,105 @@
+import { toNestErrors } from "@hookform/resolvers";
+import get from "lodash/get";
+import isEmpty from "lodash/isEmpty";
+import isEqual from "lodash/isEqual";
+import mapValues from "lodash/mapValues";
+import pickBy from "lodash/pickBy";
+import { createContext, useRef, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { formatFieldError } from "../utils/errorText";
+import { useAction } from "./useAction";
+import { useFormDraft } from "./useFormDraft";
+
+/** The enclosing form, for fields that need more than their value, such as saving the draft before the camera opens. */
+export const FormContext = createContext(null);
+
+function createResolver(validate) {
+  return async (values, context, options) => {
+    const errors = mapValues(await validate(values), (error, fieldPath) => ({
+      type: error.code,
+      message: formatFieldError(fieldPath, error),
+    }));
+    return isEmpty(errors) ? { values, errors: {} } : { values: {}, errors: toNestErrors(errors, options) };
+  };
+}
+
+/**
+ * The state of one form, for FormContent or FormSheet.
+ * - `validate(values)` returns `{ [fieldPath]: { code, min?, max? } | { message } }`, as `validateRecord` does.
+ * - `onSubmit(values)` saves. It returns false when it stopped to ask the user, so the form stays open and unsaved.
+ * - `draftKey` keeps the typed values across a restart of the app.
+ * - `formatError(error)` supplies messages for the caller's own error codes.
+ */
+export function useValidatedForm({ initialValues, validate = () => ({}), onSubmit, draftKey, formatError }) {
+  const [defaultValues] = useState(initialValues);
+  const [isDraftRestored, setIsDraftRestored] = useState(false);
+  const isSubmitStartedRef = useRef(false);
+  const hookForm = useForm({ defaultValues, resolver: createResolver(validate), shouldFocusError: false });
+  const { errors, submitCount } = hookForm.formState;
+  const values = useWatch({ control: hookForm.control });
+  const changedValues = pickBy(values, (value, name) => !isEqual(value, defaultValues[name]));
+
+  const draft = useFormDraft({
+    draftKey,
+    changedValues,
+    onRestore: (draftValues) => {
+      hookForm.reset({ ...defaultValues, ...draftValues });
+      setIsDraftRestored(true);
+    },
+  });
+
+  async function submitValues(validValues) {
+    let isSaved = false;
+    isSubmitStartedRef.current = true;
+    try {
+      isSaved = (await onSubmit(validValues)) !== false;
+    } finally {
+      // It stays true after a save, so taps that land while the form is closing write nothing.
+      isSubmitStartedRef.current = isSaved;
+    }
+    if (isSaved) {
+      await draft.removeDraft();
+    }
+  }
+
+  const submission = useAction(() => isSubmitStartedRef.current || hookForm.handleSubmit(submitValues)(), {
+    formatError,
+  });
+
+  function setValue(fieldPath, value) {
+    hookForm.setValue(fieldPath, value);
+    if (submitCount > 0) {
+      hookForm.trigger();
+    }
+  }
+
+  async function discardChanges() {
+    hookForm.reset(defaultValues);
+    setIsDraftRestored(false);
+    await draft.removeDraft();
+  }
+
+  const getError = (fieldPath) => get(errors, fieldPath)?.message;
+
+  return {
+    values,
+    setValue,
+    getError,
+    getFieldProps: (fieldPath) => ({
+      value: get(values, fieldPath),
+      onChange: (value) => setValue(fieldPath, value),
+      error: getError(fieldPath),
+    }),
+    submit: () => submission.run(),
+    submitCount,
+    submitError: submission.errorMessage,
+    isSubmitting: submission.isRunning,
+    isSubmitStarted: () => isSubmitStartedRef.current,
+    isDirty: !isEmpty(changedValues),
+    isLoading: draft.isLoading,
+    isDraftRestored,
+    saveDraft: draft.saveDraft,
+    discardChanges,
+  };
+}

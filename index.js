@@ -1,0 +1,13 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+
+import App from "./App";
+import { createCrashReports } from "./services/crashReports";
+import { createDeviceServices } from "./services/createDeviceServices";
+
+const services = createDeviceServices({
+  apiUrl: Constants.expoConfig.extra.apiUrl,
+  crashReports: createCrashReports(),
+});
+
+registerRootComponent(() => <App services={services} />);

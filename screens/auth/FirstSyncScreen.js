@@ -1,0 +1,63 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import Button from "../../components/ui/Button";
+import EmptyState from "../../components/ui/EmptyState";
+import Footer from "../../components/ui/Footer";
+import Screen from "../../components/ui/Screen";
+import Text from "../../components/ui/Text";
+import { useAction } from "../../hooks/useAction";
+import { useSessionManager } from "../../hooks/useSession";
+import { useSyncState } from "../../hooks/useSyncState";
+import { useToast } from "../../hooks/useToast";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { t } from "../../i18n";
+import { colors, spacing } from "../../theme";
+import { formatCount } from "../../utils/text";
+
+export default function FirstSyncScreen() {
+  const sessionManager = useSessionManager();
+  const { syncEngine } = useWorkspace();
+  const { showToast } = useToast();
+  const { isSyncing, isOnline, failure, downloadedRecordCount } = useSyncState();
+  const signOut = useAction(() => sessionManager.signOut({ removeData: false }), {
+    onError: (message) => showToast(message, "error"),
+  });
+  const isPaused = !isSyncing && (Boolean(failure) || !isOnline);
+  const progress = (
+    <Text variant="subheading" color="primary" align="center" aria-live="polite">
+      {t("auth.firstSync.progress", { count: downloadedRecordCount, number: formatCount(downloadedRecordCount) })}
+    </Text>
+  );
+
+  if (!isPaused) {
+    return (
+      <Screen hasHeader={false}>
+        <EmptyState picture="seedling" title={t("auth.firstSync.title")} message={t("auth.firstSync.message")}>
+          <ActivityIndicator size="large" color={colors.primary} style={styles.indicator} />
+          {downloadedRecordCount > 0 && progress}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen hasHeader={false}>
+      <EmptyState
+        picture="antenna"
+        title={t("auth.firstSync.pausedTitle")}
+        message={t("auth.firstSync.pausedMessage")}
+        actionLabel={t("common.tryAgain")}
+        onAction={() => syncEngine.syncNow()}
+      >
+        {downloadedRecordCount > 0 && progress}
+      </EmptyState>
+      <Footer>
+        <Button variant="text" label={t("auth.signOut")} onPress={() => signOut.run()} />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { marginVertical: spacing.md },
+});

@@ -1,0 +1,97 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import LanguageSwitch from "../../components/app/LanguageSwitch";
+import CentreScene from "../../components/ui/CentreScene";
+import Notice from "../../components/ui/Notice";
+import PasswordField from "../../components/ui/PasswordField";
+import Screen from "../../components/ui/Screen";
+import SubmitButton from "../../components/ui/SubmitButton";
+import Text from "../../components/ui/Text";
+import TextField from "../../components/ui/TextField";
+import { useBottomInset } from "../../hooks/useBottomInset";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useSessionManager, useSessionState } from "../../hooks/useSession";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { t } from "../../i18n";
+import { colors, spacing } from "../../theme";
+import { formatSessionError } from "../../utils/errorText";
+
+// Keeps the Sign in button above the keyboard while the password is typed.
+const KEYBOARD_OFFSET = 150;
+
+function validateCredentials({ identifier, password }) {
+  return {
+    ...(!identifier.trim() && { identifier: { message: t("auth.identifierRequired") } }),
+    ...(!password && { password: { message: t("auth.passwordRequired") } }),
+  };
+}
+
+export default function SignInScreen() {
+  // Renders again in the chosen language, keeping what is typed.
+  useLanguage();
+  const sessionManager = useSessionManager();
+  const { lockReason } = useSessionState();
+  const bottomInset = useBottomInset();
+  const passwordRef = useRef(null);
+  const form = useValidatedForm({
+    initialValues: { identifier: "", password: "" },
+    validate: validateCredentials,
+    onSubmit: sessionManager.signIn,
+    formatError: formatSessionError,
+  });
+
+  return (
+    <Screen hasHeader={false}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}
+      >
+        <View style={styles.hero}>
+          <CentreScene />
+          <LinearGradient colors={[colors.transparentBackground, colors.background]} style={styles.fade} />
+          <LanguageSwitch style={styles.languageSwitch} />
+        </View>
+        <View style={styles.content}>
+          <View>
+            <Text role="heading" variant="display">
+              {t("auth.appName")}
+            </Text>
+            <Text color="secondaryText">{t("auth.tagline")}</Text>
+          </View>
+          {lockReason && <Notice tone="moderate" message={t(`auth.lockReasons.${lockReason}`)} />}
+          <TextField
+            label={t("auth.identifier")}
+            icon="person-outline"
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoComplete="username"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordRef.current.focus()}
+            {...form.getFieldProps("identifier")}
+          />
+          <PasswordField
+            ref={passwordRef}
+            label={t("auth.password")}
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+            {...form.getFieldProps("password")}
+          />
+          <SubmitButton form={form} label={t("auth.signIn")} />
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: spacing.xl },
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, height: spacing.lg },
+  languageSwitch: { position: "absolute", top: spacing.md, left: spacing.lg, width: 176 },
+  content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.lg + spacing.xs },
+});

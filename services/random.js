@@ -1,0 +1,6 @@
+import { getRandomValues, randomUUID } from "expo-crypto";
+
+export const random = {
+  createUuid: randomUUID,
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+};

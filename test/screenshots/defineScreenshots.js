@@ -1,0 +1,32 @@
+import { test } from "../e2e/support/fixtures";
+
+const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "en,hi").split(",");
+const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? "320,412").split(",").map(Number);
+const HEIGHT_TO_WIDTH_RATIO = 2.1;
+// Sheets, toasts and images give no signal when they have come to rest.
+const SETTLE_MILLISECONDS = 500;
+
+async function captureAtEveryWidth({ page }, filePrefix, height) {
+  for (const width of WIDTHS) {
+    await page.setViewportSize({ width, height: height ?? Math.round(width * HEIGHT_TO_WIDTH_RATIO) });
+    await page.waitForTimeout(SETTLE_MILLISECONDS);
+    await page.screenshot({ path: `${filePrefix}-${width}.png` });
+  }
+}
+
+/**
+ * Runs `visitScreens({ openPhone, server, capture })` in each language. `capture(phone, name, { height })` writes
+ * build/screenshots/<group>/<name>-<language>-<width>.png; a large `height` shows a whole scrolling screen.
+ */
+export function defineScreenshots(group, title, visitScreens) {
+  for (const language of LANGUAGES) {
+    test.describe(language, () => {
+      test.use({ language });
+      test(`${group}: ${title}`, async ({ openPhone, server }) => {
+        const capture = (phone, name, { height } = {}) =>
+          captureAtEveryWidth(phone, `build/screenshots/${group}/${name}-${language}`, height);
+        await visitScreens({ openPhone, server, capture });
+      });
+    });
+  }
+}

@@ -1,0 +1,25 @@
+import accounts from "../../dev/accounts.json";
+import { t } from "../../i18n";
+import { defineScreenshots } from "./defineScreenshots";
+
+defineScreenshots("signIn", "form and first download", async ({ openPhone, capture }) => {
+  const phone = await openPhone();
+  await phone.getButton(t("auth.signIn")).waitFor();
+  await capture(phone, "empty");
+
+  await phone.setOnline(false);
+  await phone.submitCredentials(accounts.worker);
+  await phone.getText(t("auth.errors.firstSignInOffline")).waitFor();
+  await capture(phone, "offline");
+
+  await phone.setOnline(true);
+  const heldPull = new Promise((resolve) => phone.page.route("**/sync/pull*", resolve));
+  await phone.submitCredentials(accounts.worker);
+  await phone.getText(t("auth.firstSync.title")).waitFor();
+  await capture(phone, "download");
+
+  await phone.setOnline(false);
+  await (await heldPull).abort();
+  await phone.getText(t("auth.firstSync.pausedTitle")).waitFor();
+  await capture(phone, "downloadPaused");
+});

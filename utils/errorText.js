@@ -1,0 +1,27 @@
+import { hasTranslation, t } from "../i18n";
+
+/**
+ * Returns the message for a validation `error` of the field at `fieldPath`: its own `message`, else
+ * `validation.fields.<field>.<code>`, else `validation.<code>`.
+ */
+export function formatFieldError(fieldPath, { code, message, ...limits }) {
+  const fieldKey = `validation.fields.${fieldPath.split(".").at(-1)}.${code}`;
+  const key = [fieldKey, `validation.${code}`].find(hasTranslation) ?? "validation.invalid";
+  return message ?? t(key, limits);
+}
+
+/** Returns the message for a failure that users can act on, or null for a defect, which the caller reports. */
+export function formatExpectedFailure(error) {
+  // SQLite's SQLITE_FULL text and the file system's ENOSPC text.
+  if (/disk is full|no space left/i.test(error.message)) {
+    return t("common.errors.storageFull");
+  }
+  const key = `common.errors.${error.code}`;
+  return hasTranslation(key) ? t(key) : null;
+}
+
+/** Returns the message for an error of the session manager, or null when `error` is not one. */
+export function formatSessionError(error) {
+  const key = `auth.errors.${error.code}`;
+  return hasTranslation(key) ? t(key) : null;
+}
