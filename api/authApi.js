@@ -14,6 +14,6 @@ export async function requestRefresh(httpClient, refreshToken) {
   return data;
 }
 
-export async function requestLogout(apiClient, refreshToken) {
-  await apiClient.post("/auth/logout", { refreshToken }, { timeout: LOGOUT_TIMEOUT_MS });
+export async function requestLogout(apiClient) {
+  await apiClient.post("/auth/logout", undefined, { timeout: LOGOUT_TIMEOUT_MS });
 }

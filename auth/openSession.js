@@ -62,7 +62,7 @@ export async function openSession({
 
     async revokeTokens() {
       try {
-        if (tokens) await requestLogout(apiClient, tokens.refreshToken);
+        if (tokens) await requestLogout(apiClient);
       } catch (error) {
         // Sign-out works offline: the phone forgets the tokens, and they expire on the server.
         if (!["offline", "unauthenticated"].includes(error.code)) services.crashReports.report(error);

@@ -1,6 +1,5 @@
-import identity from "lodash/identity";
+import min from "lodash/min";
 import partition from "lodash/partition";
-import sortBy from "lodash/sortBy";
 import union from "lodash/union";
 
 import {
@@ -66,9 +65,7 @@ async function pullCurrentScope(context) {
 
   const [heldCentres, newCentres] = partition(await selectCentreDownloads(database, profile), "lastPulledAt");
   const { directoryPulledAt } = await getSyncState(database);
-  const pulledAts = [directoryPulledAt, ...heldCentres.map(({ lastPulledAt }) => lastPulledAt)];
-  // Date.parse drops microseconds, so the text breaks ties.
-  const [since] = sortBy(pulledAts, [Date.parse, identity]);
+  const since = min([directoryPulledAt, ...heldCentres.map(({ lastPulledAt }) => lastPulledAt)]);
   const serverTime = await pull({ since, centreIds: listCentreIds(heldCentres) });
 
   return newCentres.length > 0 ? pull({ centreIds: listCentreIds(newCentres), recordsOnly: true }) : serverTime;
