@@ -54,29 +54,39 @@ function findLatestResults(entries, reasons, readResults) {
   return reasons.filter((reason) => findings.has(reason)).map((reason) => findings.get(reason));
 }
 
-function listChildFindings(child, entries, today) {
-  const reasons = [
+/** Returns the reasons for which the beneficiary can have a finding on `today`. */
+function listApplicableReasons(beneficiary, today) {
+  const { type, dob, deliveryDate } = beneficiary;
+  if (!isActive(beneficiary, today)) return [];
+  if (type !== "child") {
+    return deliveryDate && countDays(deliveryDate, today) > POSTNATAL_RISK_DAYS ? [] : ["anaemia", "bloodPressure"];
+  }
+  return [
     "oedema",
-    ...(isInMuacAgeRange(child.dob, today) ? ["muac"] : []),
-    ...(isInZScoreAgeRange(child.dob, today) ? ["wasting", "underweight", "stunting"] : []),
+    ...(isInMuacAgeRange(dob, today) ? ["muac"] : []),
+    ...(isInZScoreAgeRange(dob, today) ? ["wasting", "underweight", "stunting"] : []),
   ];
-  const findings = findLatestResults(listEntriesOfKind(entries, "growth"), reasons, (entry) =>
-    readGrowthResults(entry, child),
-  );
-  // The absence of oedema alone does not show that a child is well nourished.
-  return findings.filter(({ reason, level }) => reason !== "oedema" || level === "severe");
 }
 
-function listWomanFindings({ deliveryDate }, entries, today) {
-  if (deliveryDate && countDays(deliveryDate, today) > POSTNATAL_RISK_DAYS) return [];
-  const checks = listEntriesOfKind(entries, "pregnancyCheck");
-  return findLatestResults(checks, ["anaemia", "bloodPressure"], readPregnancyResults);
+function listLatestResults(beneficiary, entries, reasons) {
+  if (beneficiary.type !== "child") {
+    return findLatestResults(listEntriesOfKind(entries, "pregnancyCheck"), reasons, readPregnancyResults);
+  }
+  return findLatestResults(listEntriesOfKind(entries, "growth"), reasons, (entry) =>
+    readGrowthResults(entry, beneficiary),
+  );
 }
 
 function listFindings(beneficiary, entries, today) {
-  if (!isActive(beneficiary, today)) return [];
-  if (beneficiary.type === "child") return listChildFindings(beneficiary, entries, today);
-  return listWomanFindings(beneficiary, entries, today);
+  const results = listLatestResults(beneficiary, entries, listApplicableReasons(beneficiary, today));
+  // The absence of oedema alone does not show that a child is well nourished.
+  return results.filter(({ reason, level }) => reason !== "oedema" || level === "severe");
+}
+
+/** Returns whether entries older than all of `recentEntries` could change the result of assessRisk. */
+export function needsOlderEntries(beneficiary, recentEntries, today) {
+  const reasons = listApplicableReasons(beneficiary, today);
+  return listLatestResults(beneficiary, recentEntries, reasons).length < reasons.length;
 }
 
 function getOverallStatus(findings, flags) {

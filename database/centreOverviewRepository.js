@@ -1,0 +1,133 @@
+import countBy from "lodash/countBy";
+import groupBy from "lodash/groupBy";
+import keyBy from "lodash/keyBy";
+import sortBy from "lodash/sortBy";
+
+import { addDays, getMonth, getMonthStart } from "../domain/calendar";
+import { assessRisks, needsOlderEntries } from "../domain/risk";
+import { isActive } from "../domain/statusChanges";
+import { listDueVisits } from "../domain/visits";
+import { getCachedCentreValues } from "./centreCache";
+import { listDownloadedCentreIds } from "./centreDownloadRepository";
+import { listRecords } from "./recordRepository";
+
+// Every exported query takes `{ centreIds, today }`, where `centreIds` defaults to the centres that the phone holds.
+// Its values are cached per centre and day, and hold ids instead of records to stay small.
+
+/** The tables that a live query of this module subscribes to. */
+export const OVERVIEW_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries", "home_visits"];
+
+const RISK_ENTRY_KINDS = ["growth", "pregnancyCheck"];
+// Children are measured monthly, so this period holds the latest result of nearly everyone.
+const RECENT_ENTRY_DAYS = 45;
+
+async function getDailyValues(database, name, { centreIds, today }, computeValue) {
+  const scope = { name, cacheKey: today, centreIds: centreIds ?? (await listDownloadedCentreIds(database)) };
+  return getCachedCentreValues(database, scope, (centreId) => computeValue(database, centreId, today));
+}
+
+async function listActiveBeneficiaries(database, centreId, today) {
+  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
+  return beneficiaries.filter((beneficiary) => isActive(beneficiary, today));
+}
+
+async function getRecordsById(database, collection, ids) {
+  return keyBy(await listRecords(database, collection, { id: ids }), "id");
+}
+
+async function computeCounts(database, centreId, today) {
+  const beneficiaries = await listActiveBeneficiaries(database, centreId, today);
+  const weighedRows = await database.query(
+    `SELECT DISTINCT beneficiary_id AS id FROM entries
+     WHERE centre_id = ? AND kind = 'growth' AND date BETWEEN ? AND ? AND deleted = 0
+       AND body ->> '$.data.weightKg' IS NOT NULL AND body ->> 'isEnteredInError' IS NOT 1`,
+    [centreId, getMonthStart(getMonth(today)), today],
+  );
+  const weighedIds = new Set(weighedRows.map(({ id }) => id));
+  return {
+    countsByType: { child: 0, pregnant: 0, lactating: 0, ...countBy(beneficiaries, "type") },
+    activeCount: beneficiaries.length,
+    weighedChildCount: beneficiaries.filter(({ id, type }) => type === "child" && weighedIds.has(id)).length,
+  };
+}
+
+/**
+ * Returns `{ countsByType: { child, pregnant, lactating }, activeCount, weighedChildCount }` of the active
+ * beneficiaries as a Map by centre id. `weighedChildCount` counts the children weighed in the month of `today`.
+ */
+export function getCentreCounts(database, params) {
+  return getDailyValues(database, "counts", params, computeCounts);
+}
+
+async function listRiskEntries(database, { centreId, beneficiaries, today }) {
+  const firstRecentDate = addDays(today, -RECENT_ENTRY_DAYS);
+  const recentEntries = await listRecords(database, "entries", {
+    centreId,
+    kind: RISK_ENTRY_KINDS,
+    date: { from: firstRecentDate },
+  });
+  const recentEntriesById = groupBy(recentEntries, "beneficiaryId");
+  const olderEntries = await listRecords(database, "entries", {
+    beneficiaryId: beneficiaries
+      .filter((beneficiary) => needsOlderEntries(beneficiary, recentEntriesById[beneficiary.id] ?? [], today))
+      .map(({ id }) => id),
+    kind: RISK_ENTRY_KINDS,
+    date: { to: addDays(firstRecentDate, -1) },
+  });
+  return [...recentEntries, ...olderEntries];
+}
+
+async function computeRisks(database, centreId, today) {
+  const beneficiaries = await listActiveBeneficiaries(database, centreId, today);
+  const entries = await listRiskEntries(database, { centreId, beneficiaries, today });
+  const risks = Object.entries(assessRisks(beneficiaries, entries, today));
+  return Object.fromEntries(
+    risks.filter(([, { status }]) => status !== null).map(([id, { status, flags }]) => [id, { status, flags }]),
+  );
+}
+
+/** Returns the `{ status, flags }` of assessRisk by beneficiary id. A beneficiary without a status has no key. */
+export async function getRisksByBeneficiaryId(database, params) {
+  const risksByCentreId = await getDailyValues(database, "risks", params, computeRisks);
+  return Object.assign({}, ...risksByCentreId.values());
+}
+
+/** Returns `[{ beneficiary, centre, flags }]` for everyone who needs attention, the most recently flagged first. */
+export async function listFlaggedPeople(database, params) {
+  const risksById = await getRisksByBeneficiaryId(database, params);
+  const flaggedIds = Object.keys(risksById).filter((id) => risksById[id].flags.length > 0);
+  const beneficiaries = await listRecords(database, "beneficiaries", { id: flaggedIds });
+  const centreIds = beneficiaries.map(({ centreId }) => centreId);
+  const centresById = await getRecordsById(database, "centres", centreIds);
+  const rows = beneficiaries.map((beneficiary) => ({
+    beneficiary,
+    centre: centresById[beneficiary.centreId],
+    flags: risksById[beneficiary.id].flags,
+  }));
+  return sortBy(rows, [({ flags }) => -Date.parse(flags[0].date), "beneficiary.name"]);
+}
+
+async function computeDueVisits(database, centreId, today) {
+  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
+  const visits = await listRecords(database, "homeVisits", { centreId });
+  return listDueVisits(beneficiaries, visits, today).map(({ beneficiary, members, ...dueVisit }) => ({
+    ...dueVisit,
+    activeMemberIds: members.map(({ id }) => id),
+  }));
+}
+
+/** Returns the rows of listDueVisits (overdue, today and upcoming) of all `centreIds`, by due date. */
+export async function listCentreDueVisits(database, params) {
+  const dueVisitsByCentreId = await getDailyValues(database, "dueVisits", params, computeDueVisits);
+  const dueVisits = sortBy([...dueVisitsByCentreId.values()].flat(), "dueDate");
+  const memberIds = dueVisits.flatMap(({ activeMemberIds }) => activeMemberIds);
+  const beneficiariesById = await getRecordsById(database, "beneficiaries", memberIds);
+  // A pull can remove a record between the two reads; the live query then runs again.
+  return dueVisits
+    .filter(({ activeMemberIds }) => activeMemberIds.every((id) => beneficiariesById[id]))
+    .map(({ activeMemberIds, ...dueVisit }) => ({
+      ...dueVisit,
+      beneficiary: beneficiariesById[dueVisit.beneficiaryId],
+      members: activeMemberIds.map((id) => beneficiariesById[id]),
+    }));
+}
