@@ -12,9 +12,8 @@ OPTIONAL: dict[str, Any] = {"allow_null": True, "default": None}
 SERVER_SET: dict[str, Any] = {"allow_null": True, "read_only": True}
 
 
+# Declares a collection's API shape. The source of each field must be a column or an annotation of its model.
 class RecordSerializer(serializers.Serializer):
-    """Declares a collection's API shape. The source of each field is a column or an annotation of its model."""
-
     id = IdField(read_only=True)
     updatedAt = TimestampField(source="updated_at", read_only=True)
     deleted = BooleanField(default=False)

@@ -3,8 +3,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 
-from django.db.models import F, QuerySet
-from django.db.models.expressions import Combinable
+from django.db.models import F, Func, QuerySet
 from rest_framework.fields import Field
 
 from centres.scope import Scope
@@ -12,7 +11,7 @@ from core.serializers import RecordSerializer
 from sync.rules.base import WriteRules
 
 
-def get_changed_at(scope: Scope) -> Combinable:
+def get_changed_at(scope: Scope) -> F | Func:
     return F("changed_at")
 
 
@@ -29,7 +28,7 @@ class Collection:
     # Without it, the collection is pull-only.
     rules_class: type[WriteRules[Any]] | None = None
     # The time that a pull compares with `since`.
-    get_change_time: Callable[[Scope], Combinable] = get_changed_at
+    get_change_time: Callable[[Scope], F | Func] = get_changed_at
 
     @cached_property
     def fields(self) -> dict[str, Field[Any, Any, Any, Any]]:

@@ -1,7 +1,6 @@
 """The collections, parents before children: the order in which a push applies and a pull returns them."""
 
-from django.db.models import F, Q
-from django.db.models.expressions import Combinable
+from django.db.models import F, Func, Q
 from django.db.models.functions import Greatest
 
 from accounts.models import User
@@ -34,11 +33,11 @@ from visits.serializers import HomeVisitSerializer
 CHANGE_OR_SYNC_TIME = Greatest("changed_at", "last_sync_at")
 
 
-def get_centre_change_time(scope: Scope) -> Combinable:
+def get_centre_change_time(scope: Scope) -> F | Func:
     return F("changed_at") if scope.is_worker else CHANGE_OR_SYNC_TIME
 
 
-def get_user_change_time(scope: Scope) -> Combinable:
+def get_user_change_time(scope: Scope) -> F | Func:
     return CHANGE_OR_SYNC_TIME if scope.is_admin else F("changed_at")
 
 

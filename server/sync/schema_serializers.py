@@ -20,6 +20,8 @@ def build_change_serializer(collection: Collection) -> serializers.Serializer:
 
 
 class PushRequestSerializer(PushSerializer):
+    """A malformed change is refused in the response's errors, not with a 400."""
+
     changes = serializers.ListField(
         child=PolymorphicProxySerializer(
             "Change",

@@ -67,7 +67,7 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     # Enumerations stay inline: several records have a `type` or `status` field with different values.
-    "POSTPROCESSING_HOOKS": [],
+    "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enum_id_removal"],
 }
 
 CELERY_TIMEZONE = TIME_ZONE
