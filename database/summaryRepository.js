@@ -1,0 +1,95 @@
+import { ENTRY_KINDS } from "../domain/enums";
+import { buildCentreSummary } from "../domain/summary/centreSummary";
+import { sumFigures } from "../domain/summary/figures";
+import { getPeriod } from "../domain/summary/period";
+import { getCachedCentreValues } from "./centreCache";
+import { listDownloadedCentreIds } from "./centreDownloadRepository";
+import { listRecords } from "./recordRepository";
+
+/**
+ * @typedef {object} Summary
+ * @property {string} centreId
+ * @property {string} month
+ * @property {import("../domain/summary/figures").Figures} figures Every figure is present.
+ * @property {?number} latestScore The last score up to the end of `month`, which may stem from an earlier month.
+ * @property {?string} latestInspectionDate The day of the last inspection up to the end of `month`.
+ * @property {boolean} isAvailable False, with zero figures, if the server's summary has not reached the phone.
+ */
+
+/** The tables that a live query of summaries subscribes to. */
+export const SUMMARY_TABLES = [
+  "centres",
+  "beneficiaries",
+  "entries",
+  "homeVisits",
+  "monitoringRecords",
+  "dailyRegisters",
+  "centreSummaries",
+  "centre_downloads",
+];
+
+/** Returns the CentreRecords that the figures of `month` depend on. */
+export async function loadCentreRecords(database, { centreId, month, today }) {
+  const { startDate, endDate } = getPeriod(month, today);
+  const date = { from: startDate, to: endDate };
+  const [beneficiaries, entries, homeVisits, monitoringRecords, dailyRegisters] = await Promise.all([
+    listRecords(database, "beneficiaries", { centreId }),
+    // Naming every kind lets SQLite use the date column of the (centre, kind, date) index.
+    listRecords(database, "entries", { centreId, kind: ENTRY_KINDS, date }),
+    listRecords(database, "homeVisits", { centreId }),
+    listRecords(database, "monitoringRecords", { centreId }),
+    listRecords(database, "dailyRegisters", { centreId, date }),
+  ]);
+  return { beneficiaries, entries, homeVisits, monitoringRecords, dailyRegisters };
+}
+
+/** Splits `centreIds` into the centres whose records the phone holds and those that the server summarizes. */
+export async function partitionCentreIds(database, centreIds) {
+  const downloadedIds = new Set(await listDownloadedCentreIds(database));
+  return {
+    heldIds: centreIds.filter((id) => downloadedIds.has(id)),
+    remoteIds: centreIds.filter((id) => !downloadedIds.has(id)),
+  };
+}
+
+/** Returns a Map from each held centre's id to the result of buildCentreSummary. */
+export function getLocalSummaries(database, { centreIds, month, today }) {
+  const cacheEntry = { centreIds, name: `summary:${month}`, cacheKey: getPeriod(month, today).endDate };
+  return getCachedCentreValues(database, cacheEntry, async (centreId) =>
+    buildCentreSummary(await loadCentreRecords(database, { centreId, month, today }), month, today),
+  );
+}
+
+async function getServerSummaries(database, { centreIds, month }) {
+  const summaries = await listRecords(database, "centreSummaries", { month, centreId: centreIds });
+  return new Map(summaries.map((summary) => [summary.centreId, summary]));
+}
+
+/**
+ * Returns one summary per month and centre, in the order of `months` and then of `centreIds`. Held centres are
+ * computed from their records, so unsynced changes count at once.
+ *
+ * @returns {Promise<Summary[]>}
+ */
+export async function listSummaries(database, { centreIds, months, today }) {
+  const { heldIds, remoteIds } = await partitionCentreIds(database, centreIds);
+  const summariesByMonth = [];
+  for (const month of months) {
+    const localSummaries = await getLocalSummaries(database, { centreIds: heldIds, month, today });
+    const serverSummaries = await getServerSummaries(database, { centreIds: remoteIds, month });
+    summariesByMonth.push(
+      centreIds.map((centreId) => {
+        const summary = localSummaries.get(centreId) ?? serverSummaries.get(centreId);
+        return {
+          centreId,
+          month,
+          figures: sumFigures(summary ? [summary.figures] : []),
+          latestScore: summary?.latestScore ?? null,
+          latestInspectionDate: summary?.latestInspectionDate ?? null,
+          isAvailable: summary !== undefined,
+        };
+      }),
+    );
+  }
+  return summariesByMonth.flat();
+}

@@ -1,0 +1,67 @@
+import mapValues from "lodash/mapValues";
+
+import { BENEFICIARY_TYPES, DOSES, MEALS, NUTRITION_STATUSES } from "../enums";
+
+/**
+ * Numbers by group and name, such as `figures.muac.severe`. The path "muac.severe" identifies one figure.
+ * Every figure can be summed over centres. docs/reports.md defines them.
+ *
+ * @typedef {Record<string, Record<string, number>>} Figures
+ */
+
+export const AGE_BANDS = ["underSixMonths", "sixMonthsToThreeYears", "threeToSixYears"];
+export const GROWTH_INDICATORS = ["muac", "underweight", "stunting", "wasting"];
+export const ANAEMIA_LEVELS = ["normal", "mild", "moderate", "severe"];
+
+const GROWTH_RESULTS = [...NUTRITION_STATUSES, "notMeasured", "outsideAgeRange"];
+
+export const FIGURE_NAMES_BY_GROUP = {
+  beneficiaries: BENEFICIARY_TYPES,
+  girls: AGE_BANDS,
+  boys: AGE_BANDS,
+  changes: ["births", "liveDeliveries", "stillbirths", "registrations", "exits", "deaths"],
+  growth: ["measured", "notMeasured", "severe"],
+  ...Object.fromEntries(GROWTH_INDICATORS.map((indicator) => [indicator, GROWTH_RESULTS])),
+  anaemia: [...ANAEMIA_LEVELS, "notMeasured"],
+  visits: ["due", "done", "notDone", "extra"],
+  monitoring: ["inspections", "scored", "scoreSum"],
+  vaccines: ["people", "doses"],
+  doses: DOSES,
+  ration: ["people", "kg", "packet"],
+  meals: ["people", ...MEALS],
+  days: ["open", "closed", "feeding", "preschool"],
+  attendance: ["children", "childDays"],
+};
+
+const ZERO_FIGURES = mapValues(FIGURE_NAMES_BY_GROUP, (names) => Object.fromEntries(names.map((name) => [name, 0])));
+
+/**
+ * Returns the sum of `figuresList` with every figure present. An input may omit its zeros, as stored summaries do.
+ * Figures that only a newer server knows are skipped.
+ *
+ * @param {Figures[]} figuresList
+ * @returns {Figures}
+ */
+export function sumFigures(figuresList) {
+  const totals = mapValues(ZERO_FIGURES, (zeros) => ({ ...zeros }));
+  for (const figures of figuresList) {
+    for (const group in figures) {
+      const groupTotals = totals[group] ?? {};
+      const values = figures[group];
+      for (const name in values) {
+        if (name in groupTotals) groupTotals[name] += values[name];
+      }
+    }
+  }
+  return totals;
+}
+
+/** Returns the figure at `path`, such as "muac.severe". */
+export function getFigure(figures, path) {
+  const [group, name] = path.split(".");
+  return figures[group]?.[name] ?? 0;
+}
+
+export function isEmptyFigures(figures) {
+  return Object.values(figures).every((values) => Object.values(values).every((value) => value === 0));
+}
