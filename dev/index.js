@@ -9,7 +9,7 @@ import { consoleCrashReports } from "./standIns/consoleCrashReports";
 import { createPreviewStandIns } from "./standIns/createPreviewStandIns";
 import { unencryptedSqlite } from "./standIns/unencryptedSqlite";
 
-const API_PORT = 8000;
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? 8000;
 
 function createServices() {
   if (Platform.OS === "web") {

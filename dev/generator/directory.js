@@ -1,5 +1,5 @@
 import round from "lodash/round";
-import { addMonths, toNoonTimestamp } from "../../domain/calendar";
+import { addDays, addMonths, toNoonTimestamp } from "../../domain/calendar";
 import { FACILITIES } from "../../domain/enums";
 import { createRecord } from "../../domain/recordDefaults";
 import accounts from "../accounts.json";
@@ -33,7 +33,16 @@ export function createRegion({ today, name, parent }) {
 }
 
 /** Returns a centre with random infrastructure; `fields` override it. `availableFacilities` lists the facilities it has. */
-export function generateCentre({ today, code, name, sector, district, availableFacilities, ...fields }) {
+export function generateCentre({
+  today,
+  code,
+  name,
+  sector,
+  district,
+  availableFacilities,
+  daysSinceSync = 1,
+  ...fields
+}) {
   const random = createRandom(code);
   const hasFacility = (facility) =>
     availableFacilities?.includes(facility) ?? random.isTrue(FACILITY_PROBABILITIES[facility]);
@@ -50,6 +59,7 @@ export function generateCentre({ today, code, name, sector, district, availableF
     facilities: Object.fromEntries(FACILITIES.map((facility) => [facility, hasFacility(facility)])),
     rooms: random.getInteger(1, 3),
     buildingCondition: random.pickOne(["good", "good", "fair", "fair", "poor"]),
+    lastSyncAt: daysSinceSync === null ? null : toNoonTimestamp(addDays(today, -daysSinceSync)),
     updatedAt: getCreationTime(today),
     ...fields,
   });
@@ -62,7 +72,7 @@ function createUser({ today, key, region, centres = [], ...account }) {
     regionId: region.id,
     centreIds: centres.map((centre) => centre.id),
     active: true,
-    lastSyncAt: null,
+    lastSyncAt: centres[0]?.lastSyncAt ?? null,
     isInvited: false,
     invitationExpiresAt: null,
     updatedAt: getCreationTime(today),

@@ -47,6 +47,7 @@ const DISTRICTS = [
                 availableFacilities: ["water"],
                 rooms: 1,
                 buildingCondition: "poor",
+                daysSinceSync: 12,
                 history: { ...SMALL_CENTRE, severeChildCount: 1, quality: 0.6 },
               },
               {
@@ -64,6 +65,7 @@ const DISTRICTS = [
                 buildingCondition: null,
                 lat: null,
                 lng: null,
+                daysSinceSync: null,
                 logins: ["newWorker"],
               },
             ],

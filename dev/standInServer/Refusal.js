@@ -1,4 +1,4 @@
-/** Refuses a request, or one pushed change, which is then listed under `errors`. */
+/** Ends the evaluation of one pushed change, which is then listed under `errors`. */
 export class Refusal extends Error {
   constructor(status, code, fieldErrors = {}) {
     super(`Refused with status ${status} and code ${code}`);

@@ -7,7 +7,7 @@ import { getProfile } from "./scope";
 export function createAuthRoutes(store) {
   const sessions = new Set();
   const findSession = (predicate) => [...sessions].find(predicate);
-  const refuse = (response, code) => response.status(401).json({ code });
+  const refuse = (response) => response.status(401).json({ code: "unauthorized" });
 
   function sendSession(response, { userId, accessToken, refreshToken }) {
     response.json({ accessToken, refreshToken, profile: getProfile(store, store.getRecord("users", userId)) });
@@ -15,7 +15,7 @@ export function createAuthRoutes(store) {
 
   function authenticate(request, response, next) {
     request.session = findSession(({ accessToken }) => request.get("Authorization") === `Bearer ${accessToken}`);
-    if (!request.session) return refuse(response, "unauthorized");
+    if (!request.session) return refuse(response);
     request.user = store.getRecord("users", request.session.userId);
     next();
   }
@@ -28,7 +28,7 @@ export function createAuthRoutes(store) {
       return response.status(400).json({ code: "invalid" });
     const login = normalizeIdentifier(identifier);
     const user = login && store.listRecords("users").find(({ phone, email }) => [phone, email].includes(login));
-    if (!user?.active || store.getPassword(user.id) !== password) return refuse(response, "invalidCredentials");
+    if (!user?.active || store.getPassword(user.id) !== password) return refuse(response);
 
     const session = { userId: user.id, accessToken: randomUUID(), refreshToken: randomUUID() };
     sessions.add(session);
@@ -37,7 +37,7 @@ export function createAuthRoutes(store) {
 
   router.post("/auth/refresh", (request, response) => {
     const session = findSession(({ refreshToken }) => refreshToken === request.body?.refreshToken);
-    if (!session) return refuse(response, "unauthorized");
+    if (!session) return refuse(response);
     sendSession(response, session);
   });
 

@@ -90,7 +90,6 @@ function mergeRecord(store, { collection, baseUpdatedAt }, record, deviceId) {
 
 /** Applies one change and returns its conflict or null. Throws a Refusal. */
 function applyChange(store, user, change, { deviceId, sentAt }) {
-  if (!changeSchema.safeParse(change).success) throw new Refusal(400, "invalid");
   const { collection, id, sequenceNumber } = change;
   const sequenceKey = `${deviceId}/${id}`;
   const isNumbered = Boolean(deviceId) && typeof sequenceNumber === "number";
@@ -121,8 +120,13 @@ function sortParentsFirst(changes) {
 /** Returns the response of POST /sync/push. */
 export function pushChanges(store, user, request) {
   const result = { accepted: [], conflicts: [], errors: [] };
+  const seenKeys = new Set();
   for (const change of sortParentsFirst(request.changes)) {
     try {
+      if (!changeSchema.safeParse(change).success) throw new Refusal(400, "invalid");
+      const key = `${change.collection}/${change.id}`;
+      if (seenKeys.has(key)) throw new Refusal(400, "invalid", { id: ["duplicate"] });
+      seenKeys.add(key);
       const conflict = applyChange(store, user, change, request);
       result.accepted.push(change.id);
       if (conflict) result.conflicts.push(conflict);

@@ -19,6 +19,7 @@ export function buildRecord(store, user, { collection, id, payload, updatedAt })
   if ("createdBy" in defaults) record.createdBy = store.getRecord(collection, id)?.createdBy ?? user.id;
   if ("centreId" in defaults)
     record.centreId = store.getRecord("beneficiaries", record.beneficiaryId)?.centreId ?? null;
+  if (collection === "centres") record.lastSyncAt = store.getRecord(collection, id)?.lastSyncAt ?? null;
   if (collection === "checklistTemplates") record.regionId ??= user.regionId;
   return record;
 }

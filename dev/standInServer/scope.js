@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import pick from "lodash/pick";
 
 /** Returns `regionId` followed by the ids of its ancestors. */
@@ -52,10 +51,6 @@ export function isVisible(store, scope, collection, record) {
 }
 
 export function getProfile(store, user) {
-  const profile = pick(user, ["id", "name", "role", "regionId", "centreIds"]);
-  const scopeVersion = createHash("sha256")
-    .update(JSON.stringify(profile))
-    .update(String(store.moveCount))
-    .digest("hex");
-  return { ...profile, scopeVersion };
+  const profile = pick(user, ["id", "name", "phone", "email", "role", "regionId", "centreIds"]);
+  return { ...profile, scopeVersion: store.moveCount };
 }

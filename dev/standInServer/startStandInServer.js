@@ -28,7 +28,7 @@ function createApp(store, mediaDirectory) {
   app.get("/sync/pull", (request, response) => response.json(pullChanges(store, request.user, request.query)));
   app.use(createMediaRoutes(store, mediaDirectory));
 
-  // A Refusal and the JSON parser's errors carry a 4xx status.
+  // The JSON parser's errors carry a 4xx status.
   app.use((error, request, response, next) => {
     if (!(error.status < 500)) return next(error);
     response.status(error.status).json({ code: error.status === 413 ? "tooLarge" : "invalid" });

@@ -41,7 +41,7 @@ export function createStore() {
     getPassword: (userId) => passwordsByUserId.get(userId),
     /** The highest accepted sequence number, by "<deviceId>/<record id>". */
     sequenceNumbers: new Map(),
-    /** Counts the moves of centres and regions; part of every `scopeVersion`. */
+    /** Counts the moves of centres and regions; it is every user's `scopeVersion`, since no route here changes an assignment. */
     moveCount: 0,
   };
 }

@@ -24,7 +24,9 @@ describe("a seeded Django server", () => {
       const worker = await signInToApi(server, accounts.worker);
       const generatedRecords = [...generateSeed()]
         .flatMap((recordSet) => recordSet[collection] ?? [])
-        .filter(({ id, centreId = id }) => worker.profile.centreIds.includes(centreId));
+        .filter(({ id, centreId = id }) => worker.profile.centreIds.includes(centreId))
+        // The pull itself advances the centre's lastSyncAt.
+        .map(({ lastSyncAt, ...record }) => record);
 
       const { changes } = await worker.pullAll();
 

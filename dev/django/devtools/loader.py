@@ -1,5 +1,6 @@
 """Inserts records in their API shape with COPY. It checks the database's constraints and no other rule."""
 
+import secrets
 from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
@@ -51,8 +52,15 @@ def copy_records(model: type[Record], records: list[ApiRecord], change_time: dat
             copy.write_row([change_time, *(get_column_value(field, record, api_name) for field, api_name in fields)])
 
 
+def hash_password(user: ApiRecord) -> str:
+    """An invited user gets an unusable password. Any other user without one gets a password that nobody knows."""
+    if user.get("isInvited"):
+        return make_password(None)
+    return make_password(user.get("password") or secrets.token_urlsafe())
+
+
 def load_users(users: list[ApiRecord], change_time: datetime) -> None:
-    copy_records(User, [user | {"password": make_password(user.get("password"))} for user in users], change_time)
+    copy_records(User, [user | {"password": hash_password(user)} for user in users], change_time)
     Assignment.objects.bulk_create(
         Assignment(user_id=user["id"], centre_id=centre_id) for user in users for centre_id in user["centreIds"]
     )

@@ -11,10 +11,12 @@ describe.each(CONTRACT_SERVERS)("sessions on %s", (_, startServer) => {
     expect(profile).toEqual({
       id: fixture.accounts.worker.id,
       name: "Sunita Devi",
+      phone: fixture.accounts.worker.phone,
+      email: fixture.accounts.worker.email,
       role: "worker",
       regionId: fixture.sector.id,
       centreIds: [fixture.centres[0].id],
-      scopeVersion: expect.anything(),
+      scopeVersion: expect.any(Number),
     });
   });
 
@@ -36,7 +38,7 @@ describe.each(CONTRACT_SERVERS)("sessions on %s", (_, startServer) => {
       ),
     );
 
-    const expected = { status: 401, data: { code: "invalidCredentials" } };
+    const expected = { status: 401, data: { code: "unauthorized" } };
     expect(responses).toMatchObject([expected, expected]);
   });
 

@@ -114,6 +114,18 @@ describe.each(CONTRACT_SERVERS)("push on %s", (_, startServer) => {
       expect(result).toMatchObject({ accepted: [validChild.id], errors: [{ status: 400, code: "invalid" }] });
     });
 
+    test("refuses the second change of one record", async () => {
+      const device = await fixture.signIn("worker");
+      const change = buildChange("beneficiaries", fixture.buildChild());
+
+      const result = await device.pushChanges([change, change]);
+
+      expect(result).toMatchObject({
+        accepted: [change.id],
+        errors: [{ status: 400, fieldErrors: { id: ["duplicate"] } }],
+      });
+    });
+
     test("applies parents before children", async () => {
       const device = await fixture.signIn("worker");
       const mother = fixture.buildChild({
