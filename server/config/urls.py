@@ -4,6 +4,8 @@ urlpatterns = [
     path("", include("core.urls")),
     path("auth/", include("accounts.urls")),
     path("sync/", include("sync.urls")),
+    path("", include("administration.urls")),
+    path("", include("history.urls")),
 ]
 
 handler400 = "core.views.handle_bad_request"

@@ -25,6 +25,8 @@ INSTALLED_APPS = [
     "visits",
     "monitoring",
     "sync",
+    "administration",
+    "history",
 ]
 
 MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]

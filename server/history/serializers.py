@@ -1,0 +1,36 @@
+from rest_framework import serializers
+
+from accounts.models import Role
+from core.fields import ChoiceField, IdField, ListField, TextField, TimestampField
+from core.models import ChangeOutcome
+from history.selectors import COLLECTION_NAMES
+
+MAX_ENTRY_ID = 2**53 - 1
+
+
+class HistoryQuerySerializer(serializers.Serializer):
+    collection = ChoiceField(COLLECTION_NAMES)
+    recordId = IdField(source="record_id")
+    cursor = serializers.IntegerField(
+        min_value=0, max_value=MAX_ENTRY_ID, default=MAX_ENTRY_ID, help_text="The nextCursor of the previous page."
+    )
+
+
+class HistoryEntrySerializer(serializers.Serializer):
+    id = serializers.IntegerField()
+    userName = TextField(source="user.name")
+    userRole = ChoiceField(Role.values, source="user.role", help_text="The user's current role.")
+    updatedAt = TimestampField(source="updated_at")
+    outcome = ChoiceField(ChangeOutcome.values)
+    changedFields = ListField(child=TextField(), source="changed_fields")
+    version = serializers.DictField(source="payload")
+    previousVersion = serializers.DictField(
+        source="previous_payload",
+        allow_null=True,
+        help_text="The applied version logged before this one. It lacks later automatic status changes.",
+    )
+
+
+class HistoryPageSerializer(serializers.Serializer):
+    entries = HistoryEntrySerializer(many=True)
+    nextCursor = serializers.IntegerField(source="next_cursor", allow_null=True)
