@@ -4,6 +4,92 @@ info:
   version: 1.0.0
   description: Accounts, sync, photos and reports for the Bagiya app.
 paths:
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      description: Replace the password, end the other sessions, and renew this one's
+        tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/forgot-password:
+    post:
+      operationId: requestResetCode
+      description: Mail a reset code if the account exists and has an e-mail address.
+        The response is the same either way.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Identifier'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/login:
     post:
       operationId: login
@@ -64,6 +150,38 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /auth/redeem-code:
+    post:
+      operationId: redeemCode
+      description: Set a password with an invitation or a reset code, end the other
+        sessions, and start a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRedemption'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/refresh:
     post:
       operationId: refreshSession
@@ -116,6 +234,65 @@ paths:
                 $ref: '#/components/schemas/Health'
           description: ''
         '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /history:
+    get:
+      operationId: getRecordHistory
+      description: Return up to 30 changes of a centre or a beneficiary, the last
+        received first. Workers get 403.
+      parameters:
+      - in: query
+        name: collection
+        schema:
+          enum:
+          - centres
+          - beneficiaries
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          default: 9007199254740991
+        description: The nextCursor of the previous page.
+      - in: query
+        name: recordId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - history
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
           content:
             application/json:
               schema:
@@ -210,6 +387,342 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users:
+    post:
+      operationId: inviteUser
+      description: Create a user without a password, and mail her the invitation code
+        if she has an e-mail address.
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserDetails'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedCode'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users/{user_id}:
+    put:
+      operationId: updateUser
+      description: Replace the user's details and assignment. A new phone number or
+        e-mail address revokes her codes.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserDetails'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users/{user_id}/deactivation:
+    post:
+      operationId: deactivateUser
+      description: Refuse the user's sign-ins, and revoke her sessions and codes.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: reactivateUser
+      description: Allow the user to sign in again with her password.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users/{user_id}/invitation:
+    post:
+      operationId: resendInvitation
+      description: Replace the invitation code of a user who has no password yet.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedCode'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: revokeInvitation
+      description: Revoke the invitation code. The user stays, and can be invited
+        again.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users/{user_id}/reset-code:
+    post:
+      operationId: issueResetCode
+      description: Issue a code for a new password. The current password works until
+        the code is redeemed.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedCode'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /users/{user_id}/sessions:
+    delete:
+      operationId: signOutUser
+      description: Revoke the user's device sessions, except the one that makes this
+        request.
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
           content:
             application/json:
               schema:
@@ -737,6 +1250,24 @@ components:
       required:
       - items
       - version
+    CodeRedemption:
+      type: object
+      properties:
+        identifier:
+          type: string
+          description: A phone number or an e-mail address.
+          maxLength: 254
+        code:
+          type: string
+          description: The 8 digits of an invitation or a reset code.
+          maxLength: 32
+        password:
+          type: string
+          maxLength: 1024
+      required:
+      - code
+      - identifier
+      - password
     Conflict:
       type: object
       properties:
@@ -1109,6 +1640,66 @@ components:
           type: string
       required:
       - status
+    HistoryEntry:
+      type: object
+      properties:
+        id:
+          type: integer
+        userName:
+          type: string
+        userRole:
+          enum:
+          - worker
+          - supervisor
+          - admin
+          type: string
+          description: The user's current role.
+        updatedAt:
+          type: string
+          format: date-time
+        outcome:
+          enum:
+          - created
+          - updated
+          - wonConflict
+          - lostConflict
+          - repeated
+          type: string
+        changedFields:
+          type: array
+          items:
+            type: string
+        version:
+          type: object
+          additionalProperties: {}
+        previousVersion:
+          type: object
+          additionalProperties: {}
+          nullable: true
+          description: The applied version logged before this one. It lacks later
+            automatic status changes.
+      required:
+      - changedFields
+      - id
+      - outcome
+      - previousVersion
+      - updatedAt
+      - userName
+      - userRole
+      - version
+    HistoryPage:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+        nextCursor:
+          type: integer
+          nullable: true
+      required:
+      - entries
+      - nextCursor
     HomeVisit:
       type: object
       properties:
@@ -1220,6 +1811,15 @@ components:
       - id
       - payload
       - updatedAt
+    Identifier:
+      type: object
+      properties:
+        identifier:
+          type: string
+          description: A phone number or an e-mail address.
+          maxLength: 254
+      required:
+      - identifier
     IllnessData:
       type: object
       properties:
@@ -1307,6 +1907,21 @@ components:
       required:
       - doses
       - type
+    IssuedCode:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        code:
+          type: string
+          description: Appears in this response only; the server stores a digest.
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
+      - user
     Login:
       type: object
       properties:
@@ -1453,6 +2068,18 @@ components:
       - id
       - payload
       - updatedAt
+    PasswordChange:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 1024
+        password:
+          type: string
+          maxLength: 1024
+      required:
+      - currentPassword
+      - password
     PregnancyCheckData:
       type: object
       properties:
@@ -1827,6 +2454,41 @@ components:
       - regionId
       - role
       - updatedAt
+    UserDetails:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+          minLength: 2
+        phone:
+          type: string
+        email:
+          type: string
+          nullable: true
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - worker
+          - supervisor
+          - admin
+          type: string
+        regionId:
+          type: string
+          format: uuid
+        centreIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - centreIds
+      - name
+      - phone
+      - regionId
+      - role
     ZScores:
       type: object
       properties:
