@@ -5,6 +5,9 @@ import { applyMigrations } from "./applyMigrations";
 import { MIGRATIONS } from "./migrations";
 import { runInTransaction } from "./runInTransaction";
 
+// synchronous: a commit undone by a power cut would reuse a sequence number, which the server ignores as a repeat.
+// cache_size: 16 MB, because SQLCipher decrypts a page at every cache miss.
+const CONNECTION_SETTINGS = "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000";
 const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s+(\w+)/i;
 
 /**
@@ -25,7 +28,7 @@ const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s
 export async function openUserDatabase({ sqlite, name, key, userId, createUuid, getCurrentTime = () => Date.now() }) {
   const driver = await sqlite.openDatabase({ name, key });
   try {
-    await driver.execAsync("PRAGMA journal_mode = WAL");
+    await driver.execAsync(CONNECTION_SETTINGS);
     await applyMigrations(driver, MIGRATIONS);
   } catch (error) {
     await driver.closeAsync();

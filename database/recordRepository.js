@@ -55,9 +55,10 @@ async function getInheritedFields(tx, { centreSource }, record) {
   return { centreId: parent.centreId };
 }
 
-async function wasReplacedByPull(tx, collection, record, storedRecord) {
-  if (!storedRecord || !record.updatedAt || record.updatedAt === storedRecord.updatedAt) return false;
-  return !(await isRecordQueued(tx, collection, record.id));
+/** Returns the `updatedAt` of the edited version if a pull has replaced or removed that version since, else null. */
+async function getOutdatedBase(tx, collection, record, storedRecord) {
+  if (!record.updatedAt || record.updatedAt === storedRecord?.updatedAt) return null;
+  return (await isRecordQueued(tx, collection, record.id ?? null)) ? null : record.updatedAt;
 }
 
 /**
@@ -81,7 +82,7 @@ export async function saveRecord(database, collection, record) {
       updatedAt: new Date(tx.getCurrentTime()).toISOString(),
       updatedBy: tx.userId,
     };
-    const outdatedBase = (await wasReplacedByPull(tx, collection, record, storedRecord)) ? record.updatedAt : null;
+    const outdatedBase = await getOutdatedBase(tx, collection, record, storedRecord);
 
     await enqueueRecord(tx, collection, id);
     await tx.run(

@@ -41,6 +41,15 @@ test("keeps the base of a pending edit when a pull brings a newer version", asyn
   expect(listBatches()).toMatchObject([[{ baseUpdatedAt: "2026-01-01T00:00:00.000Z" }]]);
 });
 
+test("bases the edit of a record that the phone does not hold on the version that was edited", async () => {
+  const originalRecord = buildChild({ updatedAt: "2026-01-01T00:00:00.000Z" });
+  await updateRecord(database, "beneficiaries", originalRecord.id, { name: "Usha" }, { originalRecord });
+
+  await syncEngine.syncNow();
+
+  expect(listBatches()).toMatchObject([[{ baseUpdatedAt: "2026-01-01T00:00:00.000Z" }]]);
+});
+
 test("does not reuse a sequence number after the queue empties", async () => {
   await saveChild();
   await syncEngine.syncNow();
