@@ -3,6 +3,7 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 import { clearCentreCache } from "../database/centreCache";
 import { openUserDatabase } from "../database/openUserDatabase";
 import { getSyncState, updateSyncState } from "../database/syncStateRepository";
+import { removeUserPhotos } from "../sync/photoFiles";
 
 const KEY_BYTE_COUNT = 32;
 
@@ -50,6 +51,7 @@ export function createUserStorage({ services, credentialStore, getCurrentTime })
     /** The database must be closed. */
     async removeUserData(userId) {
       const databaseItem = credentialStore.getDatabaseItem(userId);
+      await removeUserPhotos(services.files, userId);
       await sqlite.deleteDatabase((await databaseItem.get()).name);
       await databaseItem.remove();
     },

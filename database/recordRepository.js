@@ -2,6 +2,7 @@ import isEqual from "lodash/isEqual";
 import snakeCase from "lodash/snakeCase";
 
 import { getCollection } from "./collections";
+import { updatePhotoAttachments } from "./photoAttachment";
 import { enqueueRecord, isRecordQueued } from "./queueRepository";
 
 /** Runs a SELECT that returns the `body` column and parses each row into a record. */
@@ -91,6 +92,7 @@ export async function saveRecord(database, collection, record) {
        SET body = excluded.body, base_updated_at = coalesce(excluded.base_updated_at, base_updated_at)`,
       [id, JSON.stringify(savedRecord), outdatedBase],
     );
+    await updatePhotoAttachments(tx, collection, storedRecord, savedRecord);
     return savedRecord;
   });
 }

@@ -98,6 +98,7 @@ export function useValidatedForm({ initialValues, validate = () => ({}), onSubmi
     isSubmitStarted: () => isSubmitStartedRef.current,
     isDirty: !isEmpty(changedValues),
     isLoading: draft.isLoading,
+    draftKey,
     isDraftRestored,
     saveDraft: draft.saveDraft,
     discardChanges,

@@ -3,10 +3,14 @@ import Constants from "expo-constants";
 
 import { appState } from "./appState";
 import { datePicker } from "./datePicker";
+import { files } from "./files";
+import { location } from "./location";
 import { network } from "./network";
+import { photos } from "./photos";
 import { random } from "./random";
 import { secureStorage } from "./secureStorage";
 import { sqlite } from "./sqlite";
+import { systemApps } from "./systemApps";
 
 /** `crashReports` is a parameter because importing Crashlytics throws where its native module is absent. */
 export function createDeviceServices({ apiUrl, crashReports }) {
@@ -15,10 +19,14 @@ export function createDeviceServices({ apiUrl, crashReports }) {
     appState,
     crashReports,
     datePicker,
+    files,
+    location,
     network,
+    photos,
     random,
     secureStorage,
     settingsStorage: AsyncStorage,
     sqlite,
+    systemApps,
   };
 }

@@ -1,3 +1,6 @@
+import { removeUnusedPhotos } from "./photoFiles";
+import { uploadPhotos } from "./uploadPhotos";
+
 /**
  * Local rewrites that every device derives by itself (see rewriteRecordsLocally). They run before and after each sync,
  * also offline, for each held centre whose records changed since the step last ran for it. A step with
@@ -14,4 +17,4 @@ export const DERIVATIONS = [];
  *
  * @type {((context: { database: object, apiClient: object, services: object, signal: AbortSignal }) => Promise<void>)[]}
  */
-export const BACKGROUND_TASKS = [];
+export const BACKGROUND_TASKS = [removeUnusedPhotos, uploadPhotos];

@@ -93,6 +93,7 @@ export default `
 
   CREATE TABLE reviewed_conflicts (conflict_id TEXT NOT NULL PRIMARY KEY);
 
+  -- local_uri is relative to the document directory.
   CREATE TABLE media (
     key TEXT NOT NULL PRIMARY KEY,
     local_uri TEXT NOT NULL,
@@ -102,6 +103,9 @@ export default `
     error_code TEXT
   );
   CREATE INDEX media_by_uploaded ON media (uploaded);
+
+  -- Photos of forms that are not saved yet. captured_at is in epoch milliseconds.
+  CREATE TABLE unattached_photos (key TEXT NOT NULL PRIMARY KEY, local_uri TEXT NOT NULL, captured_at INTEGER NOT NULL);
 
   CREATE TABLE drafts (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);
 

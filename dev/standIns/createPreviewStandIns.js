@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackHandler, TextInput } from "react-native";
 
 import { previewDatePicker } from "./previewDatePicker";
+import { previewFiles } from "./previewFiles";
+import { previewLocation } from "./previewLocation";
 import { previewNetwork } from "./previewNetwork";
 import { unencryptedSqlite } from "./unencryptedSqlite";
 
@@ -28,6 +30,8 @@ export function createPreviewStandIns() {
   prepareBrowser();
   return {
     datePicker: previewDatePicker,
+    files: previewFiles,
+    location: previewLocation,
     network: previewNetwork,
     secureStorage: AsyncStorage,
     sqlite: unencryptedSqlite,

@@ -10,6 +10,7 @@ import exportTexts from "./exports.json";
 import growth from "./growth.json";
 import home from "./home.json";
 import imports from "./imports.json";
+import location from "./location.json";
 import monitoring from "./monitoring.json";
 import photos from "./photos.json";
 import reports from "./reports.json";
@@ -32,6 +33,7 @@ export default {
   growth,
   home,
   imports,
+  location,
   monitoring,
   photos,
   reports,

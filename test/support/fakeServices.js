@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
+import { createFakeFiles, createFakeLocation, createFakePhotos, createFakeSystemApps } from "./fakeMediaServices";
 import { createSqlite } from "./sqliteDriver";
 
 /** `items` exposes the stored strings to assertions. */
@@ -62,6 +63,10 @@ export function createFakeServices(overrides = {}) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     crashReports: createFakeCrashReports(),
+    files: createFakeFiles(),
+    photos: createFakePhotos(),
+    location: createFakeLocation(),
+    systemApps: createFakeSystemApps(),
     ...overrides,
   };
 }

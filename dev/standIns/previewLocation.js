@@ -1,0 +1,13 @@
+// A browser asks for the permission on the first request for a position, and has no location switch.
+export const previewLocation = {
+  isEnabled: async () => true,
+  requestPermission: () =>
+    new Promise((resolve) => {
+      const handleError = (error) => resolve(error.code === error.PERMISSION_DENIED ? "denied" : "granted");
+      navigator.geolocation.getCurrentPosition(() => resolve("granted"), handleError, { timeout: 0 });
+    }),
+  async watchPosition(listener) {
+    const watchId = navigator.geolocation.watchPosition(({ coords }) => listener(coords));
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
+};
