@@ -13,6 +13,7 @@ import { isActive } from "./statusChanges";
  * @property {string} dose A member of DOSES.
  * @property {"given" | "due" | "overdue" | "upcoming" | "notRecorded" | "noLongerPossible"} state
  * @property {{ days?: number, months?: number }} dueAge The schedule's age, by which a card groups its doses.
+ * @property {string} ageDate The day on which `dueAge` is reached.
  * @property {string} dueDate The earliest day that both the age and the gap after the previous dose allow.
  * @property {?string} givenDate Null for a dose that is not given, or given on an unknown date.
  * @property {?string} entryId The entry that records the dose.
@@ -26,6 +27,9 @@ const PENDING_STATES = [...DUE_STATES, "upcoming"];
 function addDuration(date, { days, months }) {
   return months === undefined ? addDays(date, days) : addMonths(date, months);
 }
+
+/** @param {CardDose} cardDose */
+export const isDoseDue = ({ state }) => DUE_STATES.includes(state);
 
 const isImmunization = (entry) => entry.kind === "health" && entry.data.type === "immunization" && isCounted(entry);
 
@@ -100,6 +104,7 @@ export function getVaccineCard(beneficiary, entries, today) {
       dose: rule.dose,
       state: given ? "given" : getMissingDoseState(rule, { previous, dueDate }, context),
       dueAge: rule.dueAge,
+      ageDate: addDuration(startDate, rule.dueAge),
       dueDate,
       givenDate: given?.givenDate ?? null,
       entryId: given?.entryId ?? null,
@@ -109,17 +114,33 @@ export function getVaccineCard(beneficiary, entries, today) {
   return [...card.values()];
 }
 
+function listActiveCards(beneficiaries, entries, today) {
+  const entriesByBeneficiaryId = groupBy(entries.filter(isImmunization), "beneficiaryId");
+  return beneficiaries
+    .filter((beneficiary) => isActive(beneficiary, today))
+    .map((beneficiary) => ({
+      beneficiary,
+      card: getVaccineCard(beneficiary, entriesByBeneficiaryId[beneficiary.id] ?? [], today),
+    }));
+}
+
 /** Returns `[{ beneficiary, doses, state, dueDate }]` for active people with due or overdue doses, overdue first. */
 export function listDueVaccines(beneficiaries, entries, today) {
-  const entriesByBeneficiaryId = groupBy(entries.filter(isImmunization), "beneficiaryId");
-  const rows = beneficiaries
-    .filter((beneficiary) => isActive(beneficiary, today))
-    .flatMap((beneficiary) => {
-      const card = getVaccineCard(beneficiary, entriesByBeneficiaryId[beneficiary.id] ?? [], today);
-      const doses = card.filter(({ state }) => DUE_STATES.includes(state));
-      if (doses.length === 0) return [];
-      const state = doses.some((dose) => dose.state === "overdue") ? "overdue" : "due";
-      return [{ beneficiary, doses, state, dueDate: min(doses.map((dose) => dose.dueDate)) }];
-    });
+  const rows = listActiveCards(beneficiaries, entries, today).flatMap(({ beneficiary, card }) => {
+    const doses = card.filter(isDoseDue);
+    if (doses.length === 0) return [];
+    const state = doses.some((dose) => dose.state === "overdue") ? "overdue" : "due";
+    return [{ beneficiary, doses, state, dueDate: min(doses.map((dose) => dose.dueDate)) }];
+  });
   return sortBy(rows, [({ state }) => state !== "overdue", "dueDate"]);
+}
+
+/** Returns whether `card` has doses from before registration that only the family's paper card can settle. */
+export function needsCardCopy(card) {
+  return card.some(({ state, isOptional }) => state === "notRecorded" && !isOptional);
+}
+
+export function listPeopleWithUncopiedCard(beneficiaries, entries, today) {
+  const cards = listActiveCards(beneficiaries, entries, today).filter(({ card }) => needsCardCopy(card));
+  return sortBy(cards, "beneficiary.name").map(({ beneficiary }) => beneficiary);
 }

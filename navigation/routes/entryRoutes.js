@@ -1,1 +1,3 @@
-export const entryRoutes = {};
+import VaccineCardCopyScreen from "../../screens/vaccines/VaccineCardCopyScreen";
+
+export const entryRoutes = { VaccineCardCopy: VaccineCardCopyScreen };

@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { deleteEntry, setEnteredInError } from "../../database/entryRepository";
+import { hasPermission } from "../../domain/permissions";
+import { useAction } from "../../hooks/useAction";
+import { useProfile } from "../../hooks/useSession";
+import { useSheets } from "../../hooks/useSheets";
+import { useToast } from "../../hooks/useToast";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { t } from "../../i18n";
+import { formatLongDate } from "../../utils/dateText";
+import { formatEntryTitle } from "../../utils/entryText";
+import ConfirmationSheet from "../ui/ConfirmationSheet";
+import Divider from "../ui/Divider";
+import Row from "../ui/Row";
+import EntrySheet, { FIELDS_BY_KIND } from "./EntrySheet";
+
+/** The menu of an entry's sheet; `onClose` closes that sheet. */
+export default function EntryActions({ entry, beneficiary, onClose }) {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const { database } = useWorkspace();
+  const { openSheet } = useSheets();
+  const { showToast } = useToast();
+  const names = { title: formatEntryTitle(entry), date: formatLongDate(entry.date), name: beneficiary.name };
+
+  const restoration = useAction(
+    async () => {
+      await setEnteredInError(database, entry.id, false);
+      showToast(t("entries.restored"));
+      onClose();
+    },
+    { onError: (message) => showToast(message, "error") },
+  );
+
+  function openCorrection() {
+    onClose();
+    openSheet(EntrySheet, { beneficiary, originalEntry: entry });
+  }
+
+  function openHistory() {
+    onClose();
+    navigation.navigate("RecordHistory", { collection: "entries", recordId: entry.id });
+  }
+
+  function confirmChange(textKey, icon, changeEntry) {
+    onClose();
+    openSheet(ConfirmationSheet, {
+      icon,
+      title: t(`${textKey}.title`),
+      message: t(`${textKey}.message`, names),
+      confirmLabel: t(`${textKey}.action`),
+      onConfirm: async () => {
+        await changeEntry();
+        showToast(t(`${textKey}.done`));
+      },
+    });
+  }
+
+  const confirmErrorMark = () =>
+    confirmChange("entries.errorMark", "close-circle-outline", () => setEnteredInError(database, entry.id, true));
+  const confirmDeletion = () =>
+    confirmChange("entries.deletion", "trash-outline", () => deleteEntry(database, entry.id));
+
+  return (
+    <View>
+      <Divider />
+      {!entry.isEnteredInError && entry.kind in FIELDS_BY_KIND && (
+        <Row icon="create-outline" title={t("entries.correct")} onPress={openCorrection} />
+      )}
+      {entry.isEnteredInError ? (
+        <Row icon="arrow-undo-outline" title={t("entries.restore")} onPress={() => restoration.run()} />
+      ) : (
+        <Row icon="close-circle-outline" title={t("entries.errorMark.action")} onPress={confirmErrorMark} />
+      )}
+      {hasPermission(profile, "viewHistory") && (
+        <Row icon="time-outline" title={t("entries.history")} onPress={openHistory} />
+      )}
+      {hasPermission(profile, "deleteRecords") && (
+        <Row icon="trash-outline" color="severe" title={t("entries.deletion.action")} onPress={confirmDeletion} />
+      )}
+    </View>
+  );
+}

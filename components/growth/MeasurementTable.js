@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useSheets } from "../../hooks/useSheets";
+import { t } from "../../i18n";
+import { sizes, spacing } from "../../theme";
+import { formatDate, formatLongDate } from "../../utils/dateText";
+import { formatEntrySummary } from "../../utils/entryText";
+import { formatDecimal } from "../../utils/growthText";
+import EntryDetailSheet from "../entries/EntryDetailSheet";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+const INITIAL_ROW_COUNT = 6;
+const COLUMNS = [
+  { field: "weightKg", unit: "kg" },
+  { field: "heightCm", unit: "cm" },
+  { field: "muacCm", unit: "cm" },
+];
+
+/** The child's `growthEntries` (oldest first) as a register page, newest at the top. */
+export default function MeasurementTable({ child, growthEntries }) {
+  const { openSheet } = useSheets();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleEntries = growthEntries.slice(isExpanded ? 0 : -INITIAL_ROW_COUNT).reverse();
+
+  return (
+    <Section
+      title={t("growth.measurements")}
+      actionLabel={visibleEntries.length < growthEntries.length && t("common.seeAll", { count: growthEntries.length })}
+      onAction={() => setIsExpanded(true)}
+    >
+      <RowGroup>
+        <View aria-hidden style={styles.row}>
+          <Text variant="small" color="secondaryText" style={styles.date}>
+            {t("common.date")}
+          </Text>
+          {COLUMNS.map(({ field, unit }) => (
+            <Text key={field} variant="small" color="secondaryText" align="right" style={styles.cell}>
+              {`${t(`entries.fields.${field}`)}\n${t(`common.units.${unit}`)}`}
+            </Text>
+          ))}
+        </View>
+        {visibleEntries.map((entry) => (
+          <Touchable
+            key={entry.id}
+            aria-label={`${formatLongDate(entry.date)}: ${formatEntrySummary(entry)}`}
+            onPress={() => openSheet(EntryDetailSheet, { beneficiary: child, entryId: entry.id })}
+            style={styles.row}
+          >
+            <Text variant="caption" style={styles.date}>
+              {formatDate(entry.date, "D MMM YYYY")}
+            </Text>
+            {COLUMNS.map(({ field }) => (
+              <Text key={field} variant="label" align="right" style={styles.cell}>
+                {entry.data[field] ? formatDecimal(entry.data[field]) : "–"}
+              </Text>
+            ))}
+          </Touchable>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  date: { flex: 1.6 },
+  cell: { flex: 1 },
+});

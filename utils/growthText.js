@@ -1,0 +1,27 @@
+import round from "lodash/round";
+
+import { t } from "../i18n";
+
+/** "8.0" or "3.25": at least one decimal, as in a growth register. */
+export function formatDecimal(value) {
+  return Number.isInteger(value) ? value.toFixed(1) : String(round(value, 2));
+}
+
+/** "8.0 kg"; `unit` is a key of common.units. */
+export function formatMeasurement(value, unit) {
+  return `${formatDecimal(value)}\u00a0${t(`common.units.${unit}`)}`;
+}
+
+/** "Z-score −2.31" or "11.0 cm" for a result of listEntryResults, or null when it has no number. */
+export function formatResultValue({ zScore, muacCm }) {
+  if (muacCm) return formatMeasurement(muacCm, "cm");
+  return Number.isFinite(zScore) ? t("growth.zScore", { zScore: zScore.toFixed(2).replace("-", "−") }) : null;
+}
+
+/** "Birth", "6 m", "2 y" */
+export function formatAgeTick(monthCount) {
+  if (monthCount === 0) return t("growth.axis.birth");
+  return monthCount % 12 === 0
+    ? t("growth.axis.years", { age: monthCount / 12 })
+    : t("growth.axis.months", { age: monthCount });
+}
