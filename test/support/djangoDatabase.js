@@ -3,40 +3,38 @@ import fs from "node:fs";
 import path from "node:path";
 import { PROJECT_DIRECTORY, SERVER_DIRECTORY, loadRecordSets, runDjangoCommand } from "../../dev/djangoProcess";
 import { generateSeed } from "../../dev/generator/seed";
-import { getToday } from "../../domain/calendar";
 import { getDatabaseUrl, withConnection } from "./postgres";
 
 // A test database is a copy of a migrated template database. Processes and checkouts that share a PostgreSQL server
-// also share templates: a template's name is a hash of its inputs, and an advisory lock on the name serializes access.
-// The comment of each database holds the time of its last use, so that later runs can drop abandoned ones.
+// also share templates: a template's name is a hash of its migrations and records, and an advisory lock on the name
+// serializes access. The comment of each database holds the time of its last use, so that later runs can drop
+// abandoned ones.
 
 const NAME_PREFIX = "bagiya_harness_";
 const MAINTENANCE_DATABASE = "postgres";
 const MAX_IDLE_MILLISECONDS = 60 * 60 * 1000;
-const SCHEMA_INPUT_PATHS = ["server/poetry.lock", "server/monitoring/builtin_template.json"];
-const SEED_INPUT_PATHS = ["dev/accounts.json", "dev/generator", "dev/django", "domain", "data"];
+const TEMPLATE_INPUT_PATHS = ["server/poetry.lock", "server/monitoring/builtin_template.json", "dev/django"];
 
 function listSourceFiles(entryPath) {
   if (!fs.statSync(entryPath).isDirectory()) return [entryPath];
   return fs
     .readdirSync(entryPath, { recursive: true })
-    .filter((fileName) => /\.(py|js|json)$/.test(fileName) && !fileName.startsWith("."))
+    .filter((fileName) => fileName.endsWith(".py"))
     .sort()
     .map((fileName) => path.join(entryPath, fileName));
 }
 
-function getTemplateName(isSeeded, today) {
+function getTemplateName(recordSets) {
   const migrationDirectories = fs
     .readdirSync(SERVER_DIRECTORY)
     .map((appName) => path.join(SERVER_DIRECTORY, appName, "migrations"))
     .filter((directory) => fs.existsSync(directory));
-  const relativePaths = isSeeded ? [...SCHEMA_INPUT_PATHS, ...SEED_INPUT_PATHS] : SCHEMA_INPUT_PATHS;
   const inputPaths = [
     ...migrationDirectories,
-    ...relativePaths.map((inputPath) => path.join(PROJECT_DIRECTORY, inputPath)),
+    ...TEMPLATE_INPUT_PATHS.map((inputPath) => path.join(PROJECT_DIRECTORY, inputPath)),
   ];
 
-  const hash = createHash("sha256").update(isSeeded ? today : "");
+  const hash = createHash("sha256").update(JSON.stringify(recordSets));
   for (const filePath of inputPaths.flatMap(listSourceFiles)) hash.update(fs.readFileSync(filePath));
   return `${NAME_PREFIX}template_${hash.digest("hex").slice(0, 16)}`;
 }
@@ -45,7 +43,7 @@ function markAsUsed(client, databaseName) {
   return client.query(`COMMENT ON DATABASE ${databaseName} IS '${new Date().toISOString()}'`);
 }
 
-async function buildTemplate(client, templateName, { isSeeded, today }) {
+async function buildTemplate(client, templateName, recordSets) {
   // The final name appears only when the template is complete, so an interrupted build is never copied.
   const partialName = `${templateName}_partial`;
   await client.query(`DROP DATABASE IF EXISTS ${partialName} WITH (FORCE)`);
@@ -53,7 +51,7 @@ async function buildTemplate(client, templateName, { isSeeded, today }) {
   await markAsUsed(client, partialName);
   const environment = { DATABASE_URL: getDatabaseUrl(partialName) };
   await runDjangoCommand(["migrate"], { environment });
-  if (isSeeded) await loadRecordSets(generateSeed({ today }), { environment });
+  if (recordSets.length > 0) await loadRecordSets(recordSets, { environment });
   await client.query(`ALTER DATABASE ${partialName} RENAME TO ${templateName}`);
 }
 
@@ -74,15 +72,15 @@ async function dropAbandonedDatabases(client) {
 
 /** Creates a migrated database, with the development seed if `isSeeded`, and returns its unique name. */
 export async function createDjangoDatabase({ isSeeded }) {
-  const today = getToday();
-  const templateName = getTemplateName(isSeeded, today);
+  const recordSets = isSeeded ? [...generateSeed()] : [];
+  const templateName = getTemplateName(recordSets);
   const databaseName = `${NAME_PREFIX}test_${randomBytes(8).toString("hex")}`;
 
   // Closing a connection releases its advisory locks.
   await withConnection(MAINTENANCE_DATABASE, async (client) => {
     await client.query("SELECT pg_advisory_lock(hashtext($1))", [templateName]);
     const { rowCount } = await client.query("SELECT FROM pg_database WHERE datname = $1", [templateName]);
-    if (rowCount === 0) await buildTemplate(client, templateName, { isSeeded, today });
+    if (rowCount === 0) await buildTemplate(client, templateName, recordSets);
     await markAsUsed(client, templateName);
     await client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
     await markAsUsed(client, databaseName);

@@ -10,7 +10,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 
 
 def connect(database_name: str) -> psycopg.Connection[Any]:
-    parameters = connection.get_connection_params() | {
+    parameters: dict[str, Any] = connection.get_connection_params() | {
         "dbname": database_name,
         "connect_timeout": CONNECT_TIMEOUT_SECONDS,
     }
