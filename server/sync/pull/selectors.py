@@ -3,6 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+import orjson
 from django.db import connection
 from django.db.models import Q, QuerySet, Value
 
@@ -26,7 +27,7 @@ OLDEST_TRANSACTION_SQL = """
 
 @dataclass(frozen=True)
 class Page:
-    changes: dict[str, list[dict[str, Any]]]
+    changes: dict[str, list[orjson.Fragment]]
     next_cursor: str | None
     pulled_at: str
 
@@ -49,16 +50,16 @@ def pull_page(
     changes = {}
     remaining_count = PAGE_SIZE
     for collection, rows in rows_by_collection.items():
-        records, last_change_time = read_records(collection, _order_rows(collection, rows), remaining_count)
+        records = read_records(collection, _order_rows(collection, rows), remaining_count)
         if records:
-            changes[collection.name] = records
+            changes[collection.name] = [orjson.Fragment(record_json) for record_json, _ in records]
         remaining_count -= len(records)
         if remaining_count == 0:
-            centre_id = None if collection.select_directory else records[-1]["centreId"]
-            last_position = Cursor(
-                scope_version, pulled_at, collection.name, centre_id, last_change_time.isoformat(), records[-1]["id"]
-            )
-            return Page(changes, encode_cursor(last_position), pulled_at)
+            record_json, change_time = records[-1]
+            last_record = orjson.loads(record_json)
+            centre_id = None if collection.select_directory else last_record["centreId"]
+            next_position = Cursor(scope_version, pulled_at, collection.name, centre_id, change_time, last_record["id"])
+            return Page(changes, encode_cursor(next_position), pulled_at)
     return Page(changes, None, pulled_at)
 
 
