@@ -35,7 +35,7 @@ def verify_credentials(identifier: str, password: str) -> User:
 
 
 def start_session(user: User) -> SessionTokens:
-    return _issue_tokens(user, str(DeviceSession.objects.create(user=user).id))
+    return issue_tokens(user, str(DeviceSession.objects.create(user=user).id))
 
 
 def refresh_session(encoded_token: str) -> SessionTokens:
@@ -44,7 +44,7 @@ def refresh_session(encoded_token: str) -> SessionTokens:
         token = RefreshToken(encoded_token)  # type: ignore[arg-type]
     except TokenError as error:
         raise AuthenticationFailed from error
-    return _issue_tokens(get_session_user(token), token[SESSION_ID_CLAIM])
+    return issue_tokens(get_session_user(token), token[SESSION_ID_CLAIM])
 
 
 def revoke_session(session_id: UUID | str) -> None:
@@ -63,7 +63,7 @@ def deactivate_user(user: User) -> None:
     revoke_sessions(user)
 
 
-def _issue_tokens(user: User, session_id: str) -> SessionTokens:
+def issue_tokens(user: User, session_id: str) -> SessionTokens:
     refresh_token = RefreshToken.for_user(user)
     refresh_token[SESSION_ID_CLAIM] = session_id
     return SessionTokens(str(refresh_token.access_token), str(refresh_token), user)

@@ -9,7 +9,7 @@ from rest_framework_simplejwt.tokens import Token
 
 from accounts.authentication import SESSION_ID_CLAIM
 from accounts.serializers import SessionSerializer
-from accounts.services import _issue_tokens
+from accounts.services import issue_tokens
 from accounts.views import PublicView
 from administration import passwords
 from administration.serializers import CodeRedemptionSerializer, IdentifierSerializer, PasswordChangeSerializer
@@ -57,4 +57,4 @@ class PasswordChangeView(APIView):
         user = get_scope(request).user
         session_id = cast(Token, request.auth)[SESSION_ID_CLAIM]
         passwords.change_password(user, session_id, **serializer.validated_data)
-        return Response(SessionSerializer(_issue_tokens(user, session_id)).data)
+        return Response(SessionSerializer(issue_tokens(user, session_id)).data)
