@@ -17,6 +17,8 @@ async function prepareDatabase() {
   console.log("Migrating the database...");
   await runDjangoCommand(["migrate"]);
   process.stdout.write(await loadRecordSets(generateSeed(), { isOnlyIfEmpty: true }));
+  // Development runs no Celery beat, which would refresh the summaries each day.
+  await runDjangoCommand(["refresh_summaries"]);
 }
 
 function startApiServer() {

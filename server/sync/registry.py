@@ -15,6 +15,9 @@ from monitoring.models import ChecklistTemplate, MonitoringRecord
 from monitoring.serializers import ChecklistTemplateSerializer, MonitoringRecordSerializer
 from regions.models import Region
 from regions.serializers import RegionSerializer
+from reports.models import CentreSummary
+from reports.selectors import select_summaries
+from reports.serializers import CentreSummarySerializer
 from sync.collection import Collection
 from sync.models import Conflict
 from sync.rules.beneficiaries import BeneficiaryRules
@@ -70,6 +73,7 @@ COLLECTIONS = [
         "users", User, UserSerializer, select_directory=select_user_directory, get_change_time=get_user_change_time
     ),
     Collection("conflicts", Conflict, ConflictSerializer, select_directory=select_conflicts),
+    Collection("centreSummaries", CentreSummary, CentreSummarySerializer, select_directory=select_summaries),
     Collection("beneficiaries", Beneficiary, BeneficiarySerializer, rules_class=BeneficiaryRules),
     Collection("entries", Entry, EntrySerializer, rules_class=EntryRules),
     Collection("homeVisits", HomeVisit, HomeVisitSerializer, rules_class=HomeVisitRules),

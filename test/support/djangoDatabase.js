@@ -13,7 +13,12 @@ import { getDatabaseUrl, withConnection } from "./postgres";
 const NAME_PREFIX = "bagiya_harness_";
 const MAINTENANCE_DATABASE = "postgres";
 const MAX_IDLE_MILLISECONDS = 60 * 60 * 1000;
-const TEMPLATE_INPUT_PATHS = ["server/poetry.lock", "server/monitoring/builtin_template.json", "dev/django"];
+const TEMPLATE_INPUT_PATHS = [
+  "server/poetry.lock",
+  "server/monitoring/builtin_template.json",
+  "server/reports",
+  "dev/django",
+];
 
 function listSourceFiles(entryPath) {
   if (!fs.statSync(entryPath).isDirectory()) return [entryPath];
@@ -51,7 +56,10 @@ async function buildTemplate(client, templateName, recordSets) {
   await markAsUsed(client, partialName);
   const environment = { DATABASE_URL: getDatabaseUrl(partialName) };
   await runDjangoCommand(["migrate"], { environment });
-  if (recordSets.length > 0) await loadRecordSets(recordSets, { environment });
+  if (recordSets.length > 0) {
+    await loadRecordSets(recordSets, { environment });
+    await runDjangoCommand(["refresh_summaries"], { environment });
+  }
   await client.query(`ALTER DATABASE ${partialName} RENAME TO ${templateName}`);
 }
 

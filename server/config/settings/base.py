@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "beneficiaries",
     "visits",
     "monitoring",
+    "reports",
     "sync",
     "administration",
     "history",
@@ -81,6 +82,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "apply-automatic-status-changes": {
         "task": "beneficiaries.tasks.apply_automatic_status_changes",
         "schedule": crontab(hour=0, minute=5),
+    },
+    "refresh-outdated-summaries": {
+        "task": "reports.tasks.refresh_outdated_summaries",
+        "schedule": crontab(minute="*/15"),
     },
     "delete-expired-conflicts": {
         "task": "sync.tasks.delete_expired_conflicts",
