@@ -1053,6 +1053,50 @@ components:
       - id
       - payload
       - updatedAt
+    CentreSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        deleted:
+          type: boolean
+          default: false
+        centreId:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        figures:
+          type: object
+          additionalProperties:
+            type: object
+            additionalProperties:
+              type: number
+              format: double
+          description: Numbers by group and name. A figure that is zero is omitted.
+        latestScore:
+          type: number
+          format: double
+          nullable: true
+        latestInspectionDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - centreId
+      - figures
+      - id
+      - latestInspectionDate
+      - latestScore
+      - month
+      - updatedAt
     Change:
       oneOf:
       - $ref: '#/components/schemas/RegionChange'
@@ -2196,6 +2240,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Conflict'
+        centreSummaries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CentreSummary'
         beneficiaries:
           type: array
           items:

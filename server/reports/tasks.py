@@ -17,7 +17,7 @@ def _get_queued_key(centre_id: UUID | str) -> str:
     return f"summary-refresh-queued:{centre_id}"
 
 
-def queue_summary_refreshes(centre_ids: Iterable[UUID], delay_seconds: int | None = None) -> None:
+def queue_summary_refreshes(centre_ids: Iterable[UUID], delay_seconds: int = 0) -> None:
     """Queue a job for each centre that has none waiting."""
     for centre_id in centre_ids:
         if cache.add(_get_queued_key(centre_id), True, QUEUED_TIMEOUT_SECONDS):
