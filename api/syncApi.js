@@ -27,3 +27,8 @@ export async function requestPullPage(apiClient, { since, centreIds, recordsOnly
   if (!data?.changes || !data.profile || !data.pulledAt) throw createContractError("GET /sync/pull");
   return data;
 }
+
+/** @param {Schemas["ZScoreUpdate"][]} updates */
+export async function requestZScoreUpdates(apiClient, updates, signal) {
+  await apiClient.post("/sync/z-scores", { updates }, { signal, timeout: SYNC_TIMEOUT_MS });
+}

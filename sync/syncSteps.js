@@ -1,4 +1,5 @@
 import { removeUnusedPhotos } from "./photoFiles";
+import { repairZScores } from "./repairZScores";
 import { uploadPhotos } from "./uploadPhotos";
 
 /**
@@ -17,4 +18,4 @@ export const DERIVATIONS = [];
  *
  * @type {((context: { database: object, apiClient: object, services: object, signal: AbortSignal }) => Promise<void>)[]}
  */
-export const BACKGROUND_TASKS = [removeUnusedPhotos, uploadPhotos];
+export const BACKGROUND_TASKS = [repairZScores, removeUnusedPhotos, uploadPhotos];

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { deleteEntry, setEnteredInError } from "../../database/entryRepository";
@@ -18,7 +17,6 @@ import EntrySheet, { FIELDS_BY_KIND } from "./EntrySheet";
 
 /** The menu of an entry's sheet; `onClose` closes that sheet. */
 export default function EntryActions({ entry, beneficiary, onClose }) {
-  const navigation = useNavigation();
   const profile = useProfile();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
@@ -37,11 +35,6 @@ export default function EntryActions({ entry, beneficiary, onClose }) {
   function openCorrection() {
     onClose();
     openSheet(EntrySheet, { beneficiary, originalEntry: entry });
-  }
-
-  function openHistory() {
-    onClose();
-    navigation.navigate("RecordHistory", { collection: "entries", recordId: entry.id });
   }
 
   function confirmChange(textKey, icon, changeEntry) {
@@ -73,9 +66,6 @@ export default function EntryActions({ entry, beneficiary, onClose }) {
         <Row icon="arrow-undo-outline" title={t("entries.restore")} onPress={() => restoration.run()} />
       ) : (
         <Row icon="close-circle-outline" title={t("entries.errorMark.action")} onPress={confirmErrorMark} />
-      )}
-      {hasPermission(profile, "viewHistory") && (
-        <Row icon="time-outline" title={t("entries.history")} onPress={openHistory} />
       )}
       {hasPermission(profile, "deleteRecords") && (
         <Row icon="trash-outline" color="severe" title={t("entries.deletion.action")} onPress={confirmDeletion} />

@@ -11,6 +11,7 @@ import { createMediaRoutes } from "./mediaRoutes";
 import { pullChanges } from "./pull";
 import { pushChanges } from "./push";
 import { createStore } from "./store";
+import { updateZScores } from "./zScores";
 
 const MAX_CHANGE_COUNT = 500;
 
@@ -26,6 +27,11 @@ function createApp(store, mediaDirectory) {
     response.json(pushChanges(store, request.user, request.body));
   });
   app.get("/sync/pull", (request, response) => response.json(pullChanges(store, request.user, request.query)));
+  app.post("/sync/z-scores", (request, response) => {
+    if (!Array.isArray(request.body?.updates)) return response.status(400).json({ code: "invalid" });
+    updateZScores(store, request.user, request.body.updates);
+    response.status(204).end();
+  });
   app.use(createMediaRoutes(store, mediaDirectory));
 
   // The JSON parser's errors carry a 4xx status.

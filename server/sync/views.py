@@ -13,6 +13,8 @@ from sync.pull.selectors import pull_page
 from sync.push.services import push_changes
 from sync.schema_serializers import PullResponseSerializer, PushRequestSerializer, PushResponseSerializer
 from sync.serializers import PullQuerySerializer, PushSerializer
+from sync.z_score_serializers import ZScoreRequestSerializer
+from sync.z_scores import update_z_scores
 
 
 class PushView(APIView):
@@ -50,3 +52,17 @@ class PullView(APIView):
             "profile": ProfileSerializer(scope.user).data,
         }
         return Response(body, headers={"Cache-Control": "no-store"})
+
+
+class ZScoreView(APIView):
+    @extend_schema(
+        operation_id="updateZScores",
+        request=ZScoreRequestSerializer,
+        responses={204: None, **describe_errors(400, 401)},
+    )
+    def post(self, request: Request) -> Response:
+        """Store up to 500 recomputed z-scores. An update from outdated inputs, or out of scope, is ignored."""
+        serializer = ZScoreRequestSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        update_z_scores(get_scope(request), serializer.validated_data["updates"])
+        return Response(status=204)

@@ -38,5 +38,6 @@ export function createAcceptingHandlers() {
     "/auth/logout": () => ({ status: 204, data: "" }),
     "/sync/push": acceptChanges,
     "/sync/pull": () => buildPullReply(),
+    "/sync/z-scores": () => ({ status: 204, data: "" }),
   };
 }

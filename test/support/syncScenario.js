@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { addDays, getToday } from "../../domain/calendar";
+import { applyGrowthResults } from "../../domain/growth";
 import { createSignedInDevice } from "./device";
 import { startDjangoServer } from "./djangoServer";
 import { buildChild, buildGrowthEntry } from "./factories";
@@ -29,7 +30,7 @@ export function setUpSyncScenario() {
 
     buildEntry(child, overrides) {
       const fields = { beneficiaryId: child.id, centreId: child.centreId, date: getToday() };
-      return buildGrowthEntry({ id: randomUUID(), ...fields, ...overrides });
+      return applyGrowthResults(buildGrowthEntry({ id: randomUUID(), ...fields, ...overrides }), child);
     },
 
     /** Stores a child on the server, last edited a day ago. */

@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from beneficiaries.models import Beneficiary, Entry
@@ -45,10 +45,17 @@ class BeneficiaryRecordRules(CentreRecordRules[BeneficiaryRecordT]):
             raise InvalidError({"beneficiaryId": ["immutable"]})
 
 
+def get_entered_content(entry: Entry) -> tuple[Any, ...]:
+    return entry.kind, entry.date, {key: value for key, value in entry.data.items() if key != "zScores"}
+
+
 class EntryRules(BeneficiaryRecordRules[Entry]):
     def prepare(self, pushed: Entry, stored: Entry | None) -> None:
         beneficiary = self.beneficiaries[pushed.beneficiary_id]
-        if stored is None or (pushed.kind, pushed.date, pushed.data) != (stored.kind, stored.date, stored.data):
+        if stored and get_entered_content(pushed) == get_entered_content(stored):
+            # The stored z-scores may have been recomputed since the device pulled, which is no difference of content.
+            pushed.data = stored.data
+        else:
             validate_entry(pushed, beneficiary)
         pushed.centre_id = beneficiary.centre_id
         pushed.nutrition_status = get_nutrition_status(beneficiary.dob, pushed.date, pushed.data.get("muacCm"))
