@@ -392,6 +392,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /sync/z-scores:
+    post:
+      operationId: updateZScores
+      description: Store up to 500 recomputed z-scores. An update from outdated inputs,
+        or out of scope, is ignored.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ZScoreRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /users:
     post:
       operationId: inviteUser
@@ -2537,6 +2567,45 @@ components:
       - phone
       - regionId
       - role
+    ZScoreRequest:
+      type: object
+      properties:
+        updates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZScoreUpdate'
+          maxItems: 500
+      required:
+      - updates
+    ZScoreUpdate:
+      type: object
+      description: An entry's scores, with the entry version and the beneficiary's
+        fields that they were computed from.
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        dob:
+          type: string
+          format: date
+        sex:
+          enum:
+          - female
+          - male
+          - null
+          type: string
+          nullable: true
+        zScores:
+          $ref: '#/components/schemas/ZScores'
+      required:
+      - dob
+      - id
+      - sex
+      - updatedAt
+      - zScores
     ZScores:
       type: object
       properties:
