@@ -1,7 +1,8 @@
+import { shiftMonth } from "../domain/calendar";
 import { ENTRY_KINDS } from "../domain/enums";
 import { buildCentreSummary } from "../domain/summary/centreSummary";
 import { sumFigures } from "../domain/summary/figures";
-import { getPeriod } from "../domain/summary/period";
+import { REPORT_MONTH_COUNT, getPeriod } from "../domain/summary/period";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { listRecords } from "./recordRepository";
@@ -92,4 +93,14 @@ export async function listSummaries(database, { centreIds, months, today }) {
     );
   }
   return summariesByMonth.flat();
+}
+
+/**
+ * Deletes the summaries that the server has dropped, which a pull does not report. The cutoff follows the newest
+ * summary rather than the device clock, so that a wrong clock deletes nothing.
+ */
+export async function deleteExpiredSummaries({ database }) {
+  const [{ newestMonth }] = await database.query("SELECT max(month) AS newestMonth FROM centre_summaries");
+  if (newestMonth === null) return;
+  await database.run("DELETE FROM centre_summaries WHERE month <= ?", [shiftMonth(newestMonth, -REPORT_MONTH_COUNT)]);
 }

@@ -1,47 +1,28 @@
 import groupBy from "lodash/groupBy";
 
-import { classifyZScore, getNutritionStatus, isInMuacAgeRange, isInZScoreAgeRange } from "../growth";
+import { assessGrowthEntry, isInMuacAgeRange, isInZScoreAgeRange } from "../growth";
 import { classifyAnaemia } from "../pregnancy";
 import { listEntriesOfKind } from "../records";
 
-// The stored z-scores are read, not recomputed, because the server has no WHO tables and must give the same figures.
+// `field` names the indicator's level in the result of assessGrowthEntry. Stunting is chronic, so it is never urgent.
 const INDICATORS = [
-  {
-    name: "muac",
-    isUrgent: true,
-    isInAgeRange: isInMuacAgeRange,
-    classify: ({ date, data }, dob) => getNutritionStatus({ dob, date, muacCm: data.muacCm }),
-  },
-  {
-    name: "underweight",
-    isUrgent: true,
-    isInAgeRange: isInZScoreAgeRange,
-    classify: ({ data }) => classifyZScore(data.zScores?.weightForAge),
-  },
-  {
-    name: "stunting",
-    isUrgent: false,
-    isInAgeRange: isInZScoreAgeRange,
-    classify: ({ data }) => classifyZScore(data.zScores?.heightForAge),
-  },
-  {
-    name: "wasting",
-    isUrgent: true,
-    isInAgeRange: isInZScoreAgeRange,
-    classify: ({ date, data }, dob) =>
-      data.hasOedema && isInZScoreAgeRange(dob, date) ? "severe" : classifyZScore(data.zScores?.weightForHeight),
-  },
+  { name: "muac", field: "nutritionStatus", isInAgeRange: isInMuacAgeRange, isUrgent: true },
+  { name: "underweight", field: "underweight", isInAgeRange: isInZScoreAgeRange, isUrgent: true },
+  { name: "stunting", field: "stunting", isInAgeRange: isInZScoreAgeRange, isUrgent: false },
+  { name: "wasting", field: "wasting", isInAgeRange: isInZScoreAgeRange, isUrgent: true },
 ];
 
 function groupNewestFirst(entries, kind) {
   return groupBy(listEntriesOfKind(entries, kind).reverse(), "beneficiaryId");
 }
 
-function countChild(tally, { id, dob }, newestEntries, endDate) {
+function countChild(tally, child, newestEntries, endDate) {
+  const { id, dob } = child;
+  const assessments = newestEntries.map((entry) => assessGrowthEntry(entry, child));
   tally.add(newestEntries.length > 0 ? "growth.measured" : "growth.notMeasured", id);
-  let isSevere = newestEntries[0]?.data.hasOedema === true;
-  for (const { name, isUrgent, isInAgeRange, classify } of INDICATORS) {
-    const level = newestEntries.map((entry) => classify(entry, dob)).find(Boolean);
+  let isSevere = assessments[0]?.hasOedema ?? false;
+  for (const { name, field, isInAgeRange, isUrgent } of INDICATORS) {
+    const level = assessments.map((assessment) => assessment[field]).find(Boolean);
     const result = level ?? (isInAgeRange(dob, endDate) ? "notMeasured" : "outsideAgeRange");
     tally.add(`${name}.${result}`, id);
     if (isUrgent && level === "severe") isSevere = true;

@@ -1,0 +1,73 @@
+import keyBy from "lodash/keyBy";
+import sortBy from "lodash/sortBy";
+
+import { buildRegionTree } from "../domain/regionTree";
+import { filterCentres, findCommonRegion, listAreas, listFilterRegions } from "../domain/summary/areas";
+import { listFigurePeople } from "../domain/summary/centreSummary";
+import { sumFigures } from "../domain/summary/figures";
+import { getPeriod } from "../domain/summary/period";
+import { listRecords } from "./recordRepository";
+import { SUMMARY_TABLES, listSummaries, loadCentreRecords } from "./summaryRepository";
+
+/**
+ * @typedef {object} Report
+ * @property {import("../domain/summary/areas").ReportScope} scope
+ * @property {?string} name The centre or region that the report covers; null for centres without a common region.
+ * @property {?object} centre Set if the report covers exactly one centre.
+ * @property {string} month
+ * @property {string} endDate The day that the figures are as of.
+ * @property {string} today
+ * @property {import("../domain/summary/figures").Figures} figures The sum over `summaries`.
+ * @property {object[]} summaries The Summary of each centre, with its `centre`, by centre name.
+ * @property {{ scope: object, name: string, centreIds: string[], figures: object }[]} areas The next drill-down level.
+ * @property {number} unavailableCount The centres whose summary has not reached the phone.
+ */
+
+export const REPORT_TABLES = [...SUMMARY_TABLES, "regions"];
+
+const sortByName = (records) => sortBy(records, ({ name }) => name.toLowerCase());
+
+/** Returns the `centres` of `scope`, by name, and the region `tree`. */
+export async function loadScopeCentres(database, scope) {
+  const tree = buildRegionTree(await listRecords(database, "regions"));
+  const centres = await listRecords(database, "centres", { id: scope.centreId });
+  return { tree, centres: sortByName(filterCentres(centres, tree, scope)) };
+}
+
+/** @returns {Promise<Report>} */
+export async function getReport(database, { scope, month, today }) {
+  const { centres, tree } = await loadScopeCentres(database, scope);
+  const centreIds = centres.map(({ id }) => id);
+  const summaries = await listSummaries(database, { centreIds, months: [month], today });
+  const summariesByCentreId = keyBy(summaries, "centreId");
+  const areas = listAreas(centres, tree).map((area) => ({
+    ...area,
+    figures: sumFigures(area.centreIds.map((id) => summariesByCentreId[id].figures)),
+  }));
+  const centre = centres.length === 1 ? centres[0] : null;
+
+  return {
+    scope,
+    name: (tree.regionsById[scope.regionId] ?? centre ?? findCommonRegion(centres, tree))?.name ?? null,
+    centre,
+    month,
+    endDate: getPeriod(month, today).endDate,
+    today,
+    figures: sumFigures(areas.map(({ figures }) => figures)),
+    summaries: summaries.map((summary, index) => ({ ...summary, centre: centres[index] })),
+    areas,
+    unavailableCount: summaries.filter(({ isAvailable }) => !isAvailable).length,
+  };
+}
+
+/** Returns the `regions` and `centres` that a report can be narrowed to, and the region `tree`. */
+export async function listReportScopes(database) {
+  const { centres, tree } = await loadScopeCentres(database, {});
+  return { tree, centres, regions: listFilterRegions(centres, tree) };
+}
+
+/** Returns the `[{ beneficiary, amount }]` behind the figure at `path` of a held centre, by name. */
+export async function listCentreFigurePeople(database, { centreId, path, month, today }) {
+  const records = await loadCentreRecords(database, { centreId, month, today });
+  return sortBy(listFigurePeople(records, { path, month, today }), ({ beneficiary }) => beneficiary.name.toLowerCase());
+}

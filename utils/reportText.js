@@ -1,0 +1,51 @@
+import round from "lodash/round";
+
+import { METRICS } from "../domain/summary/metrics";
+import { t } from "../i18n";
+import { formatMonth } from "./dateText";
+import { formatEnum } from "./enumText";
+import { formatCount, joinParts } from "./text";
+
+const NO_VALUE = "–";
+const LAKH = 100_000;
+
+/** "1,240" or "12.5"; a dash for null. */
+export function formatAmount(amount) {
+  if (amount === null) return NO_VALUE;
+  const [integerDigits, decimalDigit] = String(round(amount, 1)).split(".");
+  return decimalDigit ? `${formatCount(integerDigits)}.${decimalDigit}` : formatCount(integerDigits);
+}
+
+/** "75%"; a dash for null. A share near either end keeps a decimal, so that a few cases never read as none or all. */
+export function formatPercentage(percentage) {
+  if (percentage === null) return NO_VALUE;
+  const isNearEnd = percentage < 1 || percentage > 99;
+  return `${round(percentage, isNearEnd ? 1 : 0)}%`;
+}
+
+/** Formats a value of METRICS[metricName], short enough to stand above a bar. */
+export function formatMetricValue(metricName, value) {
+  if (METRICS[metricName].isPercentage) return formatPercentage(value);
+  return value >= LAKH ? t("reports.lakhs", { amount: round(value / LAKH, 1) }) : formatAmount(value);
+}
+
+/** Names the figure at `path` within its group: "Severe" for "muac.severe". */
+export function formatFigureName(path) {
+  const [group, name] = path.split(".");
+  return group === "doses" ? formatEnum("dose", name) : t(`reports.figures.${path}`);
+}
+
+export function formatReportName({ name }) {
+  return name ?? t("reports.allCentres");
+}
+
+/** "Rampur 2 · January 2027" */
+export function describeReport(report) {
+  return joinParts(formatReportName(report), formatMonth(report.month));
+}
+
+/** Words an Assessment of domain/summary/ranking.js: "2 severe children", "Never inspected". */
+export function formatAssessment({ criterion, value }) {
+  if (value === Infinity) return t(`reports.ranking.never.${criterion}`);
+  return t(`reports.ranking.results.${criterion}`, { count: value, percentage: formatPercentage(value) });
+}
