@@ -16,10 +16,10 @@ export const NEWBORN_WINDOWS = [
   { dueDay: 21, firstDay: 20, lastDay: 26 },
   { dueDay: 28, firstDay: 27, lastDay: 42 },
 ];
-const NEWBORN_PERIOD_DAYS = 42;
+export const NEWBORN_PERIOD_DAYS = 42;
 
 /** An older sibling links to the same mother, so the dates decide whether `child` belongs to her delivery. */
-function isBornOfDelivery(child, mother) {
+export function isBornOfDelivery(child, mother) {
   return hasLiveBirth(mother) && Math.abs(countDays(mother.deliveryDate, child.dob)) <= NEWBORN_PERIOD_DAYS;
 }
 

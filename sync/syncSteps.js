@@ -1,3 +1,4 @@
+import { deriveStatusChanges } from "../database/beneficiaryRepository";
 import { removeUnusedPhotos } from "./photoFiles";
 import { repairZScores } from "./repairZScores";
 import { uploadPhotos } from "./uploadPhotos";
@@ -10,7 +11,7 @@ import { uploadPhotos } from "./uploadPhotos";
  * @type {{ name: string, dependsOnDate: boolean,
  *   run: (context: { database: object, centreId: string, today: string }) => Promise<void> }[]}
  */
-export const DERIVATIONS = [];
+export const DERIVATIONS = [{ name: "statusChanges", dependsOnDate: true, run: deriveStatusChanges }];
 
 /**
  * Transfers and clean-up that follow each complete sync, in order. They never delay the next sync of records.

@@ -1,6 +1,7 @@
 import { getAge } from "../../domain/age";
 import { getToday } from "../../domain/calendar";
 import { hasLiveBirth } from "../../domain/pregnancy";
+import RecordPhoto from "../photos/RecordPhoto";
 import PictureTile from "../ui/PictureTile";
 
 export const TILE_BY_TYPE = {
@@ -19,6 +20,8 @@ function getTile(beneficiary) {
   return TILE_BY_TYPE[type] ?? WOMAN_TILE;
 }
 
-export default function BeneficiaryAvatar({ beneficiary, size = 48 }) {
-  return <PictureTile {...getTile(beneficiary)} size={size} />;
+/** The photo of `beneficiary`, else a picture of her type. With `canOpen` a tap shows the photo in full. */
+export default function BeneficiaryAvatar({ beneficiary, size = 48, canOpen = false }) {
+  const tile = <PictureTile {...getTile(beneficiary)} size={size} />;
+  return <RecordPhoto photoKey={beneficiary.photoKey} size={size} fallback={tile} canOpen={canOpen} />;
 }

@@ -1,4 +1,6 @@
+import BeneficiarySearchButton from "../../components/home/BeneficiarySearchButton";
 import HomeHeader from "../../components/home/HomeHeader";
+import NeedsAttentionSection from "../../components/home/NeedsAttentionSection";
 import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
 
@@ -9,11 +11,11 @@ export default function HomeScreen() {
         <HomeHeader />
         {/* notices */}
 
-        {/* search */}
+        <BeneficiarySearchButton />
 
         {/* region overview */}
 
-        {/* needs attention */}
+        <NeedsAttentionSection />
 
         {/* visits due */}
 

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import { t } from "../../i18n";
+import { spacing } from "../../theme";
+import { formatEnum } from "../../utils/enumText";
+import Badge from "../ui/Badge";
+import Icon from "../ui/Icon";
+
+const ICON_BY_SYNC_STATUS = {
+  pending: { name: "cloud-upload-outline", color: "moderate" },
+  refused: { name: "cloud-offline-outline", color: "severe" },
+};
+
+function getBadge({ type, status }, risk) {
+  if (status !== "active") return { label: formatEnum("beneficiaryStatus", status) };
+  if (!risk) return null;
+  // Anaemia is the only finding of a woman that is abnormal without being severe.
+  const isAnaemic = type !== "child" && risk.status === "moderate";
+  return {
+    tone: risk.status,
+    label: isAnaemic ? t("beneficiaries.anaemia") : formatEnum("nutritionStatus", risk.status),
+  };
+}
+
+/** The end of a list row: the status or risk as a word, and an icon while the record is unsynced. */
+export default function BeneficiaryStatusMarks({ beneficiary, risk, syncStatus }) {
+  const badge = getBadge(beneficiary, risk);
+
+  return (
+    <View style={styles.marks}>
+      {badge && <Badge {...badge} />}
+      {syncStatus && (
+        <View accessible role="img" aria-label={t(`beneficiaries.syncStatus.${syncStatus}`)}>
+          <Icon {...ICON_BY_SYNC_STATUS[syncStatus]} />
+        </View>
+      )}
+      {!badge && !syncStatus && <Icon name="chevron-forward" size={20} color="secondaryText" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { alignItems: "flex-end", gap: spacing.xs },
+});

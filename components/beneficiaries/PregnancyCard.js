@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+
+import { countDays } from "../../domain/calendar";
+import { getExpectedDeliveryDate, getPregnancyWeek, PREGNANCY_DAYS } from "../../domain/pregnancy";
+import { t } from "../../i18n";
+import { spacing } from "../../theme";
+import { formatFinding } from "../../utils/beneficiaryText";
+import { formatShortDate } from "../../utils/dateText";
+import Badge from "../ui/Badge";
+import Card from "../ui/Card";
+import ProgressBar from "../ui/ProgressBar";
+import Text from "../ui/Text";
+import TextLink from "../ui/TextLink";
+
+const TONE_BY_LEVEL = { normal: "normal", mild: "moderate", moderate: "moderate", severe: "severe" };
+
+function formatResult(finding) {
+  const { reason, level, values } = finding;
+  return level === "normal" ? t(`beneficiaries.pregnancy.normalResults.${reason}`, values) : formatFinding(finding);
+}
+
+/** The progress of a pregnancy and the latest anaemia and blood pressure `findings`. */
+export default function PregnancyCard({ lmpDate, findings, today, onRecordDelivery }) {
+  const expectedDate = getExpectedDeliveryDate(lmpDate);
+  const isLate = expectedDate < today;
+  const weekText = t("beneficiaries.pregnancy.week", { week: getPregnancyWeek(lmpDate, today) });
+
+  return (
+    <Card>
+      <View style={styles.line}>
+        <Text variant="subheading">{weekText}</Text>
+        <Text variant="caption" color={isLate ? "moderate" : "secondaryText"}>
+          {t(`beneficiaries.pregnancy.${isLate ? "wasDue" : "due"}`, { date: formatShortDate(expectedDate, today) })}
+        </Text>
+      </View>
+      <ProgressBar label={weekText} value={countDays(lmpDate, today)} total={PREGNANCY_DAYS} />
+      <View style={styles.line}>
+        {findings.map((finding) => (
+          <Badge key={finding.reason} tone={TONE_BY_LEVEL[finding.level]} label={formatResult(finding)} />
+        ))}
+        {findings.length === 0 && <Badge label={t("beneficiaries.pregnancy.noCheck")} />}
+        <TextLink label={t("beneficiaries.delivery.title")} onPress={onRecordDelivery} style={styles.action} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  action: { marginLeft: "auto" },
+});

@@ -1,0 +1,80 @@
+import keyBy from "lodash/keyBy";
+import sortBy from "lodash/sortBy";
+import uniq from "lodash/uniq";
+
+import { buildSearchKeys, searchRows } from "../domain/beneficiarySearch";
+import { applyStatusChanges } from "../domain/statusChanges";
+import { listCentreBeneficiaries } from "./beneficiaryRepository";
+import { getCachedCentreValues } from "./centreCache";
+import { listDownloadedCentreIds } from "./centreDownloadRepository";
+import { getRisksByBeneficiaryId } from "./centreOverviewRepository";
+import { getSyncStatuses } from "./queueRepository";
+import { listRecords } from "./recordRepository";
+
+export const LIST_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries", "sync_queue"];
+const MAX_SEARCH_RESULT_COUNT = 50;
+
+async function buildRows(database, beneficiaries, today) {
+  const centreIds = uniq(beneficiaries.map(({ centreId }) => centreId));
+  const risksById = await getRisksByBeneficiaryId(database, { centreIds, today });
+  const syncStatuses = await getSyncStatuses(database);
+  return beneficiaries.map((beneficiary) => ({
+    id: beneficiary.id,
+    beneficiary,
+    risk: risksById[beneficiary.id] ?? null,
+    syncStatus: syncStatuses.get(beneficiary.id) ?? null,
+  }));
+}
+
+/** Returns `{ id, beneficiary, risk, syncStatus }` and the search keys of each beneficiary of the centre. */
+export async function getBeneficiaryList(database, { centreId, today }) {
+  const beneficiaries = await listCentreBeneficiaries(database, { centreId, today });
+  const searchKeys = buildSearchKeys(beneficiaries);
+  const rows = await buildRows(database, beneficiaries, today);
+  return rows.map((row, index) => ({ ...row, ...searchKeys[index] }));
+}
+
+async function buildSearchIndex(database, centreId, today) {
+  const beneficiaries = await listCentreBeneficiaries(database, { centreId, today });
+  return buildSearchKeys(beneficiaries).map((searchKeys, index) => ({
+    ...searchKeys,
+    id: beneficiaries[index].id,
+    isActive: beneficiaries[index].status === "active",
+  }));
+}
+
+/**
+ * Searches every centre that the phone holds. Returns `matchCount`, the best matches as `rows` with their `centre`,
+ * and the `centreCount` searched. A blank `searchText` matches nobody, but still fills the index.
+ */
+export async function searchBeneficiaries(database, { searchText, today }) {
+  const centreIds = await listDownloadedCentreIds(database);
+  const indexByCentreId = await getCachedCentreValues(
+    database,
+    { centreIds, name: "searchIndex", cacheKey: today },
+    (centreId) => buildSearchIndex(database, centreId, today),
+  );
+  const isSearchBlank = searchText.trim() === "";
+  const matches = isSearchBlank ? [] : searchRows([...indexByCentreId.values()].flat(), searchText);
+  const bestIds = sortBy(matches, ({ isActive }) => !isActive)
+    .slice(0, MAX_SEARCH_RESULT_COUNT)
+    .map(({ id }) => id);
+
+  const records = await listRecords(database, "beneficiaries", { id: bestIds });
+  const beneficiaries = sortBy(records, ({ id }) => bestIds.indexOf(id)).map((record) =>
+    applyStatusChanges(record, today),
+  );
+  const rows = await buildRows(database, beneficiaries, today);
+  const centresById = keyBy(await listRecords(database, "centres", { id: centreIds }), "id");
+  return {
+    rows: rows.map((row) => ({ ...row, centre: centresById[row.beneficiary.centreId] })),
+    isSearchBlank,
+    matchCount: matches.length,
+    centreCount: centreIds.length,
+  };
+}
+
+export async function hasAnyBeneficiary(database) {
+  const rows = await database.query("SELECT 1 FROM beneficiaries WHERE deleted = 0 LIMIT 1");
+  return rows.length > 0;
+}

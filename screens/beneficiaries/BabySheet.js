@@ -1,0 +1,103 @@
+import mapKeys from "lodash/mapKeys";
+import { Fragment } from "react";
+
+import NewbornSchedule from "../../components/beneficiaries/NewbornSchedule";
+import Button from "../../components/ui/Button";
+import FormSheet from "../../components/ui/FormSheet";
+import SegmentedField from "../../components/ui/SegmentedField";
+import TextField from "../../components/ui/TextField";
+import TextLink from "../../components/ui/TextLink";
+import { getBeneficiaryProfile, PROFILE_TABLES, registerBeneficiaries } from "../../database/beneficiaryRepository";
+import { getBabyPrefill } from "../../domain/enrolment";
+import { SEXES } from "../../domain/enums";
+import { normalizeText } from "../../domain/normalization";
+import { validateRecord } from "../../domain/validation";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useToast } from "../../hooks/useToast";
+import { useToday } from "../../hooks/useToday";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { t } from "../../i18n";
+import { formatShortDate } from "../../utils/dateText";
+import { getEnumOptions } from "../../utils/enumText";
+
+const MAX_BABY_COUNT = 3;
+
+/** Registers the babies of the delivery of `mother`, of whom `registeredCount` already have a record. */
+export default function BabySheet({ mother, registeredCount, onClose }) {
+  const { database } = useWorkspace();
+  const { showToast } = useToast();
+  const today = useToday();
+  const profileQuery = useLiveQuery(getBeneficiaryProfile, { beneficiaryId: mother.id, today }, PROFILE_TABLES);
+
+  function createBaby(index) {
+    const number = registeredCount + index + 1;
+    const nameKey = number === 1 ? "defaultName" : "numberedName";
+    const name = t(`beneficiaries.baby.${nameKey}`, { number, motherName: mother.name.split(" ")[0] });
+    return { id: database.createUuid(), name, sex: null };
+  }
+
+  const toFields = (baby) => ({ ...getBabyPrefill(mother), ...baby, name: normalizeText(baby.name) });
+  const validateBaby = (baby, index) =>
+    mapKeys(validateRecord("beneficiaries", toFields(baby), { today }), (error, field) => `babies.${index}.${field}`);
+
+  const form = useValidatedForm({
+    initialValues: { babies: [createBaby(0)] },
+    validate: (values) => Object.assign({}, ...values.babies.map(validateBaby)),
+    onSubmit: async (values) => {
+      await registerBeneficiaries(database, values.babies.map(toFields), today);
+      showToast(t("beneficiaries.baby.registered", { count: values.babies.length }));
+      onClose();
+    },
+  });
+  const { babies } = form.values;
+  const formatLabel = (field, index) =>
+    babies.length > 1
+      ? t("beneficiaries.baby.numberedLabel", { label: t(`beneficiaries.fields.${field}`), number: index + 1 })
+      : t(`beneficiaries.fields.${field}`);
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("beneficiaries.baby.title")}
+      subtitle={t("beneficiaries.baby.born", { date: formatShortDate(mother.deliveryDate, today) })}
+      picture="baby"
+      tint="yellow"
+      action={<TextLink label={t("beneficiaries.baby.later")} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <NewbornSchedule strip={profileQuery.data?.newbornStrip} today={today} />
+      {babies.map(({ id }, index) => (
+        <Fragment key={id}>
+          <TextField
+            label={formatLabel("name", index)}
+            actionLabel={index > 0 && t("beneficiaries.baby.remove")}
+            onAction={() =>
+              form.setValue(
+                "babies",
+                babies.filter((baby) => baby.id !== id),
+              )
+            }
+            autoCapitalize="words"
+            autoCorrect={false}
+            selectTextOnFocus
+            {...form.getFieldProps(`babies.${index}.name`)}
+          />
+          <SegmentedField
+            label={formatLabel("sex", index)}
+            options={getEnumOptions("sex", SEXES)}
+            {...form.getFieldProps(`babies.${index}.sex`)}
+          />
+        </Fragment>
+      ))}
+      {babies.length < MAX_BABY_COUNT && (
+        <Button
+          variant="text"
+          icon="add"
+          label={t(`beneficiaries.baby.${babies.length === 1 ? "addTwin" : "addAnother"}`)}
+          onPress={() => form.setValue("babies", [...babies, createBaby(babies.length)])}
+        />
+      )}
+    </FormSheet>
+  );
+}

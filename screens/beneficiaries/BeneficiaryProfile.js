@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import BeneficiaryHeader from "../../components/beneficiaries/BeneficiaryHeader";
+import Timeline from "../../components/entries/Timeline";
+import GrowthPanel from "../../components/growth/GrowthPanel";
+import Button from "../../components/ui/Button";
+import Columns from "../../components/ui/Columns";
+import Footer from "../../components/ui/Footer";
+import ScrollContent from "../../components/ui/ScrollContent";
+import SegmentedControl from "../../components/ui/SegmentedControl";
+import VaccinePanel from "../../components/vaccines/VaccinePanel";
+import { useSheets } from "../../hooks/useSheets";
+import { t } from "../../i18n";
+import { spacing } from "../../theme";
+import AddEntrySheet from "../entries/AddEntrySheet";
+import EnrolmentCard from "./EnrolmentCard";
+
+const PANEL_BY_TAB = { growth: GrowthPanel, vaccines: VaccinePanel };
+
+export default function BeneficiaryProfile({ profile, today }) {
+  const { beneficiary } = profile;
+  const navigation = useNavigation();
+  const { openSheet } = useSheets();
+  const [tab, setTab] = useState("timeline");
+  const tabs = beneficiary.type === "child" ? ["timeline", "growth", "vaccines"] : ["timeline", "vaccines"];
+  const Panel = PANEL_BY_TAB[tab];
+
+  const header = (
+    <>
+      <BeneficiaryHeader profile={profile} today={today} />
+      <EnrolmentCard profile={profile} today={today} />
+      <SegmentedControl
+        label={t("beneficiaries.detail.sections")}
+        options={tabs.map((value) => ({ value, label: t(`beneficiaries.detail.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {Panel ? (
+        <ScrollContent canPullToSync>
+          {header}
+          <Panel beneficiary={beneficiary} />
+        </ScrollContent>
+      ) : (
+        <Timeline beneficiary={beneficiary} header={header} />
+      )}
+      {beneficiary.status === "active" && (
+        <Footer>
+          <Columns gap={spacing.sm}>
+            <Button
+              variant="secondary"
+              icon="walk-outline"
+              label={t("beneficiaries.detail.visit")}
+              onPress={() => navigation.navigate("VisitForm", { beneficiaryId: beneficiary.id })}
+            />
+            <Button
+              icon="add"
+              label={t("beneficiaries.detail.addEntry")}
+              onPress={() => openSheet(AddEntrySheet, { beneficiary })}
+            />
+          </Columns>
+        </Footer>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from "react";
+
+import BeneficiaryRow from "../../components/beneficiaries/BeneficiaryRow";
+import BeneficiaryStatusMarks from "../../components/beneficiaries/BeneficiaryStatusMarks";
+import CardList from "../../components/ui/CardList";
+import EmptyState from "../../components/ui/EmptyState";
+import QueryResult from "../../components/ui/QueryResult";
+import Screen from "../../components/ui/Screen";
+import SearchField from "../../components/ui/SearchField";
+import StatusState from "../../components/ui/StatusState";
+import Text from "../../components/ui/Text";
+import { LIST_TABLES, searchBeneficiaries } from "../../database/beneficiaryListRepository";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useToday } from "../../hooks/useToday";
+import { t } from "../../i18n";
+import { describeBeneficiary } from "../../utils/beneficiaryText";
+import { joinParts } from "../../utils/text";
+
+export default function BeneficiarySearchScreen() {
+  const today = useToday();
+  const [searchText, setSearchText] = useState("");
+  const query = useLiveQuery(searchBeneficiaries, { searchText, today }, LIST_TABLES);
+  const hasManyCentres = query.data?.centreCount > 1;
+
+  const renderRow = ({ beneficiary, centre, risk, syncStatus }) => (
+    <BeneficiaryRow
+      beneficiary={beneficiary}
+      subtitle={joinParts(describeBeneficiary(beneficiary, today), hasManyCentres && centre?.name)}
+      trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} risk={risk} syncStatus={syncStatus} />}
+    />
+  );
+
+  const renderResults = ({ rows, matchCount, isSearchBlank }) => (
+    <CardList
+      items={rows}
+      renderRow={renderRow}
+      footer={
+        matchCount > rows.length ? (
+          <Text variant="caption" color="secondaryText" align="center">
+            {t("beneficiaries.search.truncated", { shownCount: rows.length, matchCount })}
+          </Text>
+        ) : null
+      }
+      empty={
+        isSearchBlank ? (
+          <EmptyState
+            isCompact
+            picture="magnifier"
+            title={t("beneficiaries.search.promptTitle")}
+            message={t("beneficiaries.search.promptMessage")}
+          />
+        ) : (
+          <StatusState isCompact status="noResults" message={t("beneficiaries.search.noResults")} />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t("beneficiaries.search.title")}
+      subtitle={hasManyCentres && t("beneficiaries.search.centreCount", { count: query.data.centreCount })}
+      toolbar={
+        <SearchField
+          autoFocus
+          placeholder={t("beneficiaries.search.placeholder")}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
+    >
+      <QueryResult query={query}>{renderResults}</QueryResult>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import groupBy from "lodash/groupBy";
+import sortBy from "lodash/sortBy";
+
+import FlaggedRow from "../../components/beneficiaries/FlaggedRow";
+import CardList from "../../components/ui/CardList";
+import EmptyState from "../../components/ui/EmptyState";
+import QueryResult from "../../components/ui/QueryResult";
+import Screen from "../../components/ui/Screen";
+import { listFlaggedPeople, OVERVIEW_TABLES } from "../../database/centreOverviewRepository";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useProfile } from "../../hooks/useSession";
+import { useToday } from "../../hooks/useToday";
+import { t } from "../../i18n";
+
+function groupByCentre(rows) {
+  const sections = Object.entries(groupBy(rows, "centre.name")).map(([title, items]) => ({ title, items }));
+  return sortBy(sections, "title");
+}
+
+export default function NeedsAttentionScreen() {
+  const { centreIds } = useProfile();
+  const query = useLiveQuery(listFlaggedPeople, { centreIds, today: useToday() }, OVERVIEW_TABLES);
+
+  return (
+    <Screen
+      title={t("beneficiaries.attention.title")}
+      subtitle={query.data?.length > 0 && t("beneficiaries.attention.count", { count: query.data.length })}
+    >
+      <QueryResult query={query}>
+        {(rows) => (
+          <CardList
+            sections={centreIds.length > 1 ? groupByCentre(rows) : [{ items: rows }]}
+            getKey={({ beneficiary }) => beneficiary.id}
+            renderRow={({ beneficiary, flags }) => <FlaggedRow beneficiary={beneficiary} flags={flags} />}
+            empty={
+              <EmptyState
+                picture="seedling"
+                title={t("beneficiaries.attention.emptyTitle")}
+                message={t("beneficiaries.attention.emptyMessage")}
+              />
+            }
+          />
+        )}
+      </QueryResult>
+    </Screen>
+  );
+}

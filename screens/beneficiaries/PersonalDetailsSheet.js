@@ -1,0 +1,39 @@
+import { View } from "react-native";
+
+import Row from "../../components/ui/Row";
+import Sheet from "../../components/ui/Sheet";
+import { t } from "../../i18n";
+import { formatMaskedId } from "../../utils/beneficiaryText";
+import { formatLongDate } from "../../utils/dateText";
+import { formatEnum } from "../../utils/enumText";
+import { formatPhone, joinParts } from "../../utils/text";
+
+function formatDetails(beneficiary, centre) {
+  const { dob, isDobEstimated, phone, idType, idNumber, lmpDate, deliveryDate, socialCategory } = beneficiary;
+  return {
+    dob: joinParts(formatLongDate(dob), isDobEstimated && t("beneficiaries.detail.estimated")),
+    lmpDate: lmpDate && formatLongDate(lmpDate),
+    deliveryDate: deliveryDate && formatLongDate(deliveryDate),
+    guardianName: beneficiary.guardianName,
+    phone: phone && formatPhone(phone),
+    idNumber: idNumber && joinParts(idType && formatEnum("idType", idType), formatMaskedId(idNumber)),
+    socialCategory: socialCategory && formatEnum("socialCategory", socialCategory),
+    hasDisability: beneficiary.hasDisability && t("common.yes"),
+    centre: centre?.name,
+    registrationDate: formatLongDate(beneficiary.registrationDate),
+  };
+}
+
+export default function PersonalDetailsSheet({ beneficiary, centre }) {
+  const details = Object.entries(formatDetails(beneficiary, centre)).filter(([, text]) => text);
+
+  return (
+    <Sheet title={t("beneficiaries.actions.details")} subtitle={beneficiary.name}>
+      <View>
+        {details.map(([field, text]) => (
+          <Row key={field} title={t(`beneficiaries.fields.${field}`)} value={text} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
