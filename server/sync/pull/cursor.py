@@ -2,8 +2,6 @@ from dataclasses import asdict, dataclass
 
 from django.core import signing
 
-from core.errors import InvalidError
-
 SIGNING_SALT = "sync.pull.cursor"
 
 
@@ -23,11 +21,9 @@ def encode_cursor(cursor: Cursor) -> str:
 
 
 def decode_cursor(text: str, scope_version: int) -> Cursor | None:
-    """Return None, which restarts the pull, if text is empty or was issued for another scope_version."""
-    if not text:
-        return None
+    """Return None, which restarts the pull, unless this server issued text for scope_version."""
     try:
         cursor = Cursor(**signing.loads(text, salt=SIGNING_SALT))
-    except signing.BadSignature as error:
-        raise InvalidError({"cursor": ["invalid"]}) from error
+    except signing.BadSignature:
+        return None
     return cursor if cursor.scope_version == scope_version else None

@@ -148,6 +148,10 @@ def test_cursor_of_another_scope_version_restarts_the_pull(worker, centre, other
     assert page["changes"]["regions"] == first_page["changes"]["regions"]
 
 
+def test_malformed_cursor_restarts_the_pull(worker, centre):
+    assert worker.pull(cursor="garbage")["changes"]["centres"][0]["id"] == str(centre.id)
+
+
 def test_removed_assignment_takes_effect_on_the_next_request(worker, sector, centre, child):
     assign_user(worker.user, "worker", sector.id, [])
 
@@ -160,7 +164,7 @@ def test_user_without_centres_can_pull_records_only(sector):
     assert device.pull(since=get_timestamp(days=-1), recordsOnly="true")["changes"] == {}
 
 
-@pytest.mark.parametrize("name", ["since", "centreIds", "recordsOnly", "cursor"])
+@pytest.mark.parametrize("name", ["since", "centreIds", "recordsOnly"])
 def test_pull_rejects_a_malformed_parameter(worker, name):
     response = worker.client.get("/sync/pull", {name: "nonsense"})
 
