@@ -52,4 +52,5 @@ def build_code_mail(access_code: AccessCode, code: str) -> EmailMessage:
     subject, body = (INVITATION_SUBJECT, INVITATION_BODY) if is_invitation else (RESET_SUBJECT, RESET_BODY)
     expiry = f"{timezone.localtime(access_code.expires_at):%d/%m/%Y %H:%M}"
     user = access_code.user
-    return EmailMessage(subject, body.format(name=user.name, code=format_code(code), expiry=expiry), to=[user.email])
+    text = body.format(name=user.name, code=format_code(code), expiry=expiry)
+    return EmailMessage(subject, text, to=[user.email] if user.email else [])

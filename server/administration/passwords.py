@@ -15,7 +15,7 @@ from accounts.selectors import find_user
 from accounts.services import SessionTokens, revoke_sessions, start_session
 from accounts.throttling import LOGIN_LIMIT, AttemptLimit
 from administration.codes import revoke_codes, verify_code
-from administration.tasks import REDACTED_ARGUMENTS, send_reset_code
+from administration.tasks import REDACTION_OPTIONS, send_reset_code
 from core.errors import InvalidError, RefusalError
 from core.signals import announce_changes
 
@@ -29,7 +29,7 @@ def request_reset_code(identifier: str) -> None:
     # Counted per identifier: one count per account would show that a phone number and an address belong together.
     RESET_REQUEST_LIMIT.count_attempt(normalize_identifier(identifier))
     try:
-        send_reset_code.apply_async([identifier], argsrepr=REDACTED_ARGUMENTS)
+        send_reset_code.apply_async((identifier,), **REDACTION_OPTIONS)
     except OperationalError as error:
         logger.exception("The broker is unreachable, so a reset request was not queued.")
         raise RefusalError(status.HTTP_503_SERVICE_UNAVAILABLE, "unavailable") from error

@@ -23,7 +23,7 @@ SMTP_TIMEOUT_SECONDS = 20
 FIRST_RETRY_DELAY_SECONDS = 30
 MAX_RETRY_COUNT = 10
 # Replaces the task's arguments in Celery's log and events.
-REDACTED_ARGUMENTS = "(redacted)"
+REDACTION_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)"}
 
 
 def queue_code_mails(issued_codes: Iterable[IssuedCode]) -> None:
@@ -36,7 +36,7 @@ def queue_code_mails(issued_codes: Iterable[IssuedCode]) -> None:
 def _publish_batches(batches: list[dict[str, str]]) -> None:
     try:
         for codes_by_user_id in batches:
-            send_code_mails.apply_async([codes_by_user_id], argsrepr=REDACTED_ARGUMENTS)
+            send_code_mails.apply_async((codes_by_user_id,), **REDACTION_OPTIONS)
     except OperationalError:
         # The codes are committed, and the response must still show them to the administrator.
         logger.exception("The broker is unreachable, so code mails were not queued.")
@@ -52,9 +52,9 @@ def send_code_mails(task: "Task[Any, None]", codes_by_user_id: dict[str, str]) -
         logger.error("Code mails to users %s failed after %d retries.", unsent_user_ids, MAX_RETRY_COUNT)
         return
     raise task.retry(
-        args=[{user_id: codes_by_user_id[user_id] for user_id in unsent_user_ids}],
+        args=({user_id: codes_by_user_id[user_id] for user_id in unsent_user_ids},),
         countdown=FIRST_RETRY_DELAY_SECONDS * 2**task.request.retries,
-        argsrepr=REDACTED_ARGUMENTS,
+        **REDACTION_OPTIONS,
     )
 
 
