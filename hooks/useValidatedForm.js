@@ -30,8 +30,16 @@ function createResolver(validate) {
  * - `onSubmit(values)` saves. It returns false when it stopped to ask the user, so the form stays open and unsaved.
  * - `draftKey` keeps the typed values across a restart of the app.
  * - `formatError(error)` supplies messages for the caller's own error codes.
+ * - `getSubmitErrors(error)` turns a failure of `onSubmit` into errors like those of `validate`, shown by their fields.
  */
-export function useValidatedForm({ initialValues, validate = () => ({}), onSubmit, draftKey, formatError }) {
+export function useValidatedForm({
+  initialValues,
+  validate = () => ({}),
+  onSubmit,
+  draftKey,
+  formatError,
+  getSubmitErrors = () => ({}),
+}) {
   const [defaultValues] = useState(initialValues);
   const [isDraftRestored, setIsDraftRestored] = useState(false);
   const isSubmitStartedRef = useRef(false);
@@ -54,6 +62,14 @@ export function useValidatedForm({ initialValues, validate = () => ({}), onSubmi
     isSubmitStartedRef.current = true;
     try {
       isSaved = (await onSubmit(validValues)) !== false;
+    } catch (error) {
+      const fieldErrors = Object.entries(getSubmitErrors(error));
+      if (fieldErrors.length === 0) {
+        throw error;
+      }
+      for (const [fieldPath, fieldError] of fieldErrors) {
+        hookForm.setError(fieldPath, { type: fieldError.code, message: formatFieldError(fieldPath, fieldError) });
+      }
     } finally {
       // It stays true after a save, so taps that land while the form is closing write nothing.
       isSubmitStartedRef.current = isSaved;

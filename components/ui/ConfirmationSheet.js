@@ -21,14 +21,18 @@ export default function ConfirmationSheet({
   confirmLabel,
   confirmIcon,
   cancelLabel = t("common.cancel"),
+  formatError,
   onConfirm,
   onClose,
   children,
 }) {
-  const confirmation = useAction(async () => {
-    await onConfirm();
-    onClose();
-  });
+  const confirmation = useAction(
+    async () => {
+      await onConfirm();
+      onClose();
+    },
+    { formatError },
+  );
 
   const footer = (
     <>

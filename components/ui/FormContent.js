@@ -16,14 +16,14 @@ import SubmitButton from "./SubmitButton";
  * The body of a form screen: `children` scroll above the keyboard, the submit button (or `footer`) rests on it,
  * and leaving with changes asks first. `form` comes from useValidatedForm.
  */
-export default function FormContent({ form, submitLabel, footer, children }) {
+export default function FormContent({ form, submitLabel, footer, shouldConfirmLeaving = true, children }) {
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const bottomInset = useBottomInset();
   const scrollRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  usePreventRemove(form.isDirty, ({ data }) => {
+  usePreventRemove(shouldConfirmLeaving && form.isDirty, ({ data }) => {
     if (form.isSubmitStarted()) {
       navigation.dispatch(data.action);
       return;
