@@ -2,6 +2,8 @@ import groupBy from "lodash/groupBy";
 import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
+import { normalizeSearchText } from "./normalization";
+
 // The traversals tolerate a cycle, which two offline moves can create until the server refuses one of them.
 
 /** Indexes `regions` once for the functions below. Deleted regions are left out. */
@@ -47,4 +49,12 @@ export function getSubtreeIds(tree, regionId) {
 /** Returns whether `parentId` can become the parent of `regionId` without forming a cycle. */
 export function canMoveRegion(tree, regionId, parentId) {
   return !getSubtreeIds(tree, regionId).has(parentId);
+}
+
+/** Returns whether another sub-region of `parentId` has this name, ignoring letter case and spacing. */
+export function hasSiblingWithName(tree, { id, name, parentId }) {
+  const comparableName = normalizeSearchText(name);
+  return listChildRegions(tree, parentId).some(
+    (sibling) => sibling.id !== id && normalizeSearchText(sibling.name) === comparableName,
+  );
 }

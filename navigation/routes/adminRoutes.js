@@ -1,1 +1,13 @@
-export const adminRoutes = {};
+import RegionTreeScreen from "../../screens/admin/RegionTreeScreen";
+import UserDetailScreen from "../../screens/admin/UserDetailScreen";
+import UserFormScreen from "../../screens/admin/UserFormScreen";
+import UserListScreen from "../../screens/admin/UserListScreen";
+import ChangePasswordScreen from "../../screens/auth/ChangePasswordScreen";
+
+export const adminRoutes = {
+  ChangePassword: ChangePasswordScreen,
+  RegionTree: RegionTreeScreen,
+  UserDetail: UserDetailScreen,
+  UserForm: UserFormScreen,
+  UserList: UserListScreen,
+};

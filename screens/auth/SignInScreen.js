@@ -4,13 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import LanguageSwitch from "../../components/app/LanguageSwitch";
+import IdentifierField from "../../components/auth/IdentifierField";
+import Button from "../../components/ui/Button";
 import CentreScene from "../../components/ui/CentreScene";
 import Notice from "../../components/ui/Notice";
 import PasswordField from "../../components/ui/PasswordField";
 import Screen from "../../components/ui/Screen";
 import SubmitButton from "../../components/ui/SubmitButton";
 import Text from "../../components/ui/Text";
-import TextField from "../../components/ui/TextField";
+import TextLink from "../../components/ui/TextLink";
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useSessionManager, useSessionState } from "../../hooks/useSession";
@@ -20,7 +22,7 @@ import { colors, spacing } from "../../theme";
 import { formatSessionError } from "../../utils/errorText";
 
 // Keeps the Sign in button above the keyboard while the password is typed.
-const KEYBOARD_OFFSET = 150;
+const KEYBOARD_OFFSET = 190;
 
 function validateCredentials({ identifier, password }) {
   return {
@@ -29,7 +31,7 @@ function validateCredentials({ identifier, password }) {
   };
 }
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   // Renders again in the chosen language, keeping what is typed.
   useLanguage();
   const sessionManager = useSessionManager();
@@ -42,6 +44,7 @@ export default function SignInScreen() {
     onSubmit: sessionManager.signIn,
     formatError: formatSessionError,
   });
+  const { identifier } = form.values;
 
   return (
     <Screen hasHeader={false}>
@@ -63,13 +66,7 @@ export default function SignInScreen() {
             <Text color="secondaryText">{t("auth.tagline")}</Text>
           </View>
           {lockReason && <Notice tone="moderate" message={t(`auth.lockReasons.${lockReason}`)} />}
-          <TextField
-            label={t("auth.identifier")}
-            icon="person-outline"
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoComplete="username"
+          <IdentifierField
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => passwordRef.current.focus()}
@@ -82,7 +79,17 @@ export default function SignInScreen() {
             onSubmitEditing={form.submit}
             {...form.getFieldProps("password")}
           />
+          <TextLink
+            label={t("auth.forgotPassword")}
+            onPress={() => navigation.navigate("ForgotPassword", { identifier })}
+            style={styles.forgotPassword}
+          />
           <SubmitButton form={form} label={t("auth.signIn")} />
+          <Button
+            variant="text"
+            label={t("auth.haveInvitation")}
+            onPress={() => navigation.navigate("SetPassword", { purpose: "invitation", identifier })}
+          />
         </View>
       </KeyboardAwareScrollView>
     </Screen>
@@ -93,5 +100,6 @@ const styles = StyleSheet.create({
   hero: { paddingTop: spacing.xl },
   fade: { position: "absolute", left: 0, right: 0, bottom: 0, height: spacing.lg },
   languageSwitch: { position: "absolute", top: spacing.md, left: spacing.lg, width: 176 },
+  forgotPassword: { alignSelf: "flex-end" },
   content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.lg + spacing.xs },
 });

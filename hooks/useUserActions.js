@@ -1,0 +1,6 @@
+import { createUserActions } from "../sync/userActions";
+import { useWorkspace } from "./useWorkspace";
+
+export function useUserActions() {
+  return createUserActions(useWorkspace());
+}
