@@ -1,6 +1,7 @@
 import states from "../data/states.json";
 import { getRegionPath } from "../domain/regionTree";
-import { getLanguage } from "../i18n";
+import { getLanguage, t } from "../i18n";
+import { formatCount } from "./text";
 
 /** "Barabanki › Dewa" */
 export function formatRegionPath(tree, regionId) {
@@ -23,4 +24,10 @@ export function getStateOptions() {
 /** "Dewa, Barabanki, Uttar Pradesh" */
 export function formatAddress({ village, district, state }) {
   return [village, district, formatState(state)].filter(Boolean).join(", ");
+}
+
+export function formatDownloadProgress(recordCount) {
+  return recordCount > 0
+    ? t("centres.download.progress", { records: formatCount(recordCount) })
+    : t("centres.download.hint");
 }

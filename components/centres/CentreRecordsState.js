@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { useSyncState } from "../../hooks/useSyncState";
 import { t } from "../../i18n";
 import { colors, spacing } from "../../theme";
-import { formatCount } from "../../utils/text";
+import { formatDownloadProgress } from "../../utils/centreText";
 import EmptyState from "../ui/EmptyState";
 import Skeleton from "../ui/Skeleton";
 import StatusState from "../ui/StatusState";
@@ -16,10 +16,7 @@ export default function CentreRecordsState({ status, retry, isCompact }) {
     return <Skeleton rowCount={isCompact ? 1 : 4} style={!isCompact && styles.skeleton} />;
   }
   if (status === "downloading") {
-    const message =
-      recordCount > 0
-        ? t("centres.download.progress", { records: formatCount(recordCount) })
-        : t("centres.download.hint");
+    const message = formatDownloadProgress(recordCount);
     return (
       <EmptyState picture="antenna" title={t("centres.download.title")} message={message} isCompact={isCompact}>
         <ActivityIndicator color={colors.primary} />

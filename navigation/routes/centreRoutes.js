@@ -1,1 +1,4 @@
-export const centreRoutes = {};
+import CentreDetailScreen from "../../screens/centres/CentreDetailScreen";
+import CentreFormScreen from "../../screens/centres/CentreFormScreen";
+
+export const centreRoutes = { CentreDetail: CentreDetailScreen, CentreForm: CentreFormScreen };

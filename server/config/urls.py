@@ -2,6 +2,7 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("core.urls")),
+    path("", include("photos.urls")),
     path("auth/", include("accounts.urls")),
     path("sync/", include("sync.urls")),
     path("", include("administration.urls")),

@@ -1,7 +1,10 @@
-import { uploadBlob } from "../../dev/standIns/uploadBlob";
+const failUpload = () => Promise.reject(new Error("The fake files service has no network"));
 
-/** `bytesByPath` exposes the stored files. A moved file holds the bytes of `bytesByUri`, else its source URI as text. */
-export function createFakeFiles() {
+/**
+ * `bytesByPath` exposes the stored files. A moved file holds the bytes of `bytesByUri`, else its source URI as text.
+ * `upload(blob, options)` answers uploads; pass uploadBlob to reach a real server.
+ */
+export function createFakeFiles({ upload = failUpload } = {}) {
   const bytesByPath = new Map();
   const bytesByUri = new Map();
   return {
@@ -13,7 +16,7 @@ export function createFakeFiles() {
     writeBytes: async (path, bytes) => void bytesByPath.set(path, bytes),
     listPaths: async (directoryPath) => [...bytesByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`)),
     removeFile: async (path) => void bytesByPath.delete(path),
-    uploadFile: (path, options) => uploadBlob(new Blob([bytesByPath.get(path)]), options),
+    uploadFile: async (path, options) => upload(new Blob([bytesByPath.get(path)]), options),
   };
 }
 

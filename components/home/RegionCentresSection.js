@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { countCentres } from "../../database/centreRepository";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { t } from "../../i18n";
+import { formatCount } from "../../utils/text";
+import PictureTile from "../ui/PictureTile";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+
+/** An administrator has too many centres for Home, so it leads to the Centres tab. */
+export default function RegionCentresSection() {
+  const navigation = useNavigation();
+  const centreCount = useLiveQuery(countCentres, null, ["centres"]).data;
+
+  if (centreCount === undefined) {
+    return null;
+  }
+  return (
+    <Section title={t("centres.home.regionTitle")}>
+      <RowGroup>
+        <Row
+          leading={<PictureTile picture="house" />}
+          title={t("centres.list.count", { count: centreCount, total: formatCount(centreCount) })}
+          subtitle={t("centres.home.browse")}
+          onPress={() => navigation.navigate("Centres")}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import compact from "lodash/compact";
+
+import CentreIdentityFields from "../../components/centres/CentreIdentityFields";
+import FacilityFields from "../../components/centres/FacilityFields";
+import LocationField from "../../components/location/LocationField";
+import PhotoField from "../../components/photos/PhotoField";
+import FormContent from "../../components/ui/FormContent";
+import { hasPermission } from "../../domain/permissions";
+import { useCentreForm } from "../../hooks/useCentreForm";
+import { useLocation } from "../../hooks/useLocation";
+import { useProfile } from "../../hooks/useSession";
+import { useToast } from "../../hooks/useToast";
+import { t } from "../../i18n";
+
+/** The fields of a new centre, or of `centre`. */
+export default function CentreForm({ centre }) {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const canMove = hasPermission(useProfile(), "createCentre");
+  const form = useCentreForm({ centre, onSaved: showSavedCentre });
+  const location = useLocation({ onPosition: setPosition });
+
+  function setPosition({ lat, lng }) {
+    form.setValue("lat", lat);
+    form.setValue("lng", lng);
+  }
+
+  function showSavedCentre({ id, lat }) {
+    const failure = location.isLocating ? "timedOut" : location.failure;
+    if (failure && lat === null) {
+      showToast(t("location.savedWithout", { reason: t(`location.failures.${failure}`) }), "warning");
+    } else {
+      showToast(t("centres.form.saved"));
+    }
+    navigation.popTo("CentreDetail", { centreId: id });
+  }
+
+  return (
+    <FormContent form={form}>
+      <PhotoField
+        label={t("centres.fields.photo")}
+        value={compact([form.values.photoKey])}
+        onChange={([photoKey = null]) => form.setValue("photoKey", photoKey)}
+      />
+      <CentreIdentityFields form={form} canMove={canMove} />
+      <LocationField
+        lat={form.values.lat}
+        lng={form.values.lng}
+        location={location}
+        onRemove={() => setPosition({ lat: null, lng: null })}
+      />
+      <FacilityFields form={form} />
+    </FormContent>
+  );
+}
