@@ -298,6 +298,106 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /media:
+    post:
+      operationId: uploadPhoto
+      description: Store a JPEG, PNG or WebP of at most 5 MB and 25 megapixels. A
+        repeat gets 200 and changes nothing.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUpload'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoKey'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoKey'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /media/{key}:
+    get:
+      operationId: getPhoto
+      description: Return a photo. One that is out of the user's scope gets 404, like
+        one that does not exist.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /sync/pull:
     get:
       operationId: pullChanges
@@ -2154,6 +2254,38 @@ components:
       required:
       - currentPassword
       - password
+    PhotoKey:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+      required:
+      - key
+    PhotoUpload:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+        ownerType:
+          enum:
+          - centres
+          - beneficiaries
+          - homeVisits
+          - monitoringRecords
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - key
+      - ownerId
+      - ownerType
     PregnancyCheckData:
       type: object
       properties:

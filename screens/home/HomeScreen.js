@@ -1,5 +1,7 @@
 import BeneficiarySearchButton from "../../components/home/BeneficiarySearchButton";
+import CentresSection from "../../components/home/CentresSection";
 import HomeHeader from "../../components/home/HomeHeader";
+import InterruptedCaptureNotice from "../../components/home/InterruptedCaptureNotice";
 import NeedsAttentionSection from "../../components/home/NeedsAttentionSection";
 import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
@@ -9,6 +11,7 @@ export default function HomeScreen() {
     <Screen hasHeader={false}>
       <ScrollContent canPullToSync>
         <HomeHeader />
+        <InterruptedCaptureNotice />
         {/* notices */}
 
         <BeneficiarySearchButton />
@@ -23,7 +26,7 @@ export default function HomeScreen() {
 
         {/* inspections due */}
 
-        {/* centres */}
+        <CentresSection />
       </ScrollContent>
     </Screen>
   );

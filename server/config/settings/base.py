@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "beneficiaries",
     "visits",
     "monitoring",
+    "photos",
     "reports",
     "sync",
     "administration",
