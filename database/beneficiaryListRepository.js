@@ -1,4 +1,5 @@
 import keyBy from "lodash/keyBy";
+import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
 
@@ -7,7 +8,7 @@ import { applyStatusChanges } from "../domain/statusChanges";
 import { listCentreBeneficiaries } from "./beneficiaryRepository";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
-import { getRisksByBeneficiaryId } from "./centreOverviewRepository";
+import { getRiskStatuses } from "./centreOverviewRepository";
 import { getSyncStatuses } from "./queueRepository";
 import { listRecords } from "./recordRepository";
 
@@ -16,17 +17,17 @@ const MAX_SEARCH_RESULT_COUNT = 50;
 
 async function buildRows(database, beneficiaries, today) {
   const centreIds = uniq(beneficiaries.map(({ centreId }) => centreId));
-  const risksById = await getRisksByBeneficiaryId(database, { centreIds, today });
+  const riskStatuses = await getRiskStatuses(database, { centreIds, today });
   const syncStatuses = await getSyncStatuses(database);
   return beneficiaries.map((beneficiary) => ({
     id: beneficiary.id,
     beneficiary,
-    risk: risksById[beneficiary.id] ?? null,
+    riskStatus: riskStatuses.get(beneficiary.id) ?? null,
     syncStatus: syncStatuses.get(beneficiary.id) ?? null,
   }));
 }
 
-/** Returns `{ id, beneficiary, risk, syncStatus }` and the search keys of each beneficiary of the centre. */
+/** Returns `{ id, beneficiary, riskStatus, syncStatus }` and the search keys of each beneficiary of the centre. */
 export async function getBeneficiaryList(database, { centreId, today }) {
   const beneficiaries = await listCentreBeneficiaries(database, { centreId, today });
   const searchKeys = buildSearchKeys(beneficiaries);
@@ -56,7 +57,8 @@ export async function searchBeneficiaries(database, { searchText, today }) {
   );
   const isSearchBlank = searchText.trim() === "";
   const matches = isSearchBlank ? [] : searchRows([...indexByCentreId.values()].flat(), searchText);
-  const bestIds = sortBy(matches, ({ isActive }) => !isActive)
+  const bestIds = partition(matches, "isActive")
+    .flat()
     .slice(0, MAX_SEARCH_RESULT_COUNT)
     .map(({ id }) => id);
 

@@ -80,29 +80,33 @@ async function listRiskEntries(database, { centreId, beneficiaries, today }) {
 async function computeRisks(database, centreId, today) {
   const beneficiaries = await listActiveBeneficiaries(database, centreId, today);
   const entries = await listRiskEntries(database, { centreId, beneficiaries, today });
-  const risks = Object.entries(assessRisks(beneficiaries, entries, today));
-  return Object.fromEntries(
-    risks.filter(([, { status }]) => status !== null).map(([id, { status, flags }]) => [id, { status, flags }]),
-  );
+  const risks = Object.entries(assessRisks(beneficiaries, entries, today)).filter(([, { status }]) => status !== null);
+  // Lists instead of objects keyed by id: parsing thousands of distinct keys is several times slower.
+  return {
+    statuses: risks.map(([id, { status }]) => [id, status]),
+    flagLists: risks.filter(([, { flags }]) => flags.length > 0).map(([id, { flags }]) => [id, flags]),
+  };
 }
 
-/** Returns the `{ status, flags }` of assessRisk by beneficiary id. A beneficiary without a status has no key. */
-export async function getRisksByBeneficiaryId(database, params) {
-  const risksByCentreId = await getDailyValues(database, "risks", params, computeRisks);
-  return Object.assign({}, ...risksByCentreId.values());
+async function listCentreRisks(database, params) {
+  return [...(await getDailyValues(database, "risks", params, computeRisks)).values()];
+}
+
+/** Returns the `status` of assessRisk as a Map by beneficiary id. A beneficiary without a status has no key. */
+export async function getRiskStatuses(database, params) {
+  return new Map((await listCentreRisks(database, params)).flatMap(({ statuses }) => statuses));
 }
 
 /** Returns `[{ beneficiary, centre, flags }]` for everyone who needs attention, the most recently flagged first. */
 export async function listFlaggedPeople(database, params) {
-  const risksById = await getRisksByBeneficiaryId(database, params);
-  const flaggedIds = Object.keys(risksById).filter((id) => risksById[id].flags.length > 0);
-  const beneficiaries = await listRecords(database, "beneficiaries", { id: flaggedIds });
+  const flagsById = new Map((await listCentreRisks(database, params)).flatMap(({ flagLists }) => flagLists));
+  const beneficiaries = await listRecords(database, "beneficiaries", { id: [...flagsById.keys()] });
   const centreIds = beneficiaries.map(({ centreId }) => centreId);
   const centresById = await getRecordsById(database, "centres", centreIds);
   const rows = beneficiaries.map((beneficiary) => ({
     beneficiary,
     centre: centresById[beneficiary.centreId],
-    flags: risksById[beneficiary.id].flags,
+    flags: flagsById.get(beneficiary.id),
   }));
   return sortBy(rows, [({ flags }) => -Date.parse(flags[0].date), "beneficiary.name"]);
 }

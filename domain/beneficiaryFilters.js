@@ -16,7 +16,7 @@ export const ORDERS = Object.keys(ORDER_ARGUMENTS);
 const VALUE_READERS = {
   type: ({ beneficiary }) => beneficiary.type,
   status: ({ beneficiary }) => beneficiary.status,
-  risk: ({ risk }) => risk?.status ?? "notMeasured",
+  risk: ({ riskStatus }) => riskStatus ?? "notMeasured",
 };
 
 /** Returns the rows of getBeneficiaryList that match `filters` (see DEFAULT_FILTERS, plus `searchText`), in order. */

@@ -1,5 +1,5 @@
 import keyBy from "lodash/keyBy";
-import sortBy from "lodash/sortBy";
+import partition from "lodash/partition";
 
 import { normalizePhone, normalizeSearchText } from "./normalization";
 
@@ -26,5 +26,6 @@ export function searchRows(rows, searchText) {
   if (terms.length === 0) return rows;
   const hasEveryTerm = (text) => terms.every((term) => text.includes(term));
   const matches = rows.filter(({ text }) => hasEveryTerm(text));
-  return sortBy(matches, [({ name }) => !name.startsWith(terms[0]), ({ name }) => !hasEveryTerm(name)]);
+  const [nameMatches, familyMatches] = partition(matches, ({ name }) => hasEveryTerm(name));
+  return [...partition(nameMatches, ({ name }) => name.startsWith(terms[0])).flat(), ...familyMatches];
 }

@@ -11,20 +11,20 @@ const ICON_BY_SYNC_STATUS = {
   refused: { name: "cloud-offline-outline", color: "severe" },
 };
 
-function getBadge({ type, status }, risk) {
+function getBadge({ type, status }, riskStatus) {
   if (status !== "active") return { label: formatEnum("beneficiaryStatus", status) };
-  if (!risk) return null;
+  if (!riskStatus) return null;
   // Anaemia is the only finding of a woman that is abnormal without being severe.
-  const isAnaemic = type !== "child" && risk.status === "moderate";
+  const isAnaemic = type !== "child" && riskStatus === "moderate";
   return {
-    tone: risk.status,
-    label: isAnaemic ? t("beneficiaries.anaemia") : formatEnum("nutritionStatus", risk.status),
+    tone: riskStatus,
+    label: isAnaemic ? t("beneficiaries.anaemia") : formatEnum("nutritionStatus", riskStatus),
   };
 }
 
 /** The end of a list row: the status or risk as a word, and an icon while the record is unsynced. */
-export default function BeneficiaryStatusMarks({ beneficiary, risk, syncStatus }) {
-  const badge = getBadge(beneficiary, risk);
+export default function BeneficiaryStatusMarks({ beneficiary, riskStatus, syncStatus }) {
+  const badge = getBadge(beneficiary, riskStatus);
 
   return (
     <View style={styles.marks}>

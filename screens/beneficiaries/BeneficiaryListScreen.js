@@ -22,10 +22,10 @@ import { t } from "../../i18n";
 import { joinParts } from "../../utils/text";
 import ListFilterSheet from "./ListFilterSheet";
 
-const renderRow = ({ beneficiary, risk, syncStatus }) => (
+const renderRow = ({ beneficiary, riskStatus, syncStatus }) => (
   <BeneficiaryRow
     beneficiary={beneficiary}
-    trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} risk={risk} syncStatus={syncStatus} />}
+    trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} riskStatus={riskStatus} syncStatus={syncStatus} />}
   />
 );
 

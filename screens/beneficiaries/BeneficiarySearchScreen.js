@@ -22,11 +22,11 @@ export default function BeneficiarySearchScreen() {
   const query = useLiveQuery(searchBeneficiaries, { searchText, today }, LIST_TABLES);
   const hasManyCentres = query.data?.centreCount > 1;
 
-  const renderRow = ({ beneficiary, centre, risk, syncStatus }) => (
+  const renderRow = ({ beneficiary, centre, riskStatus, syncStatus }) => (
     <BeneficiaryRow
       beneficiary={beneficiary}
       subtitle={joinParts(describeBeneficiary(beneficiary, today), hasManyCentres && centre?.name)}
-      trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} risk={risk} syncStatus={syncStatus} />}
+      trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} riskStatus={riskStatus} syncStatus={syncStatus} />}
     />
   );
 
