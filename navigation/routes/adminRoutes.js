@@ -1,3 +1,4 @@
+import RecordHistoryScreen from "../../screens/admin/RecordHistoryScreen";
 import RegionTreeScreen from "../../screens/admin/RegionTreeScreen";
 import UserDetailScreen from "../../screens/admin/UserDetailScreen";
 import UserFormScreen from "../../screens/admin/UserFormScreen";
@@ -6,6 +7,7 @@ import ChangePasswordScreen from "../../screens/auth/ChangePasswordScreen";
 
 export const adminRoutes = {
   ChangePassword: ChangePasswordScreen,
+  RecordHistory: RecordHistoryScreen,
   RegionTree: RegionTreeScreen,
   UserDetail: UserDetailScreen,
   UserForm: UserFormScreen,
