@@ -1,3 +1,4 @@
+import AdministrationSection from "../../components/home/AdministrationSection";
 import BeneficiarySearchButton from "../../components/home/BeneficiarySearchButton";
 import CentresSection from "../../components/home/CentresSection";
 import HomeHeader from "../../components/home/HomeHeader";
@@ -27,6 +28,8 @@ export default function HomeScreen() {
         {/* inspections due */}
 
         <CentresSection />
+
+        <AdministrationSection />
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { hasPermission } from "../../domain/permissions";
+import { useProfile } from "../../hooks/useSession";
+import { t } from "../../i18n";
+import PictureTile from "../ui/PictureTile";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+
+export default function AdministrationSection() {
+  const navigation = useNavigation();
+
+  if (!hasPermission(useProfile(), "manageUsers")) {
+    return null;
+  }
+  return (
+    <Section title={t("admin.home.title")}>
+      <RowGroup>
+        <Row
+          leading={<PictureTile picture="map" tint="blue" />}
+          title={t("admin.regions.title")}
+          subtitle={t("admin.home.regions")}
+          onPress={() => navigation.navigate("RegionTree")}
+        />
+        <Row
+          leading={<PictureTile picture="worker" tint="yellow" />}
+          title={t("admin.users.title")}
+          subtitle={t("admin.home.users")}
+          onPress={() => navigation.navigate("UserList")}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
