@@ -1,0 +1,31 @@
+import { useCentreRecords } from "../../hooks/useCentreRecords";
+import { useSyncState } from "../../hooks/useSyncState";
+import { t } from "../../i18n";
+import { formatCount } from "../../utils/text";
+import Notice from "../ui/Notice";
+
+/** Downloads the records of a centre that the phone does not hold. The server's figures stay readable meanwhile. */
+export default function DownloadNotice({ centreId }) {
+  const { status, retry } = useCentreRecords(centreId);
+  const recordCount = useSyncState((state) => (state.isSyncing ? state.downloadedRecordCount : 0));
+
+  if (status === "downloading") {
+    const progress = recordCount > 0 && t("centres.download.progress", { records: formatCount(recordCount) });
+    return (
+      <Notice
+        icon="cloud-download-outline"
+        title={t("centres.download.title")}
+        message={progress || t("centres.download.hint")}
+      />
+    );
+  }
+  if (status === "offline") {
+    return <Notice icon="cloud-offline-outline" message={t("reports.download.offline")} />;
+  }
+  if (status === "error") {
+    return (
+      <Notice tone="moderate" message={t("reports.download.failed")} actionLabel={t("common.tryAgain")} onAction={retry} />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,51 @@
+import { getMeasuringCoverage } from "../../domain/summary/rates";
+import { useReportNavigation } from "../../hooks/useReportNavigation";
+import { t } from "../../i18n";
+import { formatPercentage } from "../../utils/reportText";
+import { formatCount } from "../../utils/text";
+import BeneficiaryCounts from "../centres/BeneficiaryCounts";
+import Card from "../ui/Card";
+import Columns from "../ui/Columns";
+import ProgressBar from "../ui/ProgressBar";
+import ScoreCard from "./ScoreCard";
+import StatCard from "./StatCard";
+import VisitsCard from "./VisitsCard";
+
+export default function HeadlineFigures({ report }) {
+  const openReportRoute = useReportNavigation(report);
+  const { figures } = report;
+  const { measured, notMeasured, severe } = figures.growth;
+  const noMeasurementText = measured === 0 && t("reports.headlines.notMeasured");
+
+  return (
+    <>
+      <Card>
+        <BeneficiaryCounts
+          counts={figures.beneficiaries}
+          onSelectType={(type) => openReportRoute("ReportFigure", { path: `beneficiaries.${type}` })}
+        />
+      </Card>
+      <Columns>
+        <StatCard
+          label={t("reports.overview.severe")}
+          value={measured > 0 && formatCount(severe)}
+          detail={noMeasurementText}
+          color={severe > 0 ? "severe" : "text"}
+          onPress={() => openReportRoute("ReportFigure", { path: "growth.severe" })}
+        />
+        <ScoreCard figures={figures} onPress={() => openReportRoute("ReportTopic", { topic: "monitoring" })} />
+      </Columns>
+      <Columns>
+        <StatCard
+          label={t("reports.overview.measured")}
+          value={measured > 0 && formatPercentage(getMeasuringCoverage(figures))}
+          detail={noMeasurementText}
+          onPress={() => openReportRoute("ReportTopic", { topic: "growth" })}
+        >
+          <ProgressBar label={t("reports.overview.measured")} value={measured} total={measured + notMeasured} />
+        </StatCard>
+        <VisitsCard visits={figures.visits} onPress={() => openReportRoute("ReportTopic", { topic: "visits" })} />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useTrends } from "../../hooks/useReport";
+import { useReportNavigation } from "../../hooks/useReportNavigation";
+import { useProfile } from "../../hooks/useSession";
+import { t } from "../../i18n";
+import { formatTopicHeadline } from "../../utils/topicText";
+import BeneficiaryCounts from "../centres/BeneficiaryCounts";
+import MiniBars from "../charts/MiniBars";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Columns from "../ui/Columns";
+import PictureTile from "../ui/PictureTile";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+import AreaSection from "./AreaSection";
+import AttentionSection from "./AttentionSection";
+import NutritionCard from "./NutritionCard";
+import ScoreCard from "./ScoreCard";
+import { TOPICS } from "./topics";
+import VisitsCard from "./VisitsCard";
+
+const LISTED_TOPICS = Object.keys(TOPICS).filter((topic) => TOPICS[topic].tile);
+
+/** The cards of a report that has figures. */
+export default function ReportOverview({ report }) {
+  const navigation = useNavigation();
+  const openReportRoute = useReportNavigation(report);
+  const { role } = useProfile();
+  const scoreTrend = useTrends(report, ["score"]).data?.score ?? [];
+  const { figures, centre } = report;
+  const openTopic = (topic) => openReportRoute("ReportTopic", { topic });
+
+  return (
+    <>
+      <Card>
+        <BeneficiaryCounts
+          counts={figures.beneficiaries}
+          onSelectType={(type) => openReportRoute("ReportFigure", { path: `beneficiaries.${type}` })}
+        />
+      </Card>
+      <NutritionCard results={figures.muac} onPress={() => openTopic("nutrition")} />
+      <Columns>
+        <VisitsCard visits={figures.visits} onPress={() => openTopic("visits")} />
+        <ScoreCard figures={figures} onPress={() => openTopic("monitoring")}>
+          <MiniBars percentages={scoreTrend.map(({ value }) => value)} />
+        </ScoreCard>
+      </Columns>
+      {!centre && role !== "worker" && <AttentionSection report={report} />}
+      {!centre && <AreaSection report={report} />}
+      <Section title={t("reports.moreFigures")}>
+        <RowGroup>
+          {LISTED_TOPICS.map((topic) => (
+            <Row
+              key={topic}
+              title={t(`reports.topics.${topic}`)}
+              subtitle={formatTopicHeadline(topic, report)}
+              leading={<PictureTile {...TOPICS[topic].tile} size={44} />}
+              onPress={() => openTopic(topic)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      {centre && (
+        <Button
+          variant="secondary"
+          label={t("reports.openCentre")}
+          onPress={() => navigation.navigate("CentreDetail", { centreId: centre.id })}
+        />
+      )}
+    </>
+  );
+}

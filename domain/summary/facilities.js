@@ -1,0 +1,9 @@
+import { FACILITIES } from "../enums";
+
+/** Returns `[{ facility, centreCount }]`: how many of `centres` have each facility today. */
+export function countFacilities(centres) {
+  return FACILITIES.map((facility) => ({
+    facility,
+    centreCount: centres.filter(({ facilities }) => facilities[facility]).length,
+  }));
+}

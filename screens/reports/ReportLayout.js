@@ -1,0 +1,48 @@
+import ReportContent from "../../components/reports/ReportContent";
+import Chip from "../../components/ui/Chip";
+import ChipBar from "../../components/ui/ChipBar";
+import OptionSheet from "../../components/ui/OptionSheet";
+import QueryResult from "../../components/ui/QueryResult";
+import Screen from "../../components/ui/Screen";
+import { toIndiaDate } from "../../domain/calendar";
+import { listReportMonths } from "../../domain/summary/period";
+import { useSheets } from "../../hooks/useSheets";
+import { useSyncState } from "../../hooks/useSyncState";
+import { useToday } from "../../hooks/useToday";
+import { t } from "../../i18n";
+import { formatMonth, formatTime, formatTimestamp } from "../../utils/dateText";
+
+function describeLastSync(lastSyncedAt, today) {
+  const isToday = toIndiaDate(lastSyncedAt) === today;
+  const time = isToday ? t("reports.todayAt", { time: formatTime(lastSyncedAt) }) : formatTimestamp(lastSyncedAt, today);
+  return t("reports.asOfSync", { time });
+}
+
+/** What the Reports tab and an area's report share: the header, the month chip and the content of `query`. */
+export default function ReportLayout({ title, query, month, onChangeMonth, scopeChip }) {
+  const { openSheet } = useSheets();
+  const today = useToday();
+  const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
+
+  function chooseMonth() {
+    const options = listReportMonths(today)
+      .reverse()
+      .map((value) => ({ value, label: formatMonth(value) }));
+    openSheet(OptionSheet, { title: t("reports.chooseMonth"), options, value: month, onSelect: onChangeMonth });
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={lastSyncedAt && describeLastSync(lastSyncedAt, today)}
+      toolbar={
+        <ChipBar>
+          <Chip icon="calendar-outline" label={formatMonth(month)} onPress={chooseMonth} />
+          {scopeChip}
+        </ChipBar>
+      }
+    >
+      <QueryResult query={query}>{(report) => <ReportContent report={report} onChooseMonth={chooseMonth} />}</QueryResult>
+    </Screen>
+  );
+}
