@@ -2,7 +2,7 @@ import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import { buildRegionTree } from "../domain/regionTree";
-import { filterCentres, findCommonRegion, listAreas, listFilterRegions } from "../domain/summary/areas";
+import { filterCentres, listAreas, listFilterRegions } from "../domain/summary/areas";
 import { listFigurePeople } from "../domain/summary/centreSummary";
 import { sumFigures } from "../domain/summary/figures";
 import { getPeriod } from "../domain/summary/period";
@@ -12,14 +12,15 @@ import { SUMMARY_TABLES, listSummaries, loadCentreRecords } from "./summaryRepos
 /**
  * @typedef {object} Report
  * @property {import("../domain/summary/areas").ReportScope} scope
- * @property {?string} name The centre or region that the report covers; null for centres without a common region.
+ * @property {?string} name The centre or region that the report covers; null for all of several centres.
+ * @property {object[]} centres By name.
  * @property {?object} centre Set if the report covers exactly one centre.
  * @property {string} month
  * @property {string} endDate The day that the figures are as of.
  * @property {string} today
  * @property {import("../domain/summary/figures").Figures} figures The sum over `summaries`.
  * @property {object[]} summaries The Summary of each centre, with its `centre`, by centre name.
- * @property {{ scope: object, name: string, centreIds: string[], figures: object }[]} areas The next drill-down level.
+ * @property {object[]} areas The next drill-down level, as listAreas returns it, with the `figures` of each area.
  * @property {number} unavailableCount The centres whose summary has not reached the phone.
  */
 
@@ -48,7 +49,8 @@ export async function getReport(database, { scope, month, today }) {
 
   return {
     scope,
-    name: (tree.regionsById[scope.regionId] ?? centre ?? findCommonRegion(centres, tree))?.name ?? null,
+    name: (tree.regionsById[scope.regionId] ?? centre)?.name ?? null,
+    centres,
     centre,
     month,
     endDate: getPeriod(month, today).endDate,

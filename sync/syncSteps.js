@@ -1,3 +1,4 @@
+import { deleteExpiredSummaries } from "../database/summaryRepository";
 import { deriveStatusChanges } from "../database/beneficiaryRepository";
 import { removeUnusedPhotos } from "./photoFiles";
 import { repairZScores } from "./repairZScores";
@@ -19,4 +20,4 @@ export const DERIVATIONS = [{ name: "statusChanges", dependsOnDate: true, run: d
  *
  * @type {((context: { database: object, apiClient: object, services: object, signal: AbortSignal }) => Promise<void>)[]}
  */
-export const BACKGROUND_TASKS = [repairZScores, removeUnusedPhotos, uploadPhotos];
+export const BACKGROUND_TASKS = [repairZScores, removeUnusedPhotos, uploadPhotos, deleteExpiredSummaries];

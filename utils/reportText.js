@@ -35,6 +35,14 @@ export function formatFigureName(path) {
   return group === "doses" ? formatEnum("dose", name) : t(`reports.figures.${path}`);
 }
 
+export function formatCentreCount(count) {
+  return t("reports.centreCount", { count, amount: formatCount(count) });
+}
+
+export function formatAreasTitle(areas) {
+  return t(areas.some(({ scope }) => scope.regionId) ? "reports.byRegion" : "reports.byCentre");
+}
+
 export function formatReportName({ name }) {
   return name ?? t("reports.allCentres");
 }

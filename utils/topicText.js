@@ -8,7 +8,10 @@ import { t } from "../i18n";
 import { formatAmount, formatPercentage } from "./reportText";
 
 function formatHeadline(key, values) {
-  const entries = Object.entries(values).map(([name, value]) => [name, typeof value === "number" ? formatAmount(value) : value]);
+  const entries = Object.entries(values).map(([name, value]) => [
+    name,
+    typeof value === "number" ? formatAmount(value) : value,
+  ]);
   return t(`reports.headlines.${key}`, Object.fromEntries(entries));
 }
 

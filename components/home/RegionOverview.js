@@ -12,12 +12,10 @@ import UnavailableNotice from "../reports/UnavailableNotice";
 import QueryResult from "../ui/QueryResult";
 import Section from "../ui/Section";
 
-const WHOLE_REGION = {};
-
-function RegionSections() {
+function RegionSections({ scope }) {
   const month = getMonth(useToday());
-  const query = useReport(WHOLE_REGION, month);
-  const openReportRoute = useReportNavigation({ scope: WHOLE_REGION, month });
+  const query = useReport(scope, month);
+  const openReportRoute = useReportNavigation({ scope, month });
 
   return (
     <QueryResult query={query} isInset>
@@ -42,5 +40,6 @@ function RegionSections() {
 
 /** An administrator's headline figures of the current month, and the centres that need attention. */
 export default function RegionOverview() {
-  return useProfile().role === "admin" ? <RegionSections /> : null;
+  const { role, regionId } = useProfile();
+  return role === "admin" ? <RegionSections scope={{ regionId }} /> : null;
 }

@@ -24,7 +24,12 @@ export default function DownloadNotice({ centreId }) {
   }
   if (status === "error") {
     return (
-      <Notice tone="moderate" message={t("reports.download.failed")} actionLabel={t("common.tryAgain")} onAction={retry} />
+      <Notice
+        tone="moderate"
+        message={t("reports.download.failed")}
+        actionLabel={t("common.tryAgain")}
+        onAction={retry}
+      />
     );
   }
   return null;

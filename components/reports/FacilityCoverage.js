@@ -14,7 +14,9 @@ import RowGroup from "../ui/RowGroup";
 export default function FacilityCoverage({ centres }) {
   function getRowProps(centreCount) {
     if (centres.length === 1) {
-      const badge = centreCount ? { label: t("common.yes"), tone: "normal" } : { label: t("common.no"), tone: "moderate" };
+      const badge = centreCount
+        ? { label: t("common.yes"), tone: "normal" }
+        : { label: t("common.no"), tone: "moderate" };
       return { trailing: <Badge {...badge} /> };
     }
     return {

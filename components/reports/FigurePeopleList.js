@@ -22,9 +22,14 @@ export default function FigurePeopleList({ report: { centre, month, today }, pat
             items={people}
             getKey={({ beneficiary }) => beneficiary.id}
             renderRow={({ beneficiary, amount }) => (
-              <BeneficiaryRow beneficiary={beneficiary} trailing={hasAmounts && <FigureValue amount={amount} hasChevron />} />
+              <BeneficiaryRow
+                beneficiary={beneficiary}
+                trailing={hasAmounts && <FigureValue amount={amount} hasChevron />}
+              />
             )}
-            empty={<EmptyState picture="magnifier" title={t("reports.nobody.title")} message={t("reports.nobody.message")} />}
+            empty={
+              <EmptyState picture="magnifier" title={t("reports.nobody.title")} message={t("reports.nobody.message")} />
+            }
           />
         );
       }}

@@ -25,13 +25,14 @@ export function findCommonRegion(centres, tree) {
 }
 
 /**
- * Returns the next level of a drill-down as `[{ scope, name, centreIds }]`: sub-regions, then the centres that belong
+ * Returns the next level of a drill-down as `[{ id, scope, name, centreIds }]`: sub-regions, then the centres that belong
  * to none of them. A level with a single region is skipped, since it would repeat the same figures.
  */
 export function listAreas(centres, tree) {
   const commonRegion = findCommonRegion(centres, tree);
   const centresByRegionId = groupBy(centres, "regionId");
   const regionAreas = (commonRegion ? listChildRegions(tree, commonRegion.id) : tree.roots).map(({ id, name }) => ({
+    id,
     scope: { regionId: id },
     name,
     centreIds: [...getSubtreeIds(tree, id)]
@@ -41,7 +42,7 @@ export function listAreas(centres, tree) {
   const coveredIds = new Set(regionAreas.flatMap(({ centreIds }) => centreIds));
   const centreAreas = centres
     .filter(({ id }) => !coveredIds.has(id))
-    .map(({ id, name }) => ({ scope: { centreId: id }, name, centreIds: [id] }));
+    .map(({ id, name }) => ({ id, scope: { centreId: id }, name, centreIds: [id] }));
   return [
     ...regionAreas.filter(({ centreIds }) => centreIds.length > 0),
     ...sortBy(centreAreas, ({ name }) => name.toLowerCase()),

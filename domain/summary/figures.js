@@ -62,6 +62,11 @@ export function getFigure(figures, path) {
   return figures[group]?.[name] ?? 0;
 }
 
+/** Returns whether beneficiaries stand behind the figure at `path`, rather than days or inspections. */
+export function hasPeople(path) {
+  return !["days", "monitoring"].includes(path.split(".")[0]);
+}
+
 export function isEmptyFigures(figures) {
   return Object.values(figures).every((values) => Object.values(values).every((value) => value === 0));
 }

@@ -4,6 +4,7 @@ import CentresSection from "../../components/home/CentresSection";
 import HomeHeader from "../../components/home/HomeHeader";
 import InterruptedCaptureNotice from "../../components/home/InterruptedCaptureNotice";
 import NeedsAttentionSection from "../../components/home/NeedsAttentionSection";
+import RegionOverview from "../../components/home/RegionOverview";
 import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
 
@@ -17,7 +18,7 @@ export default function HomeScreen() {
 
         <BeneficiarySearchButton />
 
-        {/* region overview */}
+        <RegionOverview />
 
         <NeedsAttentionSection />
 

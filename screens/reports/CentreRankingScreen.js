@@ -38,7 +38,10 @@ export default function CentreRankingScreen({ route }) {
             items={criterion === ALL_CRITERIA ? listCentresNeedingAttention(report) : rankCentres(report, criterion)}
             getKey={({ centre }) => centre.id}
             renderRow={(row) => (
-              <RankedCentreRow {...row} onPress={() => openReportRoute("AreaReport", { scope: { centreId: row.centre.id } })} />
+              <RankedCentreRow
+                {...row}
+                onPress={() => openReportRoute("AreaReport", { scope: { centreId: row.centre.id } })}
+              />
             )}
             empty={<EmptyState picture="seedling" title={t(`reports.ranking.empty.${criterion}`)} />}
           />

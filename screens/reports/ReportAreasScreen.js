@@ -12,12 +12,17 @@ export default function ReportAreasScreen({ route }) {
   const openReportRoute = useReportNavigation(route.params);
 
   return (
-    <Screen title={query.data && formatAreasTitle(query.data.areas)} subtitle={query.data && describeReport(query.data)}>
+    <Screen
+      title={query.data && formatAreasTitle(query.data.areas)}
+      subtitle={query.data && describeReport(query.data)}
+    >
       <QueryResult query={query}>
         {({ areas }) => (
           <CardList
             items={areas}
-            renderRow={(area) => <AreaRow area={area} onPress={() => openReportRoute("AreaReport", { scope: area.scope })} />}
+            renderRow={(area) => (
+              <AreaRow area={area} onPress={() => openReportRoute("AreaReport", { scope: area.scope })} />
+            )}
             empty={<StatusState status="removed" />}
           />
         )}

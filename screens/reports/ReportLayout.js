@@ -14,7 +14,9 @@ import { formatMonth, formatTime, formatTimestamp } from "../../utils/dateText";
 
 function describeLastSync(lastSyncedAt, today) {
   const isToday = toIndiaDate(lastSyncedAt) === today;
-  const time = isToday ? t("reports.todayAt", { time: formatTime(lastSyncedAt) }) : formatTimestamp(lastSyncedAt, today);
+  const time = isToday
+    ? t("reports.todayAt", { time: formatTime(lastSyncedAt) })
+    : formatTimestamp(lastSyncedAt, today);
   return t("reports.asOfSync", { time });
 }
 
@@ -42,7 +44,9 @@ export default function ReportLayout({ title, query, month, onChangeMonth, scope
         </ChipBar>
       }
     >
-      <QueryResult query={query}>{(report) => <ReportContent report={report} onChooseMonth={chooseMonth} />}</QueryResult>
+      <QueryResult query={query}>
+        {(report) => <ReportContent report={report} onChooseMonth={chooseMonth} />}
+      </QueryResult>
     </Screen>
   );
 }

@@ -39,7 +39,9 @@ export default function ReportTopicScreen({ navigation, route }) {
 
   return (
     <Screen title={t(`reports.topics.${topic}`)} subtitle={query.data && describeReport(query.data)}>
-      <QueryResult query={query}>{(report) => <ScrollContent canPullToSync>{renderTopic(report)}</ScrollContent>}</QueryResult>
+      <QueryResult query={query}>
+        {(report) => <ScrollContent canPullToSync>{renderTopic(report)}</ScrollContent>}
+      </QueryResult>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useAction } from "../../hooks/useAction";
 import { useFilters } from "../../hooks/useFilters";
 import { useReport } from "../../hooks/useReport";
 import { useSheets } from "../../hooks/useSheets";
+import { useToast } from "../../hooks/useToast";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -42,11 +43,12 @@ function getScope(id, tree) {
 export default function ReportsScreen() {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
+  const { showToast } = useToast();
   const [{ scope, month }, changeFilters] = useFilters("reports", { scope: {}, month: getMonth(useToday()) });
   const query = useReport(scope, month);
   const scopeId = scope.centreId ?? scope.regionId ?? null;
 
-  const chooseScope = useAction(async () => {
+  async function openScopeSheet() {
     const scopes = await listReportScopes(database);
     openSheet(OptionSheet, {
       title: t("reports.chooseScope"),
@@ -54,7 +56,8 @@ export default function ReportsScreen() {
       value: scopeId,
       onSelect: (id) => changeFilters({ scope: getScope(id, scopes.tree) }),
     });
-  });
+  }
+  const chooseScope = useAction(openScopeSheet, { onError: (message) => showToast(message, "error") });
 
   const scopeChip = query.data && (
     <Chip
