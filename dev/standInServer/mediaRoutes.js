@@ -11,11 +11,11 @@ const MAX_PIXEL_COUNT = 25_000_000;
 const OWNER_TYPES = ["centres", "beneficiaries", "homeVisits", "monitoringRecords"];
 const IMAGE_FORMATS = ["jpeg", "png", "webp"];
 
-/** Returns the format of the image in `buffer`, or null if it is not an acceptable image. */
-async function readImageFormat(buffer) {
+/** Returns the image header of `buffer`, or null if it is not a JPEG, PNG or WebP. */
+async function readImageMetadata(buffer) {
   try {
-    const { format } = await sharp(buffer, { limitInputPixels: MAX_PIXEL_COUNT }).metadata();
-    return IMAGE_FORMATS.includes(format) ? format : null;
+    const metadata = await sharp(buffer, { limitInputPixels: false }).metadata();
+    return IMAGE_FORMATS.includes(metadata.format) ? metadata : null;
   } catch {
     return null;
   }
@@ -35,16 +35,16 @@ export function createMediaRoutes(store, mediaDirectory) {
     const { key, ownerType, ownerId } = request.body ?? {};
     if (!isUuid(key) || !OWNER_TYPES.includes(ownerType) || !request.file) return refuse(400, "invalid");
     if (!store.getRecord(ownerType, ownerId)) return refuse(409, "missingParent");
-    const format = await readImageFormat(request.file.buffer);
+    const isReadOnly = request.user.role === "worker" && ownerType === "monitoringRecords";
+    if (isReadOnly || !canAccess(request.user, { ownerType, ownerId })) return refuse(403, "forbidden");
+    const metadata = await readImageMetadata(request.file.buffer);
+    if (!metadata) return refuse(400, "invalid");
+    if (metadata.width * metadata.height > MAX_PIXEL_COUNT) return refuse(413, "tooLarge");
     const storedPhoto = photosByKey.get(key);
-    const photo = { ownerType, ownerId, format };
-    if (!canAccess(request.user, photo) || (storedPhoto && storedPhoto.ownerId !== ownerId))
-      return refuse(403, "forbidden");
-    if (storedPhoto) return response.json({ key });
-    if (!format) return refuse(400, "invalid");
+    if (storedPhoto) return storedPhoto.ownerId === ownerId ? response.json({ key }) : refuse(403, "forbidden");
 
     await fs.writeFile(path.join(mediaDirectory, key), request.file.buffer);
-    photosByKey.set(key, photo);
+    photosByKey.set(key, { ownerType, ownerId, format: metadata.format });
     response.status(201).json({ key });
   });
 
