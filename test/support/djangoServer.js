@@ -8,7 +8,7 @@ import { getDatabaseUrl, withConnection } from "./postgres";
 import { createDjangoDatabase, dropDjangoDatabase } from "./djangoDatabase";
 
 /** Resolves once uvicorn listens on `port` of the loopback interface; port 0 selects a free one. */
-async function startAsgiProcess({ port, environment, uvicornArgs, appendLog }) {
+async function startAsgiProcess({ port, environment, uvicornArgs, appendLog, getLog }) {
   const args = [
     "--host",
     "127.0.0.1",
@@ -38,13 +38,17 @@ async function startAsgiProcess({ port, environment, uvicornArgs, appendLog }) {
     closed.then(() => reject(new Error(`uvicorn exited during start-up:\n${startUpLog}`)), reject);
   });
 
-  // Django imports its views on the first request, which would otherwise delay the first test.
-  await createHttpClient({ url }).get("/health");
-
   async function kill(signal) {
     process.off("exit", terminate);
     child.kill(signal);
     await closed;
+  }
+
+  // Django imports its views on the first request, so an import error shows only now.
+  const { status } = await createHttpClient({ url }).get("/health");
+  if (status !== 200) {
+    await kill("SIGTERM");
+    throw new Error(`GET /health returned status ${status}:\n${getLog()}`);
   }
   return { url, kill };
 }
@@ -70,7 +74,8 @@ export async function startDjangoServer({ isSeeded = true, environment: override
 
   let log = "";
   const appendLog = (chunk) => (log += chunk);
-  const startProcess = (port) => startAsgiProcess({ port, environment, uvicornArgs, appendLog });
+  const getLog = () => log;
+  const startProcess = (port) => startAsgiProcess({ port, environment, uvicornArgs, appendLog, getLog });
 
   async function deleteData() {
     await dropDjangoDatabase(databaseName);
@@ -88,7 +93,7 @@ export async function startDjangoServer({ isSeeded = true, environment: override
     databaseUrl,
     mediaDirectory,
     environment,
-    getLog: () => log,
+    getLog,
 
     /** Returns the rows of one SQL statement. */
     queryDatabase: (sql, params) =>
