@@ -15,6 +15,8 @@ const MAINTENANCE_DATABASE = "postgres";
 const MAX_IDLE_MILLISECONDS = 60 * 60 * 1000;
 const TEMPLATE_INPUT_PATHS = [
   "server/poetry.lock",
+  // The settings decide which apps are migrated.
+  "server/config/settings",
   "server/monitoring/builtin_template.json",
   "server/reports",
   "dev/django",
