@@ -1,7 +1,7 @@
 import { shiftMonth } from "../domain/calendar";
 import { ENTRY_KINDS } from "../domain/enums";
 import { buildCentreSummary } from "../domain/summary/centreSummary";
-import { sumFigures } from "../domain/summary/figures";
+import { fillFigures } from "../domain/summary/figures";
 import { REPORT_MONTH_COUNT, getPeriod } from "../domain/summary/period";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
@@ -62,6 +62,7 @@ export function getLocalSummaries(database, { centreIds, month, today }) {
 }
 
 async function getServerSummaries(database, { centreIds, month }) {
+  if (centreIds.length === 0) return new Map();
   const summaries = await listRecords(database, "centreSummaries", { month, centreId: centreIds });
   return new Map(summaries.map((summary) => [summary.centreId, summary]));
 }
@@ -84,7 +85,7 @@ export async function listSummaries(database, { centreIds, months, today }) {
         return {
           centreId,
           month,
-          figures: sumFigures(summary ? [summary.figures] : []),
+          figures: fillFigures(summary?.figures ?? {}),
           latestScore: summary?.latestScore ?? null,
           latestInspectionDate: summary?.latestInspectionDate ?? null,
           isAvailable: summary !== undefined,
@@ -99,7 +100,7 @@ export async function listSummaries(database, { centreIds, months, today }) {
  * Deletes the summaries that the server has dropped, which a pull does not report. The cutoff follows the newest
  * summary rather than the device clock, so that a wrong clock deletes nothing.
  */
-export async function deleteExpiredSummaries({ database }) {
+export async function deleteExpiredSummaries(database) {
   const [{ newestMonth }] = await database.query("SELECT max(month) AS newestMonth FROM centre_summaries");
   if (newestMonth === null) return;
   await database.run("DELETE FROM centre_summaries WHERE month <= ?", [shiftMonth(newestMonth, -REPORT_MONTH_COUNT)]);

@@ -1,17 +1,21 @@
 import set from "lodash/set";
 import uniq from "lodash/uniq";
 
-import { listMonths } from "../domain/calendar";
+import { addDays, listMonths } from "../domain/calendar";
+import { buildCentreSummary } from "../domain/summary/centreSummary";
 import { FIGURE_NAMES_BY_GROUP, isEmptyFigures, sumFigures } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
-import { listReportMonths } from "../domain/summary/period";
+import { getPeriod, listReportMonths } from "../domain/summary/period";
+import { listRecords } from "./recordRepository";
 import { loadScopeCentres } from "./reportRepository";
 import { getLocalSummaries, partitionCentreIds } from "./summaryRepository";
 
 const TREND_MONTH_COUNT = 6;
+const NO_RECORDS = { beneficiaries: [], entries: [], homeVisits: [], dailyRegisters: [] };
 
 /** Sums in SQL, because parsing six months of a district's summaries in JavaScript would block the screen. */
 async function sumServerFigures(database, { centreIds, month, groups }) {
+  if (centreIds.length === 0) return {};
   const paths = groups.flatMap((group) => FIGURE_NAMES_BY_GROUP[group].map((name) => `${group}.${name}`));
   const columns = paths.map((path) => `total(body ->> '$.figures.${path}') AS "${path}"`);
   const [totalsByPath] = await database.query(
@@ -22,14 +26,29 @@ async function sumServerFigures(database, { centreIds, month, groups }) {
   return paths.reduce((figures, path) => set(figures, path, totalsByPath[path]), {});
 }
 
+/** Returns the figures of the held centres in `month`, of which only `groups` are complete. */
+async function listLocalFigures(database, { centreIds, month, today, groups }) {
+  // Every overview shows the score trend. It needs the inspections alone, which spares reading six months of entries.
+  if (groups.every((group) => group === "monitoring")) {
+    const { startDate, endDate } = getPeriod(month, today);
+    // The filter compares UTC timestamps, so it takes a day more on each side.
+    const date = { from: addDays(startDate, -1), to: addDays(endDate, 1) };
+    const monitoringRecords = await listRecords(database, "monitoringRecords", { centreId: centreIds, date });
+    return [buildCentreSummary({ ...NO_RECORDS, monitoringRecords }, month, today).figures];
+  }
+  const summaries = await getLocalSummaries(database, { centreIds, month, today });
+  return [...summaries.values()].map(({ figures }) => figures);
+}
+
 /** Returns the month's figures, of which only `groups` are complete, or null if the month has none. */
 async function sumMonth(database, { heldIds, remoteIds, month, today, groups }) {
   // Before the server's oldest month, the held centres alone would pass for the whole region.
   if (remoteIds.length > 0 && month < listReportMonths(today)[0]) return null;
-  const localSummaries = await getLocalSummaries(database, { centreIds: heldIds, month, today });
+  // The beneficiary counts tell a month in which a figure was zero from a month without records.
+  const serverGroups = uniq(["beneficiaries", ...groups]);
   const figures = sumFigures([
-    await sumServerFigures(database, { centreIds: remoteIds, month, groups }),
-    ...[...localSummaries.values()].map((summary) => summary.figures),
+    await sumServerFigures(database, { centreIds: remoteIds, month, groups: serverGroups }),
+    ...(await listLocalFigures(database, { centreIds: heldIds, month, today, groups })),
   ]);
   return isEmptyFigures(figures) ? null : figures;
 }
@@ -42,8 +61,7 @@ export async function getTrends(database, { scope, month, today, metricNames }) 
   const { centres } = await loadScopeCentres(database, scope);
   const centreIds = centres.map(({ id }) => id);
   const { heldIds, remoteIds } = await partitionCentreIds(database, centreIds);
-  // The beneficiary counts tell a month in which a figure was zero from a month without records.
-  const groups = uniq(["beneficiaries", ...metricNames.flatMap((name) => METRICS[name].groups)]);
+  const groups = metricNames.flatMap((name) => METRICS[name].groups);
 
   const trends = Object.fromEntries(metricNames.map((name) => [name, []]));
   for (const trendMonth of listMonths(month, TREND_MONTH_COUNT)) {

@@ -1,4 +1,4 @@
-import { deleteExpiredSummaries } from "../database/summaryRepository";
+import { maintainSummaries } from "./maintainSummaries";
 import { deriveStatusChanges } from "../database/beneficiaryRepository";
 import { removeUnusedPhotos } from "./photoFiles";
 import { repairZScores } from "./repairZScores";
@@ -20,4 +20,4 @@ export const DERIVATIONS = [{ name: "statusChanges", dependsOnDate: true, run: d
  *
  * @type {((context: { database: object, apiClient: object, services: object, signal: AbortSignal }) => Promise<void>)[]}
  */
-export const BACKGROUND_TASKS = [repairZScores, removeUnusedPhotos, uploadPhotos, deleteExpiredSummaries];
+export const BACKGROUND_TASKS = [repairZScores, removeUnusedPhotos, uploadPhotos, maintainSummaries];

@@ -9,8 +9,9 @@ function describeArea({ scope, centreIds, figures }) {
   const count = countBeneficiaries(figures);
   const percentage = formatPercentage(getMeasuringCoverage(figures));
   return joinParts(
-    scope.regionId && formatCentreCount(centreIds.length),
-    t("reports.areas.beneficiaries", { count, amount: formatCount(count) }),
+    scope.regionId
+      ? formatCentreCount(centreIds.length)
+      : t("reports.areas.beneficiaries", { count, amount: formatCount(count) }),
     figures.growth.measured > 0 && t("reports.areas.measured", { percentage }),
   );
 }

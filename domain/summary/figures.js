@@ -35,6 +35,13 @@ export const FIGURE_NAMES_BY_GROUP = {
 
 const ZERO_FIGURES = mapValues(FIGURE_NAMES_BY_GROUP, (names) => Object.fromEntries(names.map((name) => [name, 0])));
 
+/** Returns stored `figures`, which omit their zeros, with every figure present. Treat the result as read-only. */
+export function fillFigures(figures) {
+  const filledFigures = { ...ZERO_FIGURES };
+  for (const group in figures) filledFigures[group] = { ...ZERO_FIGURES[group], ...figures[group] };
+  return filledFigures;
+}
+
 /**
  * Returns the sum of `figuresList` with every figure present. An input may omit its zeros, as stored summaries do.
  * Figures that only a newer server knows are skipped.
@@ -49,7 +56,8 @@ export function sumFigures(figuresList) {
       const groupTotals = totals[group] ?? {};
       const values = figures[group];
       for (const name in values) {
-        if (name in groupTotals) groupTotals[name] += values[name];
+        const value = values[name];
+        if (value !== 0 && name in groupTotals) groupTotals[name] += value;
       }
     }
   }

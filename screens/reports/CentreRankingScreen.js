@@ -26,7 +26,7 @@ export default function CentreRankingScreen({ route }) {
 
   return (
     <Screen
-      title={t("reports.ranking.title")}
+      title={t("reports.ranking.heading")}
       subtitle={query.data && describeReport(query.data)}
       toolbar={<ChipBar options={options} value={criterion} onChange={setCriterion} />}
     >

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import accounts from "../../dev/accounts.json";
 import { getMonth, getToday, shiftMonth } from "../../domain/calendar";
 import { t } from "../../i18n";
@@ -10,7 +12,14 @@ const LISTED_TOPICS = ["beneficiaries", "growth", "changes", "anaemia", "vaccine
 const getMonthLabel = (offset) => formatMonth(shiftMonth(getMonth(getToday()), offset));
 const goBack = (phone) => phone.getButton(t("common.back")).click();
 
-defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture }) => {
+/** Returns a `capture` that first waits until no skeleton shows. */
+const waitForData = (capture) => async (phone, name, options) => {
+  await expect(phone.page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0, { timeout: 60_000 });
+  await capture(phone, name, options);
+};
+
+defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture: captureNow }) => {
+  const capture = waitForData(captureNow);
   const phone = await openPhone(accounts.worker);
   await phone.openTab("Reports");
   await phone.getButton(getMonthLabel(0)).click();
@@ -35,18 +44,22 @@ defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture })
   await capture(phone, "people");
 });
 
-defineScreenshots("reports", "an empty month", async ({ openPhone, capture }) => {
+defineScreenshots("reports", "an empty month", async ({ openPhone, capture: captureNow }) => {
+  const capture = waitForData(captureNow);
   const phone = await openPhone(accounts.newWorker);
   await phone.openTab("Reports");
+  await phone.getButton(t("reports.empty.action")).waitFor();
   await capture(phone, "empty");
 });
 
-defineScreenshots("reports", "an administrator's district", async ({ openPhone, capture }) => {
+defineScreenshots("reports", "an administrator's district", async ({ openPhone, capture: captureNow }) => {
+  const capture = waitForData(captureNow);
   const phone = await openPhone(accounts.admin);
   await capture(phone, "home", TALL);
   await phone.openTab("Reports");
   await capture(phone, "region", { height: 2100 });
   await phone.getButton(t("reports.allCentres")).click();
+  await phone.getRadio(t("reports.allCentres")).waitFor();
   await capture(phone, "scopes");
   await phone.getRadio(t("reports.allCentres")).click();
 
@@ -65,5 +78,6 @@ defineScreenshots("reports", "an administrator's district", async ({ openPhone, 
 
   await phone.setOnline(false);
   await phone.getRow("Devipur").click();
+  await phone.getText(t("reports.download.offline")).waitFor();
   await capture(phone, "centreOffline");
 });

@@ -138,3 +138,9 @@ export function buildMonitoringRecord(overrides) {
 export function buildDailyRegister(overrides) {
   return buildRecord("dailyRegisters", { centreId: CENTRE_ID, date: TODAY, ...overrides });
 }
+
+/** A record of `centreSummaries`. */
+export function buildServerSummary(overrides) {
+  const fields = { centreId: CENTRE_ID, month: "2026-06", figures: {}, latestScore: null, latestInspectionDate: null };
+  return buildRecord("centreSummaries", { ...fields, ...overrides });
+}
