@@ -13,3 +13,11 @@ export function getVersionItems(template, version) {
   const versions = [template, ...(template.earlierVersions ?? [])];
   return versions.find((candidate) => candidate.version === version)?.items ?? null;
 }
+
+/** Returns `items` with the one at `index` moved by `offset` positions. */
+export function moveItem(items, index, offset) {
+  const movedItems = [...items];
+  const [item] = movedItems.splice(index, 1);
+  movedItems.splice(index + offset, 0, item);
+  return movedItems;
+}

@@ -31,10 +31,11 @@ export function listUnansweredItems(items, answers) {
   return items.filter(({ key }) => !isAnswered(answers[key]));
 }
 
-/** Returns the items answered "no" or scored below 3. */
+/** An item fails when it is answered "no" or scored below 3. */
+export function isFailingAnswer(answer) {
+  return typeof answer === "number" ? answer < MIN_PASSING_SCORE : answer === "no";
+}
+
 export function listFailedItems(items, answers) {
-  return items.filter(({ key }) => {
-    const answer = answers[key];
-    return typeof answer === "number" ? answer < MIN_PASSING_SCORE : answer === "no";
-  });
+  return items.filter(({ key }) => isFailingAnswer(answers[key]));
 }

@@ -5,6 +5,7 @@ import { getVersionItems } from "../checklistTemplates";
 import { ANSWER_TYPES } from "../enums";
 import { LIMITS } from "../limits";
 import {
+  collectErrors,
   failWith,
   flagField,
   idField,
@@ -30,6 +31,11 @@ const ANSWER_SCHEMAS = {
   yesNo: z.enum(["yes", "no", "notApplicable"]),
   score: z.union([z.literal("notApplicable"), z.int().min(LIMITS.itemScore.min).max(LIMITS.itemScore.max)]),
 };
+
+/** Returns the errors of one item of a template, in the form of validateRecord. */
+export function validateChecklistItem(item) {
+  return collectErrors(itemSchema, item);
+}
 
 export function buildTemplateSchema() {
   return z.object({

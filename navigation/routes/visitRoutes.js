@@ -1,1 +1,7 @@
-export const visitRoutes = {};
+import VisitDetailScreen from "../../screens/visits/VisitDetailScreen";
+import VisitFormScreen from "../../screens/visits/VisitFormScreen";
+
+export const visitRoutes = {
+  VisitForm: VisitFormScreen,
+  VisitDetail: VisitDetailScreen,
+};

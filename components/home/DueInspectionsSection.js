@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { hasPermission } from "../../domain/permissions";
+import { useDueInspections } from "../../hooks/useDueInspections";
+import { useProfile } from "../../hooks/useSession";
+import { t } from "../../i18n";
+import DueInspectionRow from "../monitoring/DueInspectionRow";
+import InspectionProgress from "../monitoring/InspectionProgress";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+import StatusState from "../ui/StatusState";
+
+const MAX_ROW_COUNT = 3;
+
+/** A supervisor's centres that have no inspection this month. */
+export default function DueInspectionsSection() {
+  const navigation = useNavigation();
+  const canInspect = hasPermission(useProfile(), "submitMonitoring");
+  const query = useDueInspections();
+  const { rows = [], centreCount } = query.data ?? {};
+
+  if (canInspect && query.error) {
+    return <StatusState status="error" onRetry={query.retry} isCompact />;
+  }
+  if (!canInspect || rows.length === 0) {
+    return null;
+  }
+
+  return (
+    <Section
+      title={t("monitoring.due.title")}
+      actionLabel={rows.length > MAX_ROW_COUNT && t("common.seeAll", { count: rows.length })}
+      onAction={() => navigation.navigate("DueInspections")}
+    >
+      <RowGroup>
+        <InspectionProgress centreCount={centreCount} dueCount={rows.length} />
+        {rows.slice(0, MAX_ROW_COUNT).map((row) => (
+          <DueInspectionRow key={row.centre.id} {...row} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { getToday, toIndiaDate } from "../../domain/calendar";
+import { t } from "../../i18n";
+import { formatShortDate } from "../../utils/dateText";
+import { formatPercentage } from "../../utils/reportText";
+import { joinParts } from "../../utils/text";
+import CentreRow from "../centres/CentreRow";
+import Badge from "../ui/Badge";
+
+function describeLastInspection({ date, score }) {
+  return joinParts(
+    t("monitoring.due.last", { date: formatShortDate(toIndiaDate(date), getToday()) }),
+    score !== null && formatPercentage(score),
+  );
+}
+
+/** A row of getDueInspections, which starts or continues the inspection when tapped. */
+export default function DueInspectionRow({ centre, lastInspection, hasDraft }) {
+  const navigation = useNavigation();
+
+  return (
+    <CentreRow
+      centre={centre}
+      subtitle={lastInspection ? describeLastInspection(lastInspection) : t("monitoring.due.never")}
+      trailing={hasDraft && <Badge tone="information" label={t("monitoring.draft")} />}
+      accessibilityHint={t(hasDraft ? "monitoring.continue" : "monitoring.start")}
+      onPress={() => navigation.navigate("MonitoringForm", { centreId: centre.id })}
+    />
+  );
+}

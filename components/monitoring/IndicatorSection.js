@@ -1,0 +1,49 @@
+import { listSummaries, SUMMARY_TABLES } from "../../database/summaryRepository";
+import { getMonth, listMonths } from "../../domain/calendar";
+import { METRICS } from "../../domain/summary/metrics";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useToday } from "../../hooks/useToday";
+import { t } from "../../i18n";
+import { formatDate } from "../../utils/dateText";
+import { formatMetricValue } from "../../utils/reportText";
+import PictureTile from "../ui/PictureTile";
+import QueryResult from "../ui/QueryResult";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+import Text from "../ui/Text";
+
+const INDICATORS = [
+  { metricName: "coverage", picture: "scale", tint: "green" },
+  { metricName: "visits", picture: "house", tint: "violet" },
+  { metricName: "severeChildren", picture: "warning", tint: "red" },
+];
+
+/** The centre's performance indicators of this month, each with last month's value. */
+export default function IndicatorSection({ centreId }) {
+  const today = useToday();
+  const months = listMonths(getMonth(today), 2);
+  const query = useLiveQuery(listSummaries, { centreIds: [centreId], months, today }, SUMMARY_TABLES);
+
+  function renderRow({ metricName, picture, tint }, [previousSummary, currentSummary]) {
+    const formatValue = ({ figures }) => formatMetricValue(metricName, METRICS[metricName].getValue(figures));
+    return (
+      <Row
+        key={metricName}
+        accessible
+        title={t(`monitoring.indicators.${metricName}`)}
+        subtitle={`${formatDate(previousSummary.month, "MMMM")}: ${formatValue(previousSummary)}`}
+        leading={<PictureTile picture={picture} tint={tint} size={44} />}
+        trailing={<Text variant="heading">{formatValue(currentSummary)}</Text>}
+      />
+    );
+  }
+
+  return (
+    <Section title={t("monitoring.indicators.title", { month: formatDate(today, "MMMM") })}>
+      <QueryResult query={query} isInset>
+        {(summaries) => <RowGroup>{INDICATORS.map((indicator) => renderRow(indicator, summaries))}</RowGroup>}
+      </QueryResult>
+    </Section>
+  );
+}

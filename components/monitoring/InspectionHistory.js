@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { getInspectionHistory, INSPECTION_TABLES } from "../../database/inspectionRepository";
+import { toIndiaDate } from "../../domain/calendar";
+import { hasPermission } from "../../domain/permissions";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useProfile } from "../../hooks/useSession";
+import { t } from "../../i18n";
+import { formatLongDate } from "../../utils/dateText";
+import { formatTemplateName } from "../../utils/monitoringText";
+import { joinParts } from "../../utils/text";
+import Button from "../ui/Button";
+import CardList from "../ui/CardList";
+import EmptyState from "../ui/EmptyState";
+import Footer from "../ui/Footer";
+import ProgressRing from "../ui/ProgressRing";
+import QueryResult from "../ui/QueryResult";
+import Row from "../ui/Row";
+import IndicatorSection from "./IndicatorSection";
+import ScoreTrendCard from "./ScoreTrendCard";
+
+/** A centre's score trend, performance indicators and inspections. */
+export default function InspectionHistory({ centreId }) {
+  const navigation = useNavigation();
+  const canInspect = hasPermission(useProfile(), "submitMonitoring");
+  const query = useLiveQuery(getInspectionHistory, { centreId }, [...INSPECTION_TABLES, "drafts"]);
+
+  const renderRow = ({ inspection, template, authorName }) => (
+    <Row
+      title={formatLongDate(toIndiaDate(inspection.date))}
+      subtitle={joinParts(formatTemplateName(template), authorName)}
+      leading={<ProgressRing percentage={inspection.score} />}
+      onPress={() => navigation.navigate("MonitoringResult", { recordId: inspection.id })}
+    />
+  );
+
+  return (
+    <QueryResult query={query}>
+      {({ rows, hasDraft }) => (
+        <>
+          <CardList
+            sections={[{ title: t("monitoring.history.inspections"), items: rows }]}
+            getKey={({ inspection }) => inspection.id}
+            renderRow={renderRow}
+            header={
+              <>
+                <ScoreTrendCard inspections={rows.map(({ inspection }) => inspection)} />
+                <IndicatorSection centreId={centreId} />
+              </>
+            }
+            empty={
+              <EmptyState
+                isCompact
+                picture="clipboard"
+                title={t("monitoring.history.emptyTitle")}
+                message={t(canInspect ? "monitoring.history.emptyMessage" : "monitoring.history.emptyWorkerMessage")}
+              />
+            }
+          />
+          {canInspect && (
+            <Footer>
+              <Button
+                icon={hasDraft ? "create-outline" : "add"}
+                label={t(hasDraft ? "monitoring.continue" : "monitoring.start")}
+                onPress={() => navigation.navigate("MonitoringForm", { centreId })}
+              />
+            </Footer>
+          )}
+        </>
+      )}
+    </QueryResult>
+  );
+}

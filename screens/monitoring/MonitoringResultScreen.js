@@ -1,0 +1,23 @@
+import InspectionResult from "../../components/monitoring/InspectionResult";
+import QueryResult from "../../components/ui/QueryResult";
+import Screen from "../../components/ui/Screen";
+import { getInspectionResult, INSPECTION_TABLES } from "../../database/inspectionRepository";
+import { toIndiaDate } from "../../domain/calendar";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { t } from "../../i18n";
+import { formatLongDate } from "../../utils/dateText";
+import { joinParts } from "../../utils/text";
+
+export default function MonitoringResultScreen({ route }) {
+  const query = useLiveQuery(getInspectionResult, { recordId: route.params.recordId }, INSPECTION_TABLES);
+  const result = query.data;
+
+  return (
+    <Screen
+      title={t("monitoring.result.title")}
+      subtitle={result && joinParts(result.centre.name, formatLongDate(toIndiaDate(result.inspection.date)))}
+    >
+      <QueryResult query={query}>{() => <InspectionResult result={result} />}</QueryResult>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import mapValues from "lodash/mapValues";
+import pick from "lodash/pick";
+import { useState } from "react";
+
+import { getInspectionDraftKey, saveInspection } from "../../database/inspectionRepository";
+import { getToday } from "../../domain/calendar";
+import { buildInspectionFields, getInitialInspectionValues } from "../../domain/inspections";
+import { validateRecord } from "../../domain/validation";
+import { useToast } from "../../hooks/useToast";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { t } from "../../i18n";
+
+/** Returns `{ form, fields, setAnswer }`; `fields` is the record as it would be saved now. */
+export function useInspectionForm({ centre, template, storedRecord: openedRecord }) {
+  const navigation = useNavigation();
+  const { database } = useWorkspace();
+  const { showToast } = useToast();
+  const [storedRecord] = useState(openedRecord);
+  const [recordId] = useState(() => storedRecord?.id ?? database.createUuid());
+  const identity = { centreId: centre.id, templateId: storedRecord?.templateId ?? template.id };
+
+  const getChecklist = (values) => values.checklist ?? pick(template, "version", "items");
+
+  function buildFields(values) {
+    const context = { checklist: getChecklist(values), storedRecord, currentTimestamp: new Date().toISOString() };
+    return { id: recordId, ...identity, ...buildInspectionFields(values, context) };
+  }
+
+  function validate(values) {
+    const errors = validateRecord("monitoringRecords", buildFields(values), { today: getToday() });
+    return mapValues(errors, (error, fieldPath) =>
+      fieldPath.startsWith("answers.") ? { ...error, message: t("monitoring.form.unanswered") } : error,
+    );
+  }
+
+  async function submitInspection(values) {
+    await saveInspection(database, buildFields(values), storedRecord);
+    showToast(t("monitoring.form.saved"));
+    if (storedRecord) {
+      navigation.goBack();
+    } else {
+      navigation.replace("MonitoringResult", { recordId });
+    }
+  }
+
+  const form = useValidatedForm({
+    initialValues: getInitialInspectionValues(storedRecord, getToday()),
+    draftKey: getInspectionDraftKey({ ...identity, recordId: storedRecord?.id }),
+    validate,
+    onSubmit: submitInspection,
+  });
+
+  // The checklist is kept with the answers, so that a new template version cannot change questions already answered.
+  function setAnswer(key, answer) {
+    form.setValue("checklist", getChecklist(form.values));
+    form.setValue("answers", { ...form.values.answers, [key]: answer });
+  }
+
+  return { form, fields: buildFields(form.values), setAnswer };
+}
