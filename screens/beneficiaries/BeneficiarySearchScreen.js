@@ -16,17 +16,25 @@ import { t } from "../../i18n";
 import { describeBeneficiary } from "../../utils/beneficiaryText";
 import { joinParts } from "../../utils/text";
 
-export default function BeneficiarySearchScreen() {
+/** A result opens the person's record, or with the parameter `isStartingVisit` her visit form. */
+export default function BeneficiarySearchScreen({ navigation, route }) {
+  const isStartingVisit = route.params?.isStartingVisit;
   const today = useToday();
   const [searchText, setSearchText] = useState("");
   const query = useLiveQuery(searchBeneficiaries, { searchText, today }, LIST_TABLES);
   const hasManyCentres = query.data?.centreCount > 1;
+
+  const openResult = (beneficiaryId) =>
+    isStartingVisit
+      ? navigation.replace("VisitForm", { beneficiaryId })
+      : navigation.navigate("BeneficiaryDetail", { beneficiaryId });
 
   const renderRow = ({ beneficiary, centre, riskStatus, syncStatus }) => (
     <BeneficiaryRow
       beneficiary={beneficiary}
       subtitle={joinParts(describeBeneficiary(beneficiary, today), hasManyCentres && centre?.name)}
       trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} riskStatus={riskStatus} syncStatus={syncStatus} />}
+      onPress={() => openResult(beneficiary.id)}
     />
   );
 
@@ -58,7 +66,7 @@ export default function BeneficiarySearchScreen() {
 
   return (
     <Screen
-      title={t("beneficiaries.search.title")}
+      title={t(isStartingVisit ? "visits.choosePerson" : "beneficiaries.search.title")}
       subtitle={hasManyCentres && t("beneficiaries.search.centreCount", { count: query.data.centreCount })}
       toolbar={
         <SearchField

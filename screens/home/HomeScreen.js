@@ -1,6 +1,8 @@
 import AdministrationSection from "../../components/home/AdministrationSection";
 import BeneficiarySearchButton from "../../components/home/BeneficiarySearchButton";
 import CentresSection from "../../components/home/CentresSection";
+import DueInspectionsSection from "../../components/home/DueInspectionsSection";
+import DueVisitsSection from "../../components/home/DueVisitsSection";
 import HomeHeader from "../../components/home/HomeHeader";
 import InterruptedCaptureNotice from "../../components/home/InterruptedCaptureNotice";
 import NeedsAttentionSection from "../../components/home/NeedsAttentionSection";
@@ -22,11 +24,11 @@ export default function HomeScreen() {
 
         <NeedsAttentionSection />
 
-        {/* visits due */}
+        <DueVisitsSection />
 
         {/* today */}
 
-        {/* inspections due */}
+        <DueInspectionsSection />
 
         <CentresSection />
 
