@@ -29,6 +29,12 @@ export default function AdministrationSection() {
           subtitle={t("admin.home.users")}
           onPress={() => navigation.navigate("UserList")}
         />
+        <Row
+          leading={<PictureTile picture="clipboard" tint="violet" />}
+          title={t("monitoring.templates.title")}
+          subtitle={t("monitoring.templates.summary")}
+          onPress={() => navigation.navigate("TemplateList")}
+        />
       </RowGroup>
     </Section>
   );
