@@ -13,7 +13,7 @@ import {
   SOCIAL_CATEGORIES,
 } from "../enums";
 import { AADHAAR_DIGIT_COUNT, LIMITS } from "../limits";
-import { failWith, flagField, idField, nameField, pastDateField, phoneField, textField } from "./fields";
+import { dateField, failWith, flagField, idField, nameField, pastDateField, phoneField, textField } from "./fields";
 
 const aadhaarField = z
   .string()
@@ -52,7 +52,8 @@ export function buildBeneficiarySchema(record, { today }) {
     deliveryDate: requireIf(needsDeliveryDate, deliveryDateField(record, today)),
     pregnancyOutcome: z.enum(PREGNANCY_OUTCOMES).nullish(),
     registrationDate: pastDateField(today).nullish(),
-    exitDate: pastDateField(today).nullish(),
+    // A phone whose clock is ahead derives an automatic exit too early; it is derived again on every write.
+    exitDate: (AUTOMATIC_EXIT_REASONS.includes(record.exitReason) ? dateField : pastDateField(today)).nullish(),
     exitReason: z.enum([...MANUAL_EXIT_REASONS, ...AUTOMATIC_EXIT_REASONS]).nullish(),
     socialCategory: z.enum(SOCIAL_CATEGORIES).nullish(),
     previousRecordId: idField.nullish(),

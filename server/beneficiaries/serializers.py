@@ -1,11 +1,13 @@
 from functools import cached_property
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from beneficiaries import enums
 from beneficiaries.entry_data_serializers import EntryDataField, EntryDataValidator
-from core.fields import BooleanField, ChoiceField, IdField, NameField, PastDateField, PhoneField, TextField
+from beneficiaries.status_changes import AUTOMATIC_EXIT_REASONS
+from core.fields import BooleanField, ChoiceField, DateField, IdField, NameField, PastDateField, PhoneField, TextField
 from core.serializers import OPTIONAL, SERVER_SET, AuthoredRecordSerializer, RecordSerializer
 
 
@@ -29,11 +31,19 @@ class BeneficiarySerializer(RecordSerializer):
     pregnancyOutcome = ChoiceField(enums.PregnancyOutcome.values, source="pregnancy_outcome", **OPTIONAL)
     registrationDate = PastDateField(source="registration_date", **OPTIONAL)
     status = ChoiceField(enums.BeneficiaryStatus.values, default=enums.BeneficiaryStatus.ACTIVE.value)
-    exitDate = PastDateField(source="exit_date", **OPTIONAL)
+    exitDate = DateField(source="exit_date", **OPTIONAL)
     exitReason = ChoiceField(enums.ExitReason.values, source="exit_reason", **OPTIONAL)
     previousRecordId = IdField(source="previous_record_id", **OPTIONAL)
     isVaccineCardCopied = BooleanField(source="is_vaccine_card_copied", default=False)
     updatedBy = IdField(source="updated_by_id", **SERVER_SET)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        # A phone whose clock is ahead derives an automatic exit too early; the server derives it again.
+        exit_date = None if attrs["exit_reason"] in AUTOMATIC_EXIT_REASONS else attrs["exit_date"]
+        if exit_date and exit_date > timezone.localdate():
+            message = "Expected an exitDate that is not after today in India."
+            raise serializers.ValidationError({"exitDate": message}, code="futureDate")
+        return attrs
 
 
 class EntrySerializer(AuthoredRecordSerializer):

@@ -10,7 +10,9 @@ const STEP_COUNT = 60;
 const ACCOUNT_KEYS = ["worker", "worker", "coworker", "otherWorker", "supervisor"];
 
 // The first round delivers every queue to the server, and the second delivers the result to every device.
+// The clocks are set right first, because automatic exits follow the device's date.
 async function settleDevices(devices) {
+  for (const device of devices) device.clockOffsetMs = 0;
   for (const device of [...devices, ...devices]) await device.sync();
 }
 

@@ -42,8 +42,11 @@ export async function createSimulatedDevice(server, account) {
       const hasCrashed = remainingCallCount < 0;
       if (hasCrashed) await device.close();
       remainingCallCount = Infinity;
-      if (hasCrashed) await device.restart();
-      return hasCrashed;
+      if (!hasCrashed) return false;
+      await device.restart();
+      // A clock that jumped ahead makes the cached session look expired.
+      if (!device.sessionManager.getWorkspace()) await device.signIn(account);
+      return true;
     },
   });
 }
