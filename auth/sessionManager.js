@@ -6,6 +6,7 @@ import { requestLogin } from "../api/authApi";
 import { createHttpClient } from "../api/httpClient";
 import { countUnsynced } from "../database/queueRepository";
 import { normalizeIdentifier } from "../domain/normalization";
+import { startLiveUpdates } from "../sync/liveUpdates";
 import { createObservableState } from "../utils/createObservableState";
 import { createCredentialStore } from "./credentialStore";
 import { createOfflineAccounts } from "./offlineAccounts";
@@ -97,6 +98,11 @@ export function createSessionManager({ services, adapter, getCurrentTime = () =>
     await syncEngine.start();
     unsubscribeFunctions = [
       syncEngine.subscribe(publishNeedsPassword),
+      startLiveUpdates({
+        ...session.workspace,
+        services,
+        getRole: () => (getState().profile ?? newSession.profile).role,
+      }),
       services.appState.subscribe((isForeground) => isForeground && runForSession(newSession, lockIfRequired)),
     ];
     publishNeedsPassword();

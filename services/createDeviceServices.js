@@ -11,6 +11,7 @@ import { random } from "./random";
 import { secureStorage } from "./secureStorage";
 import { sqlite } from "./sqlite";
 import { systemApps } from "./systemApps";
+import { webSockets } from "./webSockets";
 
 /** `crashReports` is a parameter because importing Crashlytics throws where its native module is absent. */
 export function createDeviceServices({ apiUrl, crashReports }) {
@@ -28,5 +29,6 @@ export function createDeviceServices({ apiUrl, crashReports }) {
     settingsStorage: AsyncStorage,
     sqlite,
     systemApps,
+    webSockets,
   };
 }

@@ -5,7 +5,7 @@ const WRITE_DELAY_MS = 1500;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-function getRetryDelay(failureCount) {
+export function getRetryDelay(failureCount) {
   const maxDelay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   // Jitter spreads the retries of the many phones that one outage affects.
   return maxDelay * (0.5 + Math.random() / 2);

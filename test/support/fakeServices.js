@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
 import { createFakeFiles, createFakeLocation, createFakePhotos, createFakeSystemApps } from "./fakeMediaServices";
+import { createFakeWebSockets } from "./fakeWebSockets";
 import { createSqlite } from "./sqliteDriver";
 
 /** `items` exposes the stored strings to assertions. */
@@ -67,6 +68,7 @@ export function createFakeServices(overrides = {}) {
     photos: createFakePhotos(),
     location: createFakeLocation(),
     systemApps: createFakeSystemApps(),
+    webSockets: createFakeWebSockets(),
     ...overrides,
   };
 }

@@ -1,0 +1,1 @@
+export const webSockets = { open: (url) => new WebSocket(url) };
