@@ -31,6 +31,12 @@ export const files = {
     return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
   },
 
+  /** In bytes. */
+  async getDirectorySize(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.size : 0;
+  },
+
   async removeFile(path) {
     new File(Paths.document, path).delete();
   },

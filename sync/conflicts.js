@@ -6,6 +6,9 @@ import union from "lodash/union";
 
 import { markConflictReviewed } from "../database/conflictRepository";
 import { getRecord, updateRecord } from "../database/recordRepository";
+import { applyGrowthResults } from "../domain/growth";
+import { calculateMonitoringScore } from "../domain/monitoringScore";
+import { hasPermission } from "../domain/permissions";
 
 /** @typedef {import("../api/schema").components["schemas"]["Conflict"]} Conflict */
 
@@ -15,11 +18,33 @@ const DERIVED_FIELDS = [
   "updatedBy",
   "createdBy",
   "centreId",
+  "lastSyncAt",
   "nutritionStatus",
   "score",
   "version",
   "earlierVersions",
   "data.zScores",
+];
+
+// The fields of a group are valid only together, so they are restored together.
+const STATUS_FIELDS = ["status", "exitDate", "exitReason"];
+const LINKED_FIELD_GROUPS = [
+  STATUS_FIELDS,
+  ["lat", "lng"],
+  ["dob", "isDobEstimated"],
+  ["idType", "idNumber"],
+  ["type", "deliveryDate", "pregnancyOutcome"],
+  ["data.quantity", "data.unit"],
+  ["data.systolic", "data.diastolic"],
+  ["data.heightCm", "data.measurementPosition"],
+];
+const REGISTER_FIELDS = [
+  "isOpen",
+  "closureReason",
+  "presentChildIds",
+  "hasSnack",
+  "hasHotMeal",
+  "hasPreschoolActivity",
 ];
 
 function compareVersions(winningVersion, losingVersion, parentPath) {
@@ -45,6 +70,33 @@ export function listDifferingFields({ winningVersion, losingVersion }) {
   return compareVersions(winningVersion, losingVersion, []);
 }
 
+/** Returns `field` and the fields that have to be restored with it. */
+export function listLinkedFields({ winningVersion, losingVersion }, field) {
+  // A closed day has no attendance or meals.
+  if (winningVersion.isOpen !== losingVersion.isOpen) return REGISTER_FIELDS;
+  return LINKED_FIELD_GROUPS.find((group) => group.includes(field)) ?? [field];
+}
+
+/** Returns the differing fields whose losing value the server would accept from `user`. */
+export function listRestorableFields(conflict, currentRecord, user) {
+  const versions = [currentRecord, conflict.losingVersion];
+  const canDelete = hasPermission(user, "deleteRecords");
+  if (currentRecord.deleted && !canDelete) return [];
+  const isStatusLocked =
+    versions.some(({ status }) => status === "deceased") && !hasPermission(user, "changeDeceasedStatus");
+  const lockedFields = [...(canDelete ? [] : ["deleted"]), ...(isStatusLocked ? STATUS_FIELDS : [])];
+  return listDifferingFields(conflict)
+    .map(({ field }) => field)
+    .filter((field) => !lockedFields.includes(field));
+}
+
+async function recomputeResults(tx, collection, record) {
+  if (collection === "monitoringRecords")
+    return { ...record, score: calculateMonitoringScore(record.items, record.answers) };
+  const beneficiary = collection === "entries" && (await getRecord(tx, "beneficiaries", record.beneficiaryId));
+  return beneficiary ? applyGrowthResults(record, beneficiary) : record;
+}
+
 /**
  * Writes the losing values of `fields` (names from listDifferingFields) onto the current record as an ordinary edit,
  * marks the conflict as reviewed and returns the record. An administrator's phone may lack the record; the edit is
@@ -60,6 +112,8 @@ export function restoreLosingFields(database, conflict, fields) {
       if (fields.includes(field)) set(restoredRecord, path, losingValue);
     }
     await markConflictReviewed(tx, conflict.id);
-    return updateRecord(tx, collection, recordId, restoredRecord, { originalRecord });
+    return updateRecord(tx, collection, recordId, await recomputeResults(tx, collection, restoredRecord), {
+      originalRecord,
+    });
   });
 }

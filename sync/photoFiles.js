@@ -57,6 +57,10 @@ export async function removeUnusedPhotos({ database, services: { files } }) {
   for (const path of difference(storedPaths, usedPaths)) await files.removeFile(path);
 }
 
+export function getPhotoByteCount(files, userId) {
+  return files.getDirectorySize(getPhotoDirectory(userId));
+}
+
 export async function removeUserPhotos(files, userId) {
   for (const path of await files.listPaths(getPhotoDirectory(userId))) await files.removeFile(path);
 }

@@ -28,6 +28,10 @@ export const previewFiles = {
     const paths = requests.map(({ url }) => new URL(url).pathname.slice(1));
     return paths.filter((path) => path.startsWith(`${directoryPath}/`));
   },
+  async getDirectorySize(directoryPath) {
+    const blobs = await Promise.all((await previewFiles.listPaths(directoryPath)).map(readBlob));
+    return new Blob(blobs).size;
+  },
   removeFile: async (path) => (await openCache()).delete(`/${path}`),
   uploadFile: async (path, options) => uploadBlob(await readBlob(path), options),
 };

@@ -15,6 +15,9 @@ export function createFakeFiles({ upload = failUpload } = {}) {
       void bytesByPath.set(path, bytesByUri.get(sourceUri) ?? Buffer.from(sourceUri)),
     writeBytes: async (path, bytes) => void bytesByPath.set(path, bytes),
     listPaths: async (directoryPath) => [...bytesByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`)),
+    getDirectorySize: async (directoryPath) =>
+      new Blob([...bytesByPath].filter(([path]) => path.startsWith(`${directoryPath}/`)).map(([, bytes]) => bytes))
+        .size,
     removeFile: async (path) => void bytesByPath.delete(path),
     uploadFile: async (path, options) => upload(new Blob([bytesByPath.get(path)]), options),
   };

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useLanguage } from "../../hooks/useLanguage";
+import { useProfile } from "../../hooks/useSession";
+import { useSheets } from "../../hooks/useSheets";
+import { LANGUAGES, t } from "../../i18n";
+import { formatEnum } from "../../utils/enumText";
+import OptionSheet from "../ui/OptionSheet";
+import PictureTile from "../ui/PictureTile";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import Section from "../ui/Section";
+import SignOutRow from "./SignOutRow";
+import StorageSheet from "./StorageSheet";
+
+export default function SettingsSection() {
+  const navigation = useNavigation();
+  const { name, role } = useProfile();
+  const { language, changeLanguage } = useLanguage();
+  const { openSheet } = useSheets();
+
+  function chooseLanguage() {
+    openSheet(OptionSheet, {
+      title: t("settings.language"),
+      options: LANGUAGES,
+      value: language,
+      onSelect: changeLanguage,
+    });
+  }
+
+  return (
+    <Section title={t("settings.title")}>
+      <RowGroup>
+        <Row
+          leading={<PictureTile picture={role} />}
+          title={name}
+          subtitle={formatEnum("role", role)}
+          onPress={() => navigation.navigate("Profile")}
+        />
+        <Row
+          icon="language-outline"
+          title={t("settings.language")}
+          value={LANGUAGES.find(({ value }) => value === language).label}
+          onPress={chooseLanguage}
+        />
+        <Row
+          icon="key-outline"
+          title={t("admin.password.title")}
+          onPress={() => navigation.navigate("ChangePassword")}
+        />
+        <Row
+          icon="phone-portrait-outline"
+          title={t("settings.storage.title")}
+          onPress={() => openSheet(StorageSheet)}
+        />
+        <SignOutRow />
+      </RowGroup>
+    </Section>
+  );
+}
