@@ -1,4 +1,4 @@
-/* global ErrorUtils, HermesInternal */
+/* global HermesInternal */
 import { getApps } from "@react-native-firebase/app";
 import { getCrashlytics, recordError, setAttributes, setUserId } from "@react-native-firebase/crashlytics";
 import { modelName } from "expo-device";
