@@ -1,8 +1,13 @@
 const { defineConfig } = require("@playwright/test");
 const { execFileSync } = require("node:child_process");
 
-const findChromium = () =>
-  execFileSync("sh", ["-c", "command -v chromium || command -v chromium-browser"]).toString().trim();
+// The headless shell needs a fraction of the full browser's CPU time.
+const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser"];
+
+function findChromium() {
+  const script = CHROMIUM_COMMANDS.map((command) => `command -v ${command}`).join(" || ");
+  return execFileSync("sh", ["-c", script], { encoding: "utf8" }).trim();
+}
 
 module.exports = defineConfig({
   globalSetup: "./test/e2e/support/servePreview.js",
@@ -13,7 +18,7 @@ module.exports = defineConfig({
   expect: { timeout: 30_000 },
   use: {
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium(), args: ["--disable-gpu"] },
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },
