@@ -1,10 +1,10 @@
 import { Fragment, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-chart-kit/v2";
 import { Rect, Text as SvgText } from "react-native-svg";
 
 import { t } from "../../i18n";
-import { colors, getFontStyle } from "../../theme";
+import { colors, getFontStyle, spacing } from "../../theme";
 
 const CHART_HEIGHT = 150;
 const VALUE_GAP = 6;
@@ -12,9 +12,9 @@ const MIN_BAR_HEIGHT = 2;
 
 /**
  * Bars with their values, the last one emphasized. `points` is `[{ label, value }]`; a null value leaves a gap.
- * `maxValue` fixes the scale, as for percentages.
+ * The scale ends at `maxValue`, or at the largest value if that is higher.
  */
-export default function TrendChart({ points, formatValue, maxValue }) {
+export default function TrendChart({ points, formatValue, maxValue = 1 }) {
   const [width, setWidth] = useState(0);
   const descriptions = points.map(
     ({ label, value }) => `${label}: ${value === null ? t("reports.noData") : formatValue(value)}`,
@@ -55,17 +55,17 @@ export default function TrendChart({ points, formatValue, maxValue }) {
       role="img"
       aria-label={descriptions.join(", ")}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{ height: CHART_HEIGHT }}
+      style={styles.frame}
     >
       {width > 0 && (
-        <View aria-hidden style={{ position: "absolute" }}>
+        <View aria-hidden style={styles.chart}>
           <BarChart
             data={points.map(({ value }, index) => ({ index, value }))}
             xKey="index"
             yKey="value"
             width={width}
             height={CHART_HEIGHT}
-            yDomain={[0, maxValue ?? Math.max(1, ...points.map(({ value }) => value ?? 0))]}
+            yDomain={[0, Math.max(maxValue, ...points.map(({ value }) => value ?? 0))]}
             barRadius={8}
             barWidthRatio={0.85}
             labelStrategy="show"
@@ -87,3 +87,9 @@ export default function TrendChart({ points, formatValue, maxValue }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin offsets the library's fixed padding, which would leave too little room for long values.
+  frame: { height: CHART_HEIGHT, marginHorizontal: -spacing.md },
+  chart: { position: "absolute" },
+});

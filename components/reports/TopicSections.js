@@ -1,3 +1,5 @@
+import { Fragment } from "react";
+
 import { getFigure } from "../../domain/summary/figures";
 import { useTrends } from "../../hooks/useReport";
 import { t } from "../../i18n";
@@ -6,10 +8,12 @@ import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
 import FigureRow from "./FigureRow";
+import { TOPICS } from "./topics";
 import TrendCard from "./TrendCard";
 
-/** The figures and trends of the `sections` of one of TOPICS. */
-export default function TopicSections({ report, sections }) {
+/** The figures and trends of one of TOPICS. */
+export default function TopicSections({ report, topic }) {
+  const { sections } = TOPICS[topic];
   const trendsQuery = useTrends(
     report,
     sections.flatMap(({ metricNames }) => metricNames),
@@ -20,8 +24,11 @@ export default function TopicSections({ report, sections }) {
     if (visiblePaths.length === 0) {
       return null;
     }
+    const title = t(`reports.groups.${group}`);
+    const repeatsScreenTitle = title === t(`reports.topics.${topic}`);
     return (
-      <Section key={group} title={t(`reports.groups.${group}`)}>
+      <Fragment key={group}>
+        {!repeatsScreenTitle && <Section title={title} />}
         {group === "days" && !report.centre && <Text color="secondaryText">{t("reports.daysNote")}</Text>}
         <RowGroup>
           {visiblePaths.map((path) => (
@@ -33,7 +40,7 @@ export default function TopicSections({ report, sections }) {
             {(trends) => metricNames.map((name) => <TrendCard key={name} metricName={name} trend={trends[name]} />)}
           </QueryResult>
         )}
-      </Section>
+      </Fragment>
     );
   });
 }

@@ -19,7 +19,7 @@ export default function TrendCard({ metricName, trend }) {
         <TrendChart
           points={trend.map(({ month, value }) => ({ label: formatDate(month, "MMM"), value }))}
           formatValue={(value) => formatMetricValue(metricName, value)}
-          maxValue={METRICS[metricName].isPercentage ? 100 : undefined}
+          maxValue={METRICS[metricName].scale}
         />
       )}
     </Card>

@@ -8,11 +8,18 @@ import {
   getVisitCompletion,
 } from "./rates";
 
-const defineCount = (groups, getValue) => ({ groups, getValue, isPercentage: false });
-const definePercentage = (groups, getValue) => ({ groups, getValue, isPercentage: true });
-const definePrevalence = (indicator) => definePercentage([indicator], (figures) => getPrevalence(figures[indicator]));
+// A prevalence is usually far below 100%, where a full scale would flatten its trend.
+const PREVALENCE_SCALE = 25;
 
-/** The main figures, which have a trend. `getValue(figures)` reads only `groups`, and returns a number or null. */
+const defineCount = (groups, getValue) => ({ groups, getValue, isPercentage: false, scale: 1 });
+const definePercentage = (groups, getValue, scale = 100) => ({ groups, getValue, isPercentage: true, scale });
+const definePrevalence = (indicator) =>
+  definePercentage([indicator], (figures) => getPrevalence(figures[indicator]), PREVALENCE_SCALE);
+
+/**
+ * The main figures, which have a trend. `getValue(figures)` reads only `groups`, and returns a number or null.
+ * A chart's axis reaches at least `scale`.
+ */
 export const METRICS = {
   beneficiaries: defineCount(["beneficiaries"], countBeneficiaries),
   coverage: definePercentage(["growth"], getMeasuringCoverage),

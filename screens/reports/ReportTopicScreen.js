@@ -1,5 +1,4 @@
 import FacilityCoverage from "../../components/reports/FacilityCoverage";
-import { TOPICS } from "../../components/reports/topics";
 import TopicSections from "../../components/reports/TopicSections";
 import UnavailableNotice from "../../components/reports/UnavailableNotice";
 import Button from "../../components/ui/Button";
@@ -25,7 +24,7 @@ export default function ReportTopicScreen({ navigation, route }) {
     return (
       <>
         <UnavailableNotice report={report} />
-        <TopicSections report={report} sections={TOPICS[topic].sections} />
+        <TopicSections report={report} topic={topic} />
         {topic === "monitoring" && report.centre && (
           <Button
             variant="secondary"
