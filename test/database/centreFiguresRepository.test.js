@@ -1,0 +1,61 @@
+import { replaceCentreDownloads, setCentresPulledAt } from "../../database/centreDownloadRepository";
+import { getCentreFigures } from "../../database/centreFiguresRepository";
+import { storePulledRecords } from "../../database/pulledRecordRepository";
+import { buildCentre, buildChild, buildMonitoringRecord, CENTRE_ID, createTestId, TODAY } from "../support/factories";
+import { openTestDatabase } from "../support/testDatabase";
+
+const buildSummary = (month, beneficiaries, fields) => ({
+  id: createTestId(),
+  centreId: CENTRE_ID,
+  month,
+  figures: { beneficiaries },
+  ...fields,
+});
+
+async function loadFigures(records, { isHeld }) {
+  const database = await openTestDatabase();
+  await storePulledRecords(database, { centres: [buildCentre({ id: CENTRE_ID })], ...records });
+  if (isHeld) {
+    await replaceCentreDownloads(database, [CENTRE_ID]);
+    await setCentresPulledAt(database, [CENTRE_ID], "2026-06-15T00:00:00Z");
+  }
+  return (await getCentreFigures(database, { today: TODAY })).get(CENTRE_ID);
+}
+
+test("a centre that is not on the phone has the figures of its latest summary", async () => {
+  const centreSummaries = [
+    buildSummary("2026-06", { child: 41, pregnant: 3 }, { latestScore: 82.5, latestInspectionDate: "2026-05-20" }),
+    buildSummary("2026-05", { child: 12 }, { latestScore: 10 }),
+  ];
+
+  expect(await loadFigures({ centreSummaries }, { isHeld: false })).toEqual({
+    countsByType: { child: 41, pregnant: 3, lactating: 0 },
+    latestScore: 82.5,
+    latestInspectionDate: "2026-05-20",
+  });
+});
+
+test("a centre with neither records nor a summary has no figures", async () => {
+  expect(await loadFigures({}, { isHeld: false })).toBeUndefined();
+});
+
+test("a held centre is counted from its records, not its summary", async () => {
+  const records = { beneficiaries: [buildChild()], centreSummaries: [buildSummary("2026-06", { child: 41 })] };
+
+  expect((await loadFigures(records, { isHeld: true })).countsByType.child).toBe(1);
+});
+
+test("the latest score skips deleted and unscored inspections", async () => {
+  const monitoringRecords = [
+    buildMonitoringRecord({ date: "2026-05-01T20:00:00.000Z", score: 75 }),
+    buildMonitoringRecord({ date: "2026-04-01T06:00:00.000Z", score: 67 }),
+    buildMonitoringRecord({ date: "2026-06-01T06:00:00.000Z", score: null }),
+    buildMonitoringRecord({ date: "2026-06-02T06:00:00.000Z", score: 5, deleted: true }),
+  ];
+
+  expect(await loadFigures({ monitoringRecords }, { isHeld: true })).toMatchObject({
+    latestScore: 75,
+    previousScore: 67,
+    latestInspectionDate: "2026-05-02",
+  });
+});

@@ -1,0 +1,81 @@
+import accounts from "../../dev/accounts.json";
+import { t } from "../../i18n";
+import { fillNewCentre, GPS_OPTIONS, openCentre, takePhoto } from "../e2e/support/centreActions";
+import { createTestSector } from "../support/testSector";
+import { defineScreenshots } from "./defineScreenshots";
+
+const LONG_NAME = "Shri Lal Bahadur Shastri Adarsh Anganwadi Kendra Mohalla Purana Bazar Ward No 12";
+
+async function closeSheet(phone) {
+  await phone
+    .getButton(t("common.close"))
+    .first()
+    .click({ position: { x: 8, y: 8 } });
+}
+
+async function openFirstCentre(phone) {
+  await phone.getRow(/\d{8}/).first().click();
+  await phone.getButton(t("centres.detail.edit")).waitFor();
+}
+
+defineScreenshots("centres", "supervisor", async ({ openPhone, capture }) => {
+  const phone = await openPhone(accounts.supervisor);
+  await phone.getText(t("centres.home.weighed")).last().scrollIntoViewIfNeeded();
+  await capture(phone, "home");
+
+  await phone.openTab("Centres");
+  await phone.getRow(/\d{8}/).first().waitFor();
+  await capture(phone, "list");
+  await phone.getButton(t("centres.list.missingFacility")).click();
+  await capture(phone, "facilityFilter");
+  await closeSheet(phone);
+
+  await openFirstCentre(phone);
+  await capture(phone, "detail", { height: 1900 });
+  await phone.getButton(t("centres.deletion.action")).click();
+  await capture(phone, "deletionBlocked");
+  await closeSheet(phone);
+
+  await phone.getButton(t("centres.detail.edit")).click();
+  await phone.getButton(t("location.use")).click();
+  await phone.getText(t("location.failures.denied")).waitFor();
+  await capture(phone, "editLocationDenied", { height: 1900 });
+});
+
+defineScreenshots("centres", "administrator", async ({ openPhone, server, capture }) => {
+  const sector = await createTestSector(server, { centreCount: 5 });
+  const phone = await openPhone(sector.accounts.admin, GPS_OPTIONS);
+  await phone.setOnline(false);
+  await phone.openTab("Centres");
+  await capture(phone, "adminList");
+  await phone.getButton(t("centres.list.region")).click();
+  await capture(phone, "regionPicker");
+  await closeSheet(phone);
+  await phone.page.getByRole("searchbox").fill("zzz");
+  await capture(phone, "noResults");
+  await phone.getButton(t("centres.list.clearFilters")).click();
+
+  await openCentre(phone, "Devipur");
+  await capture(phone, "notDownloaded");
+  await phone.returnToTabs();
+
+  await fillNewCentre(phone, { name: LONG_NAME, code: sector.centres[0].code, regionName: "Dewa" });
+  await phone.getButton(t("photos.add")).click();
+  await capture(phone, "photoSource");
+  await closeSheet(phone);
+  await takePhoto(phone);
+  await phone.getButton(t("location.use")).click();
+  await phone.page.getByRole("checkbox").first().click();
+  await phone.getButton(t("common.save")).click();
+  await capture(phone, "newDuplicateCode", { height: 1900 });
+
+  await phone.getField(t("centres.fields.code")).fill("0042");
+  await phone.getButton(t("common.save")).click();
+  await phone.getText(t("photos.status.pending")).waitFor();
+  await capture(phone, "created");
+  await phone.getButton(t("photos.open")).click();
+  await capture(phone, "photoViewer");
+  await phone.getButton(t("common.close")).click();
+  await phone.getButton(t("centres.deletion.action")).click();
+  await capture(phone, "deletion");
+});
