@@ -37,15 +37,15 @@ export default function CentreListScreen({ navigation }) {
     changeFilters(NO_FILTERS);
   }
 
-  const actions = canCreate && (
-    <>
-      <IconButton
-        icon="document-attach-outline"
-        label={t("centres.list.import")}
-        onPress={() => navigation.navigate("CentreImport")}
-      />
-      <Button isCompact icon="add" label={t("centres.list.new")} onPress={() => navigation.navigate("CentreForm")} />
-    </>
+  const importButton = hasPermission(profile, "importCentres") && (
+    <IconButton
+      icon="document-attach-outline"
+      label={t("centres.list.import")}
+      onPress={() => navigation.navigate("CentreImport")}
+    />
+  );
+  const createButton = canCreate && (
+    <Button isCompact icon="add" label={t("centres.list.new")} onPress={() => navigation.navigate("CentreForm")} />
   );
   const toolbar = totalCount > 0 && (
     <>
@@ -68,13 +68,14 @@ export default function CentreListScreen({ navigation }) {
     <Screen
       title={t("common.tabs.Centres")}
       subtitle={totalCount > 0 && formatSubtitle(rows.length, totalCount)}
-      actions={actions}
+      actions={importButton}
       toolbar={toolbar}
     >
       <QueryResult query={query}>
         {() => (
           <CardList
             items={rows}
+            header={createButton}
             empty={empty}
             renderRow={(row) => (
               <CentreListRow {...row} onPress={() => navigation.navigate("CentreDetail", { centreId: row.id })} />
