@@ -1,0 +1,36 @@
+import { screen } from "@testing-library/react-native";
+
+import { listEntries } from "../../database/entryRepository";
+import { addDays, getToday } from "../../domain/calendar";
+import { BENEFICIARY_ID, buildCentre, buildChild, buildUser, CENTRE_ID, USER_ID } from "./factories";
+import { renderApp } from "./renderApp";
+
+export const getPastDate = (dayCount) => addDays(getToday(), -dayCount);
+
+/** Opens the record of `beneficiary`, by default a girl of 24 months, with her `entries` and `homeVisits`. */
+export async function renderBeneficiary({ beneficiary, entries = [], homeVisits = [], ...options } = {}) {
+  const records = {
+    centres: [buildCentre({ id: CENTRE_ID })],
+    users: [buildUser({ id: USER_ID })],
+    beneficiaries: [{ ...(beneficiary ?? buildChild({ dob: getPastDate(735) })), id: BENEFICIARY_ID }],
+    entries,
+    homeVisits,
+  };
+  const app = await renderApp({ records, route: ["BeneficiaryDetail", { beneficiaryId: BENEFICIARY_ID }], ...options });
+  const press = async (name, role = "button") => app.user.press(await screen.findByRole(role, { name }));
+
+  return {
+    ...app,
+    press,
+    fill: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
+    listStoredEntries: () => listEntries(app.database, { beneficiaryId: BENEFICIARY_ID }),
+    async openEntrySheet(kindLabel) {
+      await press("Add entry");
+      await press(new RegExp(`^${kindLabel},`));
+    },
+    async saveEntry() {
+      await press("Save");
+      await screen.findByText("Entry saved");
+    },
+  };
+}
