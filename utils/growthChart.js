@@ -5,11 +5,13 @@ import { countDays } from "../domain/calendar";
 import {
   adjustHeight,
   getDefaultPosition,
+  getWastingTableName,
   isInZScoreAgeRange,
   MUAC_AGE_MONTHS,
   MUAC_CUTOFFS_CM,
 } from "../domain/growth";
 import { getBandCurves, getGrowthSeries } from "../domain/growthHistory";
+import { getTableRange } from "../domain/whoStandards";
 import { formatAgeTick } from "./growthText";
 
 const DAYS_PER_MONTH = 30.4375;
@@ -70,10 +72,13 @@ function buildAgePlot(child, series, indicator) {
 // The latest age selects WHO's length or height table, so earlier measurements are converted to its position.
 function buildHeightPlot(child, series) {
   const ageDays = countDays(child.dob, series.at(-1).date);
-  const points = series.map((point) => {
+  const convertedPoints = series.map((point) => {
     const measurementPosition = getDefaultPosition(countDays(child.dob, point.date));
     return { ...point, x: adjustHeight({ ageDays, heightCm: point.x, measurementPosition }) };
   });
+  // The height table starts at 65 cm, so the lengths of infancy would lie beside its bands.
+  const minX = Math.min(getTableRange(getWastingTableName(ageDays)).min, convertedPoints.at(-1).x);
+  const points = convertedPoints.filter(({ x }) => x >= minX);
   const xAxis = buildAxis(
     points.flatMap(({ x }) => [x - 3, x + 3]),
     VALUE_STEPS,

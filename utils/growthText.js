@@ -1,6 +1,8 @@
 import round from "lodash/round";
 
+import { countCompletedMonths } from "../domain/calendar";
 import { t } from "../i18n";
+import { formatDate, formatLongDate } from "./dateText";
 
 /** "8.0" or "3.25": at least one decimal, as in a growth register. */
 export function formatDecimal(value) {
@@ -24,4 +26,9 @@ export function formatAgeTick(monthCount) {
   return monthCount % 12 === 0
     ? t("growth.axis.years", { age: monthCount / 12 })
     : t("growth.axis.months", { age: monthCount });
+}
+
+/** "12 October" for the `sinceDate` of a weight trend; the year shows only when it is a year or more before `today`. */
+export function formatTrendDate({ sinceDate }, today) {
+  return countCompletedMonths(sinceDate, today) < 12 ? formatDate(sinceDate, "D MMMM") : formatLongDate(sinceDate);
 }

@@ -12,9 +12,8 @@ import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
-import { APPEARANCE_BY_KIND } from "../../utils/entryText";
+import { formatEntryTitle, getEntryAppearance } from "../../utils/entryText";
 import { omitInvalidData, toEntryData, toFormData } from "../../utils/entryValues";
-import { formatEnum } from "../../utils/enumText";
 import { joinParts } from "../../utils/text";
 import GrowthFields from "../growth/GrowthFields";
 import ImplausibleSheet from "../growth/ImplausibleSheet";
@@ -87,13 +86,14 @@ export default function EntrySheet({
     onSubmit: submitValues,
   });
   const Fields = FIELDS_BY_KIND[kind];
+  const openedEntry = { kind, data: initialData ?? {} };
 
   return (
     <FormSheet
       form={form}
-      title={formatEnum("entryKind", kind)}
+      title={formatEntryTitle(openedEntry)}
       subtitle={formatSubtitle(beneficiary, kind, form.values.date)}
-      {...APPEARANCE_BY_KIND[kind]}
+      {...getEntryAppearance(openedEntry)}
       action={<DateChip minDate={beneficiary.dob} {...form.getFieldProps("date")} />}
       submitLabel={originalEntry && t("entries.saveCorrection")}
       onClose={onClose}

@@ -29,6 +29,8 @@ export default function MeasurementInput({ ref, label, unit, previousValue, erro
         variant="title"
         weight="bold"
         inputMode="decimal"
+        placeholder={isFocused ? undefined : "–"}
+        placeholderTextColor={colors.inputBorder}
         maxLength={6}
         maxFontSizeMultiplier={1.1}
         selectTextOnFocus

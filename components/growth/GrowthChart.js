@@ -36,8 +36,8 @@ function renderChart({ frame, bands, medianPath, linePath, points, xTicks, yTick
         cx={latestPoint.x}
         cy={latestPoint.y}
         r={6}
-        fill={colors[latestPoint.status ?? "text"]}
-        stroke={colors.card}
+        fill={CHART_COLOR_BY_STATUS[latestPoint.status] ?? colors.text}
+        stroke={colors.text}
         strokeWidth={2}
       />
       <>

@@ -9,7 +9,7 @@ import { spacing } from "../../theme";
 import { formatShortDate } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { listChartPoints } from "../../utils/growthChart";
-import { formatMeasurement } from "../../utils/growthText";
+import { formatMeasurement, formatTrendDate } from "../../utils/growthText";
 import { joinParts } from "../../utils/text";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
@@ -31,7 +31,7 @@ function formatLatestPoint({ x, y, date }, indicator, entries, today) {
     trend &&
     t(`growth.trend.${trend.direction}`, {
       change: formatMeasurement(Math.abs(trend.changeKg), "kg"),
-      date: formatShortDate(trend.sinceDate, today),
+      date: formatTrendDate(trend, today),
     });
   return joinParts(formatMeasurement(y, "kg"), trendText ?? dateText);
 }

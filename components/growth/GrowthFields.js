@@ -35,5 +35,5 @@ export default function GrowthFields({ form, beneficiary, entry, entries, isNew 
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md, marginBottom: -spacing.sm },
+  fields: { gap: spacing.md, marginBottom: -spacing.xs },
 });

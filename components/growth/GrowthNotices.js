@@ -1,7 +1,7 @@
 import { getWeightTrend } from "../../domain/growthHistory";
 import { listEntriesOfKind } from "../../domain/records";
 import { t } from "../../i18n";
-import { formatShortDate } from "../../utils/dateText";
+import { formatTrendDate } from "../../utils/growthText";
 import Notice from "../ui/Notice";
 
 /** Warns of oedema at the latest measurement, and of weight that is flat or falling. */
@@ -23,7 +23,7 @@ export default function GrowthNotices({ entries, today }) {
   return (
     <Notice
       tone="moderate"
-      title={t(`growth.faltering.${trend.direction}`, { date: formatShortDate(trend.sinceDate, today) })}
+      title={t(`growth.faltering.${trend.direction}`, { date: formatTrendDate(trend, today) })}
       message={t("growth.faltering.advice")}
     />
   );

@@ -26,10 +26,18 @@ export default function GrowthResult({ entry, child }) {
   }
 
   const { condition, status } = leadingResult;
+  const implausibleNotice = implausibleScores.length > 0 && (
+    <Notice tone="moderate" title={t("growth.implausible.notice")} />
+  );
+  // No status is defined above the normal range, so an impossibly high value would read as "Normal".
+  if (implausibleNotice && status === "normal") {
+    return implausibleNotice;
+  }
+
   const textKey = status === "normal" ? "growth.results.normal" : `growth.results.${condition}.${status}`;
   return (
     <>
-      {implausibleScores.length > 0 && <Notice tone="moderate" title={t("growth.implausible.notice")} />}
+      {implausibleNotice}
       <View aria-live="polite" style={[styles.card, { backgroundColor: tones[status].background }]}>
         <View style={styles.line}>
           <Icon name={ICON_BY_STATUS[status]} color={status} />

@@ -16,7 +16,10 @@ async function openChild({ server, openPhone }, ageDays, growthData) {
 
 const pullEntries = async (apiSession) => (await apiSession.pullAll()).changes.entries;
 
-test("acceptance check 4: MUAC 11.0 at 24 months is severe and flags the child on Home", async ({ server, openPhone }) => {
+test("acceptance check 4: MUAC 11.0 at 24 months is severe and flags the child on Home", async ({
+  server,
+  openPhone,
+}) => {
   const { phone } = await openChild({ server, openPhone }, 735);
   await phone.getButton("Add entry").click();
   await phone.getRow(/^Growth,/).click();

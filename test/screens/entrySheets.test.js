@@ -37,6 +37,13 @@ describe("growth", () => {
     expect(await app.listStoredEntries()).toHaveLength(1);
   });
 
+  test("does not call an impossibly high weight normal", async () => {
+    await app.fill("Weight", "31");
+
+    await screen.findByText("These numbers are very unusual. Please measure again.");
+    expect(screen.queryByText("Measure again next month.")).toBeNull();
+  });
+
   test("saves an implausible weight that was measured again", async () => {
     await app.fill("Weight", "31");
     await app.press("Save");

@@ -32,7 +32,13 @@ function buildRecords({ centres: [centre], accounts: { worker } }) {
       buildPastEntry(anaya, dayCount, "growth", { weightKg, heightCm, muacCm }),
     ),
     buildPastEntry(anaya, 1, "health", { type: "referral", facility: "nrc", outcome: "pending" }),
-    buildPastEntry(anaya, 8, "nutrition", { type: "takeHomeRation", quantity: 45, unit: "kg" }, { isEnteredInError: true }),
+    buildPastEntry(
+      anaya,
+      8,
+      "nutrition",
+      { type: "takeHomeRation", quantity: 45, unit: "kg" },
+      { isEnteredInError: true },
+    ),
     buildPastEntry(aarav, 105, "health", { type: "immunization", doses: ["hepB0", "bcg"] }),
     buildPastEntry(aarav, 35, "health", { type: "immunization", doses: ["opv1", "penta1", "rota1"] }),
     buildPastEntry(kavita, 9, "pregnancyCheck", { weightKg: 54, haemoglobin: 9.4, systolic: 118, diastolic: 76 }),
@@ -40,7 +46,11 @@ function buildRecords({ centres: [centre], accounts: { worker } }) {
   const visitFields = { date: toNoonTimestamp(getPastDate(5)), purpose: "growth", counselling: ["handwashing"] };
   const visit = buildVisit({ id: randomUUID(), beneficiaryId: anaya.id, centreId: centre.id, ...visitFields });
   const addAuthor = (record) => ({ ...record, createdBy: worker.id });
-  return { beneficiaries: [anaya, diya, aarav, kavita], entries: entries.map(addAuthor), homeVisits: [addAuthor(visit)] };
+  return {
+    beneficiaries: [anaya, diya, aarav, kavita],
+    entries: entries.map(addAuthor),
+    homeVisits: [addAuthor(visit)],
+  };
 }
 
 async function openSamplePhone({ server, openPhone }, accountKey = "worker") {
@@ -87,12 +97,14 @@ defineScreenshots("growth", "sheet, charts and timeline", async ({ capture, ...f
   await fillMeasurement(phone, "weightKg", "8.0");
   await fillMeasurement(phone, "heightCm", "79.0");
   await fillMeasurement(phone, "muacCm", "11.0");
+  await phone.getText(t("growth.results.muac.severe.title")).waitFor();
   await capture(phone, "sheetSevere");
   await phone.getButton(t("common.save")).click();
 
   await openTab(phone, "timeline");
   await capture(phone, "timeline", { height: 1300 });
   await phone.getRow(t("entries.syncStatus.pending")).click();
+  await phone.getButton(t("entries.correct")).waitFor();
   await capture(phone, "entry");
   await phone.getButton(t("entries.errorMark.action")).click();
   await capture(phone, "errorMark");
@@ -146,6 +158,7 @@ defineScreenshots("vaccines", "card, copying and due list", async ({ capture, ..
   await phone.openTab("Centres");
   await phone.getRow("Rampur 1").click();
   await phone.getRow(t("vaccines.dueList.title")).click();
+  await phone.getText(t("vaccines.dueList.dosesNeeded")).waitFor();
   await capture(phone, "dueList");
   await phone.getRadio(t("vaccines.dueList.uncopiedTab", { count: 2 })).click();
   await capture(phone, "cardsToCopy");

@@ -2,7 +2,8 @@ import { omitInvalidData, toEntryData, toFormData } from "../../utils/entryValue
 import { buildChild, buildGrowthEntry, TODAY } from "../support/factories";
 
 const child = buildChild({ dob: "2025-06-15" });
-const convertValues = (kind, typedData) => toEntryData({ date: TODAY, data: { ...toFormData(kind), ...typedData } }, child);
+const convertValues = (kind, typedData) =>
+  toEntryData({ date: TODAY, data: { ...toFormData(kind), ...typedData } }, child);
 
 test("reads Devanagari digits and a decimal comma", () => {
   expect(convertValues("growth", { weightKg: "८,५" })).toEqual({ weightKg: 8.5, hasOedema: false });
