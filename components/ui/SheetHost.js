@@ -1,3 +1,4 @@
+import once from "lodash/once";
 import uniqueId from "lodash/uniqueId";
 import { useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -22,7 +23,8 @@ export default function SheetHost({ children }) {
 
     function openSheet(Component, props) {
       const id = uniqueId();
-      const sheet = { id, Component, props, isClosing: false, close: () => closeSheet(id) };
+      // The end of the animation calls `close` again, which must not dismiss the keyboard of the next sheet.
+      const sheet = { id, Component, props, isClosing: false, close: once(() => closeSheet(id)) };
       Keyboard.dismiss();
       // A double tap must not open the same sheet twice.
       setSheets((current) => (findTopSheet(current)?.Component === Component ? current : [...current, sheet]));
