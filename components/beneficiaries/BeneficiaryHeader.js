@@ -76,6 +76,7 @@ export default function BeneficiaryHeader({ profile: { beneficiary, family, risk
               key={id}
               icon={icon}
               label={label}
+              style={styles.link}
               onPress={() => navigation.push("BeneficiaryDetail", { beneficiaryId: id })}
             />
           ))}
@@ -88,5 +89,6 @@ export default function BeneficiaryHeader({ profile: { beneficiary, family, risk
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },
+  link: { maxWidth: 280 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -32,6 +32,7 @@ export default function BirthField({ form, today }) {
       unit={t(`beneficiaries.form.${fieldName}.unit`)}
       inputMode="numeric"
       maxLength={2}
+      isInvalid={Boolean(form.getError("dob"))}
       {...form.getFieldProps(fieldName)}
     />
   );

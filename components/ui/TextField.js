@@ -12,6 +12,7 @@ export default function TextField({
   label,
   hint,
   error,
+  isInvalid = Boolean(error),
   actionLabel,
   onAction,
   icon,
@@ -24,7 +25,7 @@ export default function TextField({
 
   return (
     <Field label={label} hint={hint} error={error} actionLabel={actionLabel} onAction={onAction}>
-      <InputFrame icon={icon} isFocused={isFocused} isInvalid={Boolean(error)}>
+      <InputFrame icon={icon} isFocused={isFocused} isInvalid={isInvalid}>
         <TextInput
           aria-label={label}
           onChangeText={onChange}

@@ -1,0 +1,56 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillField, pressButton, pressRadio, renderCentre, setClockToToday } from "../support/beneficiaryScreens";
+import { buildChild, buildGrowthEntry, buildPregnantWoman, CENTRE_ID } from "../support/factories";
+
+const LIST_ROUTE = ["BeneficiaryList", { centreId: CENTRE_ID }];
+const woman = buildPregnantWoman({ name: "Sunita Devi" });
+const severeChild = buildChild({ name: "Anaya Kumari", motherId: woman.id });
+const exitedChild = buildChild({
+  name: "Rohan Pal",
+  status: "exited",
+  exitReason: "movedAway",
+  exitDate: "2026-06-10",
+});
+const records = {
+  beneficiaries: [woman, severeChild, exitedChild],
+  entries: [buildGrowthEntry({ beneficiaryId: severeChild.id, data: { muacCm: 11 } })],
+};
+
+setClockToToday();
+
+test("filters by type with a count on each chip", async () => {
+  const { user } = await renderCentre({ route: LIST_ROUTE, ...records });
+
+  await pressRadio(user, "Pregnant 1");
+
+  expect(screen.getByText("Sunita Devi")).toBeOnTheScreen();
+  expect(screen.queryByText("Anaya Kumari")).toBeNull();
+});
+
+test("shows exited people through the status filter", async () => {
+  const { user } = await renderCentre({ route: LIST_ROUTE, ...records });
+  await pressButton(user, "Filter and sort");
+  await pressRadio(user, "Exited 1");
+
+  await pressButton(user, "Show 1");
+
+  expect(await screen.findByText("Rohan Pal")).toBeOnTheScreen();
+  expect(screen.queryByText("Sunita Devi")).toBeNull();
+});
+
+test("names the reason of a flag on Home", async () => {
+  await renderCentre(records);
+
+  expect(await screen.findByRole("button", { name: "Anaya Kumari" })).toHaveTextContent(/MUAC 11\.0 cm/);
+});
+
+test("finds a child by the mother's name from Home", async () => {
+  const { user } = await renderCentre(records);
+  await pressButton(user, "Find a child or mother");
+
+  await fillField(user, "Name, mother or phone", "sunita");
+
+  expect(await screen.findByText("Girl · 2 years")).toBeOnTheScreen();
+  expect(screen.queryByText("Rohan Pal")).toBeNull();
+});
