@@ -28,7 +28,9 @@ export default function PregnancyCard({ lmpDate, findings, today, onRecordDelive
   return (
     <Card>
       <View style={styles.line}>
-        <Text variant="subheading">{weekText}</Text>
+        <Text variant="subheading" style={styles.week}>
+          {weekText}
+        </Text>
         <Text variant="caption" color={isLate ? "moderate" : "secondaryText"}>
           {t(`beneficiaries.pregnancy.${isLate ? "wasDue" : "due"}`, { date: formatShortDate(expectedDate, today) })}
         </Text>
@@ -50,8 +52,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: spacing.sm,
   },
+  week: { flexGrow: 1 },
   action: { marginLeft: "auto" },
 });

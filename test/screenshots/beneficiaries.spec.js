@@ -97,6 +97,7 @@ defineScreenshots("beneficiaries", "delivery and exit", async ({ openPhone, serv
   await capture(phone, "delivery");
   await pressButton(phone, "common.save");
   await pressButton(phone, "beneficiaries.baby.addTwin");
+  await phone.page.getByRole("img", { name: t("beneficiaries.newborn.day", { day: 3 }) }).waitFor();
   await capture(phone, "twins");
   await pressButton(phone, "beneficiaries.baby.later");
   await capture(phone, "lactating");
