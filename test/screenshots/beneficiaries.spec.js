@@ -108,6 +108,7 @@ defineScreenshots("beneficiaries", "delivery and exit", async ({ openPhone, serv
   await phone.getRadio(t("enums.exitReason.movedAway")).click();
   await capture(phone, "exit");
   await pressButton(phone, "common.save");
+  await phone.getButton(t("beneficiaries.actions.enrolAgain")).waitFor();
   await capture(phone, "exited");
   await pressButton(phone, "common.moreActions");
   await pressButton(phone, "beneficiaries.actions.details");
