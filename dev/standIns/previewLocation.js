@@ -1,10 +1,13 @@
+// With a timeout of 0, Chromium reports the timeout before it checks the permission.
+const PROBE_OPTIONS = { timeout: 1000 };
+
 // A browser asks for the permission on the first request for a position, and has no location switch.
 export const previewLocation = {
   isEnabled: async () => true,
   requestPermission: () =>
     new Promise((resolve) => {
       const handleError = (error) => resolve(error.code === error.PERMISSION_DENIED ? "denied" : "granted");
-      navigator.geolocation.getCurrentPosition(() => resolve("granted"), handleError, { timeout: 0 });
+      navigator.geolocation.getCurrentPosition(() => resolve("granted"), handleError, PROBE_OPTIONS);
     }),
   async watchPosition(listener) {
     const watchId = navigator.geolocation.watchPosition(({ coords }) => listener(coords));
