@@ -59,12 +59,13 @@ export function getCentreCounts(database, params) {
   return getDailyValues(database, "counts", params, computeCounts);
 }
 
-async function listRiskEntries(database, { centreId, beneficiaries, today }) {
+/** Returns the entries up to `today` that decide the result of assessRisk for `beneficiaries`. */
+export async function listRiskEntries(database, { centreId, beneficiaries, today }) {
   const firstRecentDate = addDays(today, -RECENT_ENTRY_DAYS);
   const recentEntries = await listRecords(database, "entries", {
     centreId,
     kind: RISK_ENTRY_KINDS,
-    date: { from: firstRecentDate },
+    date: { from: firstRecentDate, to: today },
   });
   const recentEntriesById = groupBy(recentEntries, "beneficiaryId");
   const olderEntries = await listRecords(database, "entries", {

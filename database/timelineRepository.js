@@ -2,20 +2,21 @@ import orderBy from "lodash/orderBy";
 import uniq from "lodash/uniq";
 
 import { toIndiaDate } from "../domain/calendar";
+import { listChildAttendance } from "./dailyRegisterRepository";
 import { getSyncStatuses } from "./queueRepository";
 import { getRecord, listRecords } from "./recordRepository";
 
 /**
  * @typedef {object} TimelineItem
  * @property {string} id
- * @property {string} kind An entry kind, or "visit".
+ * @property {string} kind An entry kind, "visit" or "attendance".
  * @property {string} date
- * @property {object} record The entry or home visit.
+ * @property {object} record The entry, the home visit, or one month of listAttendanceMonths.
  * @property {?string} authorName Null when the author is not in this user's directory.
  * @property {?("pending" | "refused")} syncStatus
  */
 
-export const TIMELINE_TABLES = ["entries", "homeVisits", "users", "sync_queue"];
+export const TIMELINE_TABLES = ["beneficiaries", "entries", "homeVisits", "dailyRegisters", "users", "sync_queue"];
 
 async function addProvenance(database, items) {
   const authors = await listRecords(database, "users", { id: uniq(items.map(({ record }) => record.createdBy)) });
@@ -30,12 +31,14 @@ async function addProvenance(database, items) {
 
 const toEntryItem = (record) => ({ id: record.id, kind: record.kind, date: record.date, record });
 const toVisitItem = (record) => ({ id: record.id, kind: "visit", date: toIndiaDate(record.date), record });
+const toAttendanceItem = (record) => ({ id: record.month, kind: "attendance", date: record.lastDate, record });
 
 /** @returns {Promise<TimelineItem[]>} Newest first. */
 export async function listTimelineItems(database, { beneficiaryId }) {
   const entries = await listRecords(database, "entries", { beneficiaryId });
   const visits = await listRecords(database, "homeVisits", { beneficiaryId });
-  const items = [...entries.map(toEntryItem), ...visits.map(toVisitItem)];
+  const attendanceMonths = await listChildAttendance(database, { beneficiaryId });
+  const items = [...entries.map(toEntryItem), ...visits.map(toVisitItem), ...attendanceMonths.map(toAttendanceItem)];
   return addProvenance(database, orderBy(items, ["date", "record.updatedAt", "id"], ["desc", "desc", "desc"]));
 }
 

@@ -29,6 +29,7 @@ function createResolver(validate) {
  * - `validate(values)` returns `{ [fieldPath]: { code, min?, max? } | { message } }`, as `validateRecord` does.
  * - `onSubmit(values)` saves. It returns false when it stopped to ask the user, so the form stays open and unsaved.
  * - `draftKey` keeps the typed values across a restart of the app.
+ * - `isRepeatable` returns the form to `initialValues` after a save, for the next record.
  * - `formatError(error)` supplies messages for the caller's own error codes.
  * - `getSubmitErrors(error)` turns a failure of `onSubmit` into errors like those of `validate`, shown by their fields.
  */
@@ -37,6 +38,7 @@ export function useValidatedForm({
   validate = () => ({}),
   onSubmit,
   draftKey,
+  isRepeatable = false,
   formatError,
   getSubmitErrors = () => ({}),
 }) {
@@ -79,9 +81,18 @@ export function useValidatedForm({
     }
   }
 
-  const submission = useAction(() => isSubmitStartedRef.current || hookForm.handleSubmit(submitValues)(), {
-    formatError,
-  });
+  async function submitForm() {
+    if (isSubmitStartedRef.current) {
+      return;
+    }
+    await hookForm.handleSubmit(submitValues)();
+    if (isRepeatable && isSubmitStartedRef.current) {
+      isSubmitStartedRef.current = false;
+      await discardChanges();
+    }
+  }
+
+  const submission = useAction(submitForm, { formatError });
 
   function setValue(fieldPath, value) {
     hookForm.setValue(fieldPath, value);

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useImperativeHandle, useRef } from "react";
 
 import { spacing } from "../../theme";
 import Columns from "../ui/Columns";
@@ -10,11 +10,14 @@ export const RESULT_DELAY_MILLISECONDS = 350;
 
 /**
  * The `inputs` (props of MeasurementInput) side by side, with their errors below. The keyboard's next key moves on, and
- * so does text that matches an input's `completePattern` while the next input is empty.
+ * so does text that matches an input's `completePattern` while the next input is empty. With `onSubmit`, that key
+ * calls it from the last input and leaves the keyboard open. `ref.focus()` focuses the first input.
  */
-export default function MeasurementRow({ inputs, label, error, autoFocus }) {
+export default function MeasurementRow({ ref, inputs, label, error, autoFocus, onSubmit }) {
   const inputRefs = useRef([]);
   const errors = inputs.filter((input) => input.error).map((input) => `${input.label}: ${input.error}`);
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRefs.current[0].focus() }));
 
   function renderInput({ completePattern, onChange, ...inputProps }, index) {
     const nextInput = inputs[index + 1];
@@ -36,8 +39,8 @@ export default function MeasurementRow({ inputs, label, error, autoFocus }) {
         }}
         autoFocus={autoFocus && index === 0}
         enterKeyHint={nextInput ? "next" : "done"}
-        submitBehavior={nextInput ? "submit" : "blurAndSubmit"}
-        onSubmitEditing={focusNextInput}
+        submitBehavior={nextInput || onSubmit ? "submit" : "blurAndSubmit"}
+        onSubmitEditing={nextInput ? focusNextInput : onSubmit}
         onChange={changeText}
         {...inputProps}
       />

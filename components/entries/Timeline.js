@@ -6,13 +6,14 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
+import AttendanceTimelineItem from "../dailyWork/AttendanceTimelineItem";
 import ChipBar from "../ui/ChipBar";
 import EmptyState from "../ui/EmptyState";
 import QueryResult from "../ui/QueryResult";
 import VirtualList from "../ui/VirtualList";
 import TimelineItem from "./TimelineItem";
 
-const FILTER_KINDS = ["growth", "pregnancyCheck", "visit", "health", "nutrition", "education"];
+const FILTER_KINDS = ["growth", "pregnancyCheck", "visit", "health", "nutrition", "attendance", "education"];
 
 /** The scrolling body of a beneficiary's record: `header`, the filters, then her entries and visits, newest first. */
 export default function Timeline({ beneficiary, header }) {
@@ -27,10 +28,15 @@ export default function Timeline({ beneficiary, header }) {
     label: t(`entries.timeline.filters.${kind}`),
   }));
 
+  function renderItem({ item }) {
+    const Item = item.kind === "attendance" ? AttendanceTimelineItem : TimelineItem;
+    return <Item item={item} beneficiary={beneficiary} today={today} />;
+  }
+
   return (
     <VirtualList
       data={items.filter((item) => selectedKind === "all" || item.kind === selectedKind)}
-      renderItem={({ item }) => <TimelineItem item={item} beneficiary={beneficiary} today={today} />}
+      renderItem={renderItem}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}

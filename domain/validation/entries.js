@@ -58,10 +58,12 @@ function buildPregnancyCheckSchema(data) {
   });
 }
 
+export const RATION_FIELDS = { quantity: numberField(LIMITS.rationQuantity), unit: z.enum(RATION_UNITS) };
+
 const TYPED_SCHEMAS = {
   nutrition: buildTypedSchema({
     meal: { meals: nonEmptyListField(z.enum(MEALS)) },
-    takeHomeRation: { quantity: numberField(LIMITS.rationQuantity), unit: z.enum(RATION_UNITS) },
+    takeHomeRation: RATION_FIELDS,
   }),
   health: buildTypedSchema({
     immunization: { doses: nonEmptyListField(z.enum(DOSES)), isDateUnknown: z.boolean().nullish() },

@@ -7,6 +7,7 @@ import HomeHeader from "../../components/home/HomeHeader";
 import InterruptedCaptureNotice from "../../components/home/InterruptedCaptureNotice";
 import NeedsAttentionSection from "../../components/home/NeedsAttentionSection";
 import RegionOverview from "../../components/home/RegionOverview";
+import TodaySection from "../../components/home/TodaySection";
 import SyncNotices from "../../components/sync/SyncNotices";
 import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
@@ -27,7 +28,7 @@ export default function HomeScreen() {
 
         <DueVisitsSection />
 
-        {/* today */}
+        <TodaySection />
 
         <DueInspectionsSection />
 

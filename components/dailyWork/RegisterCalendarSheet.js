@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { getRegisterCalendar } from "../../database/dailyRegisterRepository";
+import { getMonth, shiftMonth } from "../../domain/calendar";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useToday } from "../../hooks/useToday";
+import { t } from "../../i18n";
+import { spacing } from "../../theme";
+import { formatMonth } from "../../utils/dateText";
+import IconButton from "../ui/IconButton";
+import QueryResult from "../ui/QueryResult";
+import Sheet from "../ui/Sheet";
+import Text from "../ui/Text";
+import MonthGrid from "./MonthGrid";
+
+const LEGEND_STATUSES = ["open", "closed", "missing"];
+
+/** A centre's registers by month, opening on `date`. `onSelect` receives another day that the user taps. */
+export default function RegisterCalendarSheet({ centreId, date, onSelect, onClose }) {
+  const today = useToday();
+  const [month, setMonth] = useState(getMonth(date));
+  const calendar = useLiveQuery(getRegisterCalendar, { centreId, month, today }, ["dailyRegisters"]);
+
+  function selectDate(chosenDate) {
+    onClose();
+    if (chosenDate !== date) {
+      onSelect(chosenDate);
+    }
+  }
+
+  return (
+    <Sheet>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-back"
+          variant="tinted"
+          label={t("dailyWork.calendar.previousMonth")}
+          onPress={() => setMonth(shiftMonth(month, -1))}
+        />
+        <Text role="heading" variant="heading" align="center" aria-live="polite" style={styles.title}>
+          {formatMonth(month)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          variant="tinted"
+          label={t("dailyWork.calendar.nextMonth")}
+          disabled={month >= getMonth(today)}
+          onPress={() => setMonth(shiftMonth(month, 1))}
+        />
+      </View>
+      <QueryResult query={calendar} isInset>
+        {(data) => (
+          <MonthGrid {...data} legendStatuses={LEGEND_STATUSES} selectedDate={date} onSelectDate={selectDate} />
+        )}
+      </QueryResult>
+      <Text variant="caption" color="secondaryText" align="center">
+        {t("dailyWork.calendar.hint")}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  title: { flex: 1 },
+});

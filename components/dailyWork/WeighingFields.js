@@ -1,0 +1,69 @@
+import { useEffect, useRef } from "react";
+
+import { MEASUREMENT_POSITIONS } from "../../domain/enums";
+import { findLeadingResult, listEntryResults } from "../../domain/growthResults";
+import { useEntries } from "../../hooks/useEntries";
+import { useSettledValue } from "../../hooks/useSettledValue";
+import { t } from "../../i18n";
+import { describeRosterPerson } from "../../utils/dailyWorkText";
+import { getMeasurementPosition } from "../../utils/entryValues";
+import { formatEnum, getEnumOptions } from "../../utils/enumText";
+import BeneficiaryAvatar from "../beneficiaries/BeneficiaryAvatar";
+import { RESULT_DELAY_MILLISECONDS } from "../entries/MeasurementRow";
+import GrowthInputs from "../growth/GrowthInputs";
+import GrowthResult from "../growth/GrowthResult";
+import Badge from "../ui/Badge";
+import Icon from "../ui/Icon";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import SegmentedControl from "../ui/SegmentedControl";
+import SwitchRow from "../ui/SwitchRow";
+
+/**
+ * The measurements of `child`, with the valid part of them as `entry`. The inputs stay mounted from one child to the
+ * next, which keeps the keyboard open, and the status repeats beside the name, where the keyboard cannot cover it.
+ */
+export default function WeighingFields({ form, child, entry, onChooseChild }) {
+  const inputsRef = useRef(null);
+  // The query and the settled value both lag behind a change of child.
+  const entries = (useEntries(child.id).data ?? []).filter(({ beneficiaryId }) => beneficiaryId === child.id);
+  const settledEntry = useSettledValue(entry, RESULT_DELAY_MILLISECONDS);
+  const shownEntry = settledEntry.beneficiaryId === child.id ? settledEntry : { ...entry, data: {} };
+  const status = findLeadingResult(listEntryResults(shownEntry, child), shownEntry.data.hasOedema)?.status;
+
+  useEffect(() => {
+    inputsRef.current.focus();
+  }, [child.id]);
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          accessibilityHint={t("dailyWork.weighing.chooseChild")}
+          title={child.name}
+          subtitle={describeRosterPerson(child, entry.date)}
+          leading={<BeneficiaryAvatar beneficiary={child} />}
+          trailing={
+            status ? (
+              <Badge tone={status} label={formatEnum("nutritionStatus", status)} />
+            ) : (
+              <Icon name="chevron-down" color="primary" />
+            )
+          }
+          onPress={onChooseChild}
+        />
+      </RowGroup>
+      <GrowthInputs ref={inputsRef} autoFocus form={form} entry={entry} entries={entries} onSubmit={form.submit} />
+      <SegmentedControl
+        label={t("growth.position")}
+        options={getEnumOptions("measurementPosition", MEASUREMENT_POSITIONS)}
+        value={getMeasurementPosition({ ...form.values, date: entry.date }, child)}
+        onChange={(position) => form.setValue("data.measurementPosition", position)}
+      />
+      <GrowthResult entry={shownEntry} child={child} />
+      <RowGroup>
+        <SwitchRow label={t("growth.oedemaQuestion")} {...form.getFieldProps("data.hasOedema")} />
+      </RowGroup>
+    </>
+  );
+}

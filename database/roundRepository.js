@@ -1,0 +1,53 @@
+import { getMonth, getMonthStart } from "../domain/calendar";
+import { buildRationEntries, DEFAULT_RATIONS, getHalfMonth, listRationRows } from "../domain/rationRound";
+import { createRecord } from "../domain/recordDefaults";
+import { listRoster } from "../domain/roster";
+import { listWeighingRows } from "../domain/weighingRound";
+import { listRiskEntries } from "./centreOverviewRepository";
+import { getDraft, saveDraft } from "./draftRepository";
+import { listRecords, saveRecords } from "./recordRepository";
+
+// The quantities of the last round stay on the phone as the draft of the next one.
+const getRationsKey = (centreId) => `rations:${centreId}`;
+
+/** Returns `{ date, rows }`, with the rows of listWeighingRows. */
+export async function getWeighingRound(database, { centreId, date }) {
+  const children = await listRecords(database, "beneficiaries", { centreId, type: "child" });
+  const entries = await listRecords(database, "entries", {
+    centreId,
+    kind: ["growth", "health"],
+    date: { from: getMonthStart(getMonth(date)) },
+  });
+  return { date, rows: listWeighingRows(children, entries, date) };
+}
+
+/** Returns `{ date, rows, rations }`: the rows of listRationRows, and the `{ quantity, unit }` to offer by group. */
+export async function getRationRound(database, { centreId, date }) {
+  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
+  const children = listRoster(beneficiaries, date).filter(({ type }) => type === "child");
+  const growthEntries = await listRiskEntries(database, { centreId, beneficiaries: children, today: date });
+  const { startDate, endDate } = getHalfMonth(date);
+  const nutritionEntries = await listRecords(database, "entries", {
+    centreId,
+    kind: "nutrition",
+    date: { from: startDate, to: endDate },
+  });
+  return {
+    date,
+    rows: listRationRows(beneficiaries, [...growthEntries, ...nutritionEntries], date),
+    rations: (await getDraft(database, getRationsKey(centreId))) ?? DEFAULT_RATIONS,
+  };
+}
+
+/** Saves a ration entry for everyone in `selectedIds` who is still owed one, or for nobody, and returns the entries. */
+export function saveRationRound(database, { centreId, date, selectedIds, rations }) {
+  return database.transaction(async (tx) => {
+    const { rows } = await getRationRound(tx, { centreId, date });
+    const changes = buildRationEntries(rows, { date, selectedIds, rations }).map((entry) => ({
+      collection: "entries",
+      record: createRecord("entries", { ...entry, centreId }),
+    }));
+    await saveDraft(tx, getRationsKey(centreId), rations);
+    return saveRecords(tx, changes);
+  });
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from "@react-navigation/native";
+import intersection from "lodash/intersection";
+
+import CentreDayFrame from "../../components/dailyWork/CentreDayFrame";
+import EmptyRound from "../../components/dailyWork/EmptyRound";
+import RationList from "../../components/dailyWork/RationList";
+import RoundProgress from "../../components/dailyWork/RoundProgress";
+import TickAllBar from "../../components/dailyWork/TickAllBar";
+import Field from "../../components/ui/Field";
+import Footer from "../../components/ui/Footer";
+import FormFields from "../../components/ui/FormFields";
+import Notice from "../../components/ui/Notice";
+import QueryResult from "../../components/ui/QueryResult";
+import SubmitButton from "../../components/ui/SubmitButton";
+import Text from "../../components/ui/Text";
+import { useDiscardConfirmation, useLeaveConfirmation } from "../../components/ui/useLeaveConfirmation";
+import { saveRationRound } from "../../database/roundRepository";
+import { listPendingRows } from "../../domain/rationRound";
+import { listExpectedPeople } from "../../domain/roster";
+import { useToast } from "../../hooks/useToast";
+import { useToday } from "../../hooks/useToday";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { t } from "../../i18n";
+import { formatHalfMonth } from "../../utils/dailyWorkText";
+
+/** The ration round of `round`, a result of getRationRound. */
+export default function RationForm({ centreId, round: { date, rows, rations }, onChangeDate }) {
+  const navigation = useNavigation();
+  const { database } = useWorkspace();
+  const { showToast } = useToast();
+  const today = useToday();
+  const pendingPeople = listPendingRows(rows).map(({ beneficiary }) => beneficiary);
+  const pendingIds = pendingPeople.map(({ id }) => id);
+  const countTicked = ({ selectedIds }) => intersection(selectedIds, pendingIds).length;
+
+  const form = useValidatedForm({
+    initialValues: { selectedIds: [], rations },
+    validate: (values) => (countTicked(values) > 0 ? {} : { selectedIds: { message: t("dailyWork.ration.required") } }),
+    onSubmit: async (values) => {
+      const entries = await saveRationRound(database, { centreId, date, ...values });
+      showToast(t("dailyWork.ration.saved", { count: entries.length }));
+      navigation.goBack();
+    },
+    draftKey: `rationRound:${centreId}:${date}`,
+  });
+  const confirmDiscard = useDiscardConfirmation(form);
+
+  useLeaveConfirmation(form);
+
+  function renderContent() {
+    if (form.isLoading) {
+      return <QueryResult query={{ isLoading: true }} />;
+    }
+    if (rows.length === 0) {
+      return (
+        <EmptyRound
+          centreId={centreId}
+          picture="ration"
+          title={t("dailyWork.ration.emptyTitle")}
+          message={t("dailyWork.ration.emptyMessage")}
+        />
+      );
+    }
+
+    const receivedCount = rows.length - pendingIds.length;
+    const header = (
+      <FormFields form={form}>
+        <RoundProgress
+          label={t("dailyWork.ration.progress", { receivedCount, totalCount: rows.length })}
+          value={receivedCount}
+          total={rows.length}
+          trailing={
+            <Text variant="caption" weight="bold">
+              {formatHalfMonth(date, today)}
+            </Text>
+          }
+        />
+        {pendingIds.length === 0 && <Notice tone="normal" message={t("dailyWork.ration.allReceived")} />}
+      </FormFields>
+    );
+    return (
+      <>
+        <RationList form={form} rows={rows} date={date} header={header} />
+        {pendingIds.length > 0 && (
+          <Footer>
+            <Field error={form.getError("selectedIds")}>
+              <TickAllBar
+                countText={t("dailyWork.ration.tickedCount", {
+                  tickedCount: countTicked(form.values),
+                  totalCount: pendingIds.length,
+                })}
+                tickAllLabel={t("dailyWork.ration.tickAll")}
+                allIds={listExpectedPeople(pendingPeople, date).map(({ id }) => id)}
+                {...form.getFieldProps("selectedIds")}
+              />
+            </Field>
+            <SubmitButton form={form} />
+          </Footer>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <CentreDayFrame
+      title={t("dailyWork.ration.title")}
+      centreId={centreId}
+      date={date}
+      onChangeDate={(chosenDate) => confirmDiscard(() => onChangeDate(chosenDate))}
+    >
+      {renderContent()}
+    </CentreDayFrame>
+  );
+}

@@ -1,0 +1,113 @@
+import sortBy from "lodash/sortBy";
+import xor from "lodash/xor";
+
+import CentreDayFrame from "../../components/dailyWork/CentreDayFrame";
+import RegisterCalendarSheet from "../../components/dailyWork/RegisterCalendarSheet";
+import RegisterDayFields from "../../components/dailyWork/RegisterDayFields";
+import TickAllBar from "../../components/dailyWork/TickAllBar";
+import TickRow from "../../components/dailyWork/TickRow";
+import CardList from "../../components/ui/CardList";
+import EmptyState from "../../components/ui/EmptyState";
+import Footer from "../../components/ui/Footer";
+import FormFields from "../../components/ui/FormFields";
+import Notice from "../../components/ui/Notice";
+import QueryResult from "../../components/ui/QueryResult";
+import SubmitButton from "../../components/ui/SubmitButton";
+import { useDiscardConfirmation, useLeaveConfirmation } from "../../components/ui/useLeaveConfirmation";
+import { listExpectedPeople } from "../../domain/roster";
+import { useSheets } from "../../hooks/useSheets";
+import { t } from "../../i18n";
+import { describeRosterPerson } from "../../utils/dailyWorkText";
+import { useRegisterForm } from "./useRegisterForm";
+
+/** The register of `day`, a result of getRegisterDay. */
+export default function RegisterForm({ centreId, day, onChangeDate, onReload, onSaved }) {
+  const { openSheet } = useSheets();
+  const { form, isChangedElsewhere } = useRegisterForm({ centreId, day, onSaved });
+  const confirmDiscard = useDiscardConfirmation(form);
+  const { date, children, presentByEntryIds, missingDayCount } = day;
+  const { isOpen, presentChildIds } = form.values;
+  const isPresent = ({ id }) => presentChildIds.includes(id) || presentByEntryIds.includes(id);
+  const setPresentIds = (ids) => form.setValue("presentChildIds", sortBy(ids));
+
+  useLeaveConfirmation(form);
+
+  function openCalendar() {
+    const selectDate = (chosenDate) => confirmDiscard(() => onChangeDate(chosenDate));
+    openSheet(RegisterCalendarSheet, { centreId, date, onSelect: selectDate });
+  }
+
+  function renderChild(child) {
+    const isPresentByEntry = presentByEntryIds.includes(child.id);
+    return (
+      <TickRow
+        beneficiary={child}
+        subtitle={isPresentByEntry ? t("dailyWork.register.presentByEntry") : describeRosterPerson(child, date)}
+        isTicked={isPresent(child)}
+        disabled={isPresentByEntry}
+        onPress={() => setPresentIds(xor(presentChildIds, [child.id]))}
+      />
+    );
+  }
+
+  const header = (
+    <FormFields form={form}>
+      {isChangedElsewhere && (
+        <Notice
+          message={t("dailyWork.register.changedElsewhere")}
+          actionLabel={t("dailyWork.register.showLatest")}
+          onAction={() => confirmDiscard(onReload)}
+        />
+      )}
+      {missingDayCount > 0 && (
+        <Notice
+          tone="moderate"
+          message={t("dailyWork.register.missingDays", { count: missingDayCount })}
+          actionLabel={t("common.openCalendar")}
+          onAction={openCalendar}
+        />
+      )}
+      <RegisterDayFields form={form} isSavedAsOpen={day.register?.isOpen} />
+    </FormFields>
+  );
+  const emptyRoster = (
+    <EmptyState
+      isCompact
+      picture="books"
+      title={t("dailyWork.register.emptyTitle")}
+      message={t("dailyWork.register.emptyMessage")}
+    />
+  );
+
+  return (
+    <CentreDayFrame title={t("dailyWork.register.title")} centreId={centreId} date={date} onOpenCalendar={openCalendar}>
+      {form.isLoading ? (
+        <QueryResult query={{ isLoading: true }} />
+      ) : (
+        <>
+          <CardList
+            items={isOpen ? children : []}
+            renderRow={renderChild}
+            header={header}
+            empty={isOpen ? emptyRoster : null}
+          />
+          <Footer>
+            {isOpen && children.length > 0 && (
+              <TickAllBar
+                countText={t("dailyWork.register.presentCount", {
+                  presentCount: children.filter(isPresent).length,
+                  totalCount: children.length,
+                })}
+                tickAllLabel={t("dailyWork.register.allPresent")}
+                allIds={listExpectedPeople(children, date).map(({ id }) => id)}
+                value={presentChildIds}
+                onChange={setPresentIds}
+              />
+            )}
+            <SubmitButton form={form} />
+          </Footer>
+        </>
+      )}
+    </CentreDayFrame>
+  );
+}
