@@ -33,7 +33,6 @@ export default function MeasurementInput({ ref, label, unit, previousValue, erro
         placeholderTextColor={colors.inputBorder}
         maxLength={6}
         maxFontSizeMultiplier={1.1}
-        selectTextOnFocus
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
