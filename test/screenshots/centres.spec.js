@@ -58,6 +58,7 @@ defineScreenshots("centres", "supervisor", async ({ openPhone, server, capture }
 
   await phone.openTab("Centres");
   await phone.getRow(/\d{8}/).first().waitFor();
+  await phone.page.getByLabel(/\d+%$/).first().waitFor();
   await capture(phone, "list");
   await phone.getButton(t("centres.list.missingFacility")).click();
   await capture(phone, "facilityFilter");
@@ -84,6 +85,7 @@ defineScreenshots("centres", "administrator", async ({ openPhone, server, captur
   await phone.openTab("Centres");
   await capture(phone, "adminList");
   await phone.getButton(t("centres.list.region")).click();
+  await phone.getRadio("Dewa").waitFor();
   await capture(phone, "regionPicker");
   await closeSheet(phone);
   await phone.page.getByRole("searchbox").fill("zzz");
