@@ -10,4 +10,6 @@ const services = createDeviceServices({
   crashReports: createCrashReports(),
 });
 
+services.sharing.removeSharedFiles();
+
 registerRootComponent(() => <App services={services} />);

@@ -7,8 +7,10 @@ import { files } from "./files";
 import { location } from "./location";
 import { network } from "./network";
 import { photos } from "./photos";
+import { printing } from "./printing";
 import { random } from "./random";
 import { secureStorage } from "./secureStorage";
+import { sharing } from "./sharing";
 import { sqlite } from "./sqlite";
 import { systemApps } from "./systemApps";
 import { webSockets } from "./webSockets";
@@ -24,9 +26,11 @@ export function createDeviceServices({ apiUrl, crashReports }) {
     location,
     network,
     photos,
+    printing,
     random,
     secureStorage,
     settingsStorage: AsyncStorage,
+    sharing,
     sqlite,
     systemApps,
     webSockets,

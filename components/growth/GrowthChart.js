@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { colors, getFontStyle } from "../../theme";
 import { buildGrowthChart } from "../../utils/growthChart";
-import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "./chartColors";
+import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
 
 const HEIGHT = 210;
 

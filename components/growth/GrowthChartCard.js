@@ -15,7 +15,7 @@ import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import OptionSheet from "../ui/OptionSheet";
 import Text from "../ui/Text";
-import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "./chartColors";
+import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
 import GrowthChart from "./GrowthChart";
 
 function formatLatestPoint({ x, y, date }, indicator, entries, today) {

@@ -5,6 +5,7 @@ import { NUTRITION_STATUSES } from "../../domain/enums";
 import { listLatestResults } from "../../domain/growthResults";
 import { listEntriesOfKind } from "../../domain/records";
 import { isActive } from "../../domain/statusChanges";
+import { exportGrowthCard } from "../../exports/exportFiles";
 import { useEntries } from "../../hooks/useEntries";
 import { useSheets } from "../../hooks/useSheets";
 import { useToday } from "../../hooks/useToday";
@@ -15,6 +16,7 @@ import { formatEnum } from "../../utils/enumText";
 import { formatResultValue } from "../../utils/growthText";
 import { joinParts } from "../../utils/text";
 import EntrySheet from "../entries/EntrySheet";
+import ShareButton from "../exports/ShareButton";
 import Badge from "../ui/Badge";
 import EmptyState from "../ui/EmptyState";
 import QueryResult from "../ui/QueryResult";
@@ -76,6 +78,7 @@ export default function GrowthPanel({ beneficiary }) {
           ))}
         </RowGroup>
         <MeasurementTable child={beneficiary} growthEntries={growthEntries} />
+        <ShareButton label={t("exports.shareGrowthCard")} exportFile={exportGrowthCard} subject={beneficiary} />
       </View>
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MUAC_CUTOFFS_CM } from "../../domain/growth";
 import { colors, radii } from "../../theme";
-import { CHART_COLOR_BY_STATUS } from "./chartColors";
+import { CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
 
 const MARKER_SIZE = 18;
 // The start of the scale, then the upper end of each status.

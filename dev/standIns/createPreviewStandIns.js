@@ -5,6 +5,7 @@ import { previewDatePicker } from "./previewDatePicker";
 import { previewFiles } from "./previewFiles";
 import { previewLocation } from "./previewLocation";
 import { previewNetwork } from "./previewNetwork";
+import { previewPrinting, previewSharing } from "./previewSharing";
 import { unencryptedSqlite } from "./unencryptedSqlite";
 
 // A browser scrolls a clipping view to reveal a focused input in a sheet that is still opening; a phone does not.
@@ -33,7 +34,9 @@ export function createPreviewStandIns() {
     files: previewFiles,
     location: previewLocation,
     network: previewNetwork,
+    printing: previewPrinting,
     secureStorage: AsyncStorage,
+    sharing: previewSharing,
     sqlite: unencryptedSqlite,
   };
 }

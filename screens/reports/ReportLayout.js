@@ -1,6 +1,7 @@
 import ReportContent from "../../components/reports/ReportContent";
 import Chip from "../../components/ui/Chip";
 import ChipBar from "../../components/ui/ChipBar";
+import IconButton from "../../components/ui/IconButton";
 import OptionSheet from "../../components/ui/OptionSheet";
 import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
@@ -11,6 +12,7 @@ import { useSyncState } from "../../hooks/useSyncState";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { formatMonth, formatTime, formatTimestamp } from "../../utils/dateText";
+import ShareReportSheet from "./ShareReportSheet";
 
 function describeLastSync(lastSyncedAt, today) {
   const isToday = toIndiaDate(lastSyncedAt) === today;
@@ -37,6 +39,15 @@ export default function ReportLayout({ title, query, month, onChangeMonth, scope
     <Screen
       title={title}
       subtitle={lastSyncedAt && describeLastSync(lastSyncedAt, today)}
+      actions={
+        query.data?.centres.length > 0 && (
+          <IconButton
+            icon="share-outline"
+            label={t("exports.shareReport")}
+            onPress={() => openSheet(ShareReportSheet, { report: query.data })}
+          />
+        )
+      }
       toolbar={
         <ChipBar>
           <Chip icon="calendar-outline" label={formatMonth(month)} onPress={chooseMonth} />

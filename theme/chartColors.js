@@ -1,4 +1,4 @@
-import { colors } from "../../theme";
+import { colors } from "./colors";
 
 export const CHART_COLOR_BY_STATUS = {
   normal: colors.chartNormal,

@@ -1,0 +1,103 @@
+import { NUTRITION_STATUSES } from "../domain/enums";
+import { countFacilities } from "../domain/summary/facilities";
+import { AGE_BANDS, FIGURE_NAMES_BY_GROUP, GROWTH_INDICATORS } from "../domain/summary/figures";
+import { METRICS } from "../domain/summary/metrics";
+import { t } from "../i18n";
+import { formatLongDate, formatMonth } from "../utils/dateText";
+import { formatEnum } from "../utils/enumText";
+import { formatAmount, formatAreasTitle, formatFigureName, formatPercentage } from "../utils/reportText";
+import { listReportDetails } from "./centreDetails";
+import { html } from "./html";
+import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
+
+const HEADLINE_METRICS = ["beneficiaries", "coverage", "severeChildren", "visits", "score", "attendance"];
+const SERVICE_GROUPS = ["changes", "anaemia", "visits", "days", "ration", "meals", "attendance", "vaccines"];
+const GROWTH_RESULTS = [...NUTRITION_STATUSES, "notMeasured", "outsideAgeRange"];
+
+function formatMetric(metricName, figures) {
+  const { getValue, isPercentage } = METRICS[metricName];
+  return isPercentage ? formatPercentage(getValue(figures)) : formatAmount(getValue(figures));
+}
+
+function renderGroup(figures, group, names = FIGURE_NAMES_BY_GROUP[group]) {
+  const rows = names.map((name) => [formatFigureName(`${group}.${name}`), formatAmount(figures[group][name])]);
+  return renderTable([t(`reports.groups.${group}`), t("exports.labels.number")], rows);
+}
+
+function renderHeadlines(figures) {
+  const headings = HEADLINE_METRICS.map((name) => t(`reports.metrics.${name}`));
+  return renderTable(headings, [HEADLINE_METRICS.map((name) => formatMetric(name, figures))]);
+}
+
+function renderAgeBands({ girls, boys }) {
+  const rows = AGE_BANDS.map((band) => [
+    formatFigureName(`girls.${band}`),
+    formatAmount(girls[band]),
+    formatAmount(boys[band]),
+  ]);
+  return renderTable([t("exports.labels.age"), t("reports.groups.girls"), t("reports.groups.boys")], rows);
+}
+
+function renderGrowth(figures) {
+  const formatResult = (indicator, result) => {
+    const childCount = figures[indicator][result];
+    return emphasizeIf(result === "severe" && childCount > 0, formatAmount(childCount));
+  };
+  return renderTable(
+    [t("reports.groups.growth"), ...GROWTH_RESULTS.map((result) => formatFigureName(`muac.${result}`))],
+    GROWTH_INDICATORS.map((indicator) => [
+      t(`reports.groups.${indicator}`),
+      ...GROWTH_RESULTS.map((result) => formatResult(indicator, result)),
+    ]),
+  );
+}
+
+function renderFacilities({ centres, centre }) {
+  const formatCentreCount = (count) => (centre ? t(count ? "common.yes" : "common.no") : formatAmount(count));
+  return renderTable(
+    [t("exports.facilitiesToday"), t(centre ? "exports.labels.available" : "exports.labels.centreCount")],
+    countFacilities(centres).map(({ facility, centreCount }) => [
+      formatEnum("facility", facility),
+      formatCentreCount(centreCount),
+    ]),
+  );
+}
+
+function renderAreas(areas) {
+  return renderTable(
+    [formatAreasTitle(areas), ...HEADLINE_METRICS.map((name) => t(`reports.metrics.${name}`))],
+    areas.map(({ name, figures }) => [
+      name,
+      ...HEADLINE_METRICS.map((metricName) => formatMetric(metricName, figures)),
+    ]),
+  );
+}
+
+/** The monthly progress report of a centre or region; `report` comes from getReport. */
+export function buildProgressReport(report) {
+  const { figures, unavailableCount } = report;
+  const givenDoses = FIGURE_NAMES_BY_GROUP.doses.filter((dose) => figures.doses[dose] > 0);
+  const warning = t("reports.unavailable.title", { count: unavailableCount, amount: formatAmount(unavailableCount) });
+
+  return buildPrintDocument({
+    title: t("exports.progressReport"),
+    details: [
+      ...listReportDetails(report),
+      [t("exports.labels.month"), formatMonth(report.month)],
+      [t("exports.labels.asOf"), formatLongDate(report.endDate)],
+    ],
+    body: [
+      unavailableCount > 0 && html`<p class="severe">${warning}</p>`,
+      renderHeadlines(figures),
+      html`<div class="columns">${renderGroup(figures, "beneficiaries")}${renderAgeBands(figures)}</div>`,
+      renderGrowth(figures),
+      html`<div class="columns">
+        ${SERVICE_GROUPS.map((group) => renderGroup(figures, group))}
+        ${givenDoses.length > 0 && renderGroup(figures, "doses", givenDoses)}${renderFacilities(report)}
+      </div>`,
+      !report.centre && renderAreas(report.areas),
+    ],
+    signerRoles: report.centre ? ["worker", "supervisor"] : ["supervisor", "admin"],
+    today: report.today,
+  });
+}
