@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 
 import { appState } from "./appState";
 import { datePicker } from "./datePicker";
+import { filePicker } from "./filePicker";
 import { files } from "./files";
 import { location } from "./location";
 import { network } from "./network";
@@ -22,6 +23,7 @@ export function createDeviceServices({ apiUrl, crashReports }) {
     appState,
     crashReports,
     datePicker,
+    filePicker,
     files,
     location,
     network,

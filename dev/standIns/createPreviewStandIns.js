@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackHandler, TextInput } from "react-native";
 
 import { previewDatePicker } from "./previewDatePicker";
+import { previewFilePicker } from "./previewFilePicker";
 import { previewFiles } from "./previewFiles";
 import { previewLocation } from "./previewLocation";
 import { previewNetwork } from "./previewNetwork";
@@ -31,6 +32,7 @@ export function createPreviewStandIns() {
   prepareBrowser();
   return {
     datePicker: previewDatePicker,
+    filePicker: previewFilePicker,
     files: previewFiles,
     location: previewLocation,
     network: previewNetwork,

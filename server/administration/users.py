@@ -23,7 +23,7 @@ from regions.models import Region
 
 @transaction.atomic
 def invite_user(admin: User, details: UserDetails) -> IssuedCode:
-    scope = _lock_scope(admin)
+    scope = lock_admin_scope(admin)
     _check_grant(scope, details, current_centre_ids=[])
     _check_unique_contact(details, user=None)
     return invite_users([details])[0]
@@ -31,7 +31,7 @@ def invite_user(admin: User, details: UserDetails) -> IssuedCode:
 
 @transaction.atomic
 def update_user(admin: User, user_id: UUID, details: UserDetails) -> None:
-    scope = _lock_scope(admin)
+    scope = lock_admin_scope(admin)
     user = _get_managed_user(scope, user_id)
     _check_grant(scope, details, user.assigned_centre_ids)
     _check_unique_contact(details, user)
@@ -47,7 +47,7 @@ def update_user(admin: User, user_id: UUID, details: UserDetails) -> None:
 
 @transaction.atomic
 def deactivate_user(admin: User, user_id: UUID) -> None:
-    scope = _lock_scope(admin)
+    scope = lock_admin_scope(admin)
     user = _get_managed_user(scope, user_id)
     account_services.deactivate_user(user)
     revoke_codes(user)
@@ -57,7 +57,7 @@ def deactivate_user(admin: User, user_id: UUID) -> None:
 
 @transaction.atomic
 def reactivate_user(admin: User, user_id: UUID) -> None:
-    scope = _lock_scope(admin)
+    scope = lock_admin_scope(admin)
     user = _get_managed_user(scope, user_id)
     _check_centres_in_scope(scope, user.assigned_centre_ids)
     user.is_active = True
@@ -67,14 +67,14 @@ def reactivate_user(admin: User, user_id: UUID) -> None:
 
 @transaction.atomic
 def resend_invitation(admin: User, user_id: UUID) -> IssuedCode:
-    user = _get_code_recipient(_lock_scope(admin), user_id)
+    user = _get_code_recipient(lock_admin_scope(admin), user_id)
     _check_invited(user)
     return send_invitations([user])[0]
 
 
 @transaction.atomic
 def revoke_invitation(admin: User, user_id: UUID) -> None:
-    user = _get_managed_user(_lock_scope(admin), user_id)
+    user = _get_managed_user(lock_admin_scope(admin), user_id)
     _check_invited(user)
     revoke_codes(user)
     _announce_user(user)
@@ -82,7 +82,7 @@ def revoke_invitation(admin: User, user_id: UUID) -> None:
 
 @transaction.atomic
 def issue_reset_code(admin: User, user_id: UUID) -> IssuedCode:
-    user = _get_code_recipient(_lock_scope(admin), user_id)
+    user = _get_code_recipient(lock_admin_scope(admin), user_id)
     if not user.has_usable_password():
         raise ConflictError("invitationNotAccepted")
     issued_codes = issue_codes([user], CodePurpose.ADMIN_RESET)
@@ -93,10 +93,10 @@ def issue_reset_code(admin: User, user_id: UUID) -> IssuedCode:
 @transaction.atomic
 def sign_out_user(admin: User, user_id: UUID, admin_session_id: str) -> None:
     """Revoke the user's sessions. An administrator who names herself keeps admin_session_id."""
-    account_services.revoke_sessions(_get_managed_user(_lock_scope(admin), user_id), admin_session_id)
+    account_services.revoke_sessions(_get_managed_user(lock_admin_scope(admin), user_id), admin_session_id)
 
 
-def _lock_scope(admin: User) -> Scope:
+def lock_admin_scope(admin: User) -> Scope:
     """Serialize with other writers of users and regions, then read admin again: one of them may have demoted her."""
     acquire_locks([REGION_TREE_LOCK_ID])
     current_admin = User.objects.filter(id=admin.id, role=Role.ADMIN, is_active=True).first()

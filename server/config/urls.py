@@ -7,6 +7,7 @@ urlpatterns = [
     path("sync/", include("sync.urls")),
     path("", include("administration.urls")),
     path("", include("history.urls")),
+    path("imports/", include("imports.urls")),
 ]
 
 handler400 = "core.views.handle_bad_request"

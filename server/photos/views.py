@@ -11,8 +11,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from centres.scope import get_scope
+from core.parsers import BoundedMultiPartParser
 from core.serializers import describe_errors
-from photos.parsers import BoundedMultiPartParser
 from photos.selectors import find_visible_photo
 from photos.serializers import PhotoKeySerializer, PhotoUploadSerializer
 from photos.services import store_photo

@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "sync",
     "administration",
     "history",
+    "imports",
     "live_updates",
 ]
 
