@@ -298,6 +298,170 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /imports/columns:
+    post:
+      operationId: readImportColumns
+      description: Return the file's columns, and the column that each field probably
+        is.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/File'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportColumns'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/preview:
+    post:
+      operationId: previewImport
+      description: Return what importing the file would create and change, and the
+        rows that have a problem. Writes nothing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PreviewRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/workers:
+    post:
+      operationId: importWorkers
+      description: Invite the new workers and add centres to the existing ones. Each
+        without a password gets a new code.
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkerImport'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/WorkerCode'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /media:
     post:
       operationId: uploadPhoto
@@ -1442,6 +1606,16 @@ components:
       - code
       - identifier
       - password
+    Column:
+      type: object
+      properties:
+        heading:
+          type: string
+        example:
+          type: string
+      required:
+      - example
+      - heading
     Conflict:
       type: object
       properties:
@@ -1766,6 +1940,15 @@ components:
         smartTv:
           type: boolean
           default: false
+    File:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV in UTF-8, or XLSX; at most 5 MB and 20,000 rows.
+      required:
+      - file
     GrowthData:
       type: object
       properties:
@@ -2081,6 +2264,136 @@ components:
       required:
       - doses
       - type
+    ImportColumns:
+      type: object
+      properties:
+        rowCount:
+          type: integer
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Column'
+        suggestedIndexes:
+          type: object
+          additionalProperties:
+            type: integer
+          description: Column index by field.
+      required:
+      - columns
+      - rowCount
+      - suggestedIndexes
+    ImportPreview:
+      type: object
+      properties:
+        regions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Region'
+          description: The missing sub-regions to push, parents first.
+        centres:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlannedCentre'
+        workers:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlannedWorker'
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+      required:
+      - centres
+      - problems
+      - regions
+      - workers
+    ImportProblem:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        field:
+          enum:
+          - code
+          - name
+          - project
+          - sector
+          - village
+          - district
+          - state
+          - lat
+          - lng
+          - rooms
+          - buildingCondition
+          - water
+          - toilet
+          - electricity
+          - kitchen
+          - playArea
+          - solar
+          - smartTv
+          - workerName
+          - workerPhone
+          - workerEmail
+          type: string
+        code:
+          enum:
+          - required
+          - invalid
+          - tooShort
+          - tooLong
+          - outOfRange
+          - invalidPhone
+          - notYesOrNo
+          - notANumber
+          - unknownCondition
+          - unknownState
+          - roundedNumber
+          - lostCharacters
+          - extraCells
+          - repeatedCode
+          - ambiguousCode
+          - otherRegion
+          - ambiguousRegion
+          - outsideRegion
+          - contactInUse
+          - contactRepeated
+          type: string
+        value:
+          type: string
+      required:
+      - code
+      - field
+      - rowNumber
+      - value
+    ImportedWorker:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+          minLength: 2
+        phone:
+          type: string
+        email:
+          type: string
+          nullable: true
+          format: email
+          maxLength: 254
+        regionId:
+          type: string
+          format: uuid
+        centreIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - centreIds
+      - name
+      - phone
+      - regionId
     IssuedCode:
       type: object
       properties:
@@ -2286,6 +2599,61 @@ components:
       - key
       - ownerId
       - ownerType
+    PlannedCentre:
+      type: object
+      properties:
+        record:
+          description: The payload to push; an existing centre has its stored updatedAt.
+        outcome:
+          enum:
+          - new
+          - updated
+          - unchanged
+          type: string
+      required:
+      - outcome
+      - record
+    PlannedWorker:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+          minLength: 2
+        phone:
+          type: string
+        email:
+          type: string
+          nullable: true
+          format: email
+          maxLength: 254
+        regionId:
+          type: string
+          format: uuid
+        centreIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        centreNames:
+          type: array
+          items:
+            type: string
+        outcome:
+          enum:
+          - new
+          - assigned
+          - invited
+          - unchanged
+          type: string
+      required:
+      - centreIds
+      - centreNames
+      - name
+      - outcome
+      - phone
+      - regionId
     PregnancyCheckData:
       type: object
       properties:
@@ -2317,6 +2685,103 @@ components:
           maximum: 160
           minimum: 30
           nullable: true
+    PreviewRequest:
+      type: object
+      description: The file, and for each imported field the index of its column.
+        Only `code` and `name` are required.
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV in UTF-8, or XLSX; at most 5 MB and 20,000 rows.
+        code:
+          type: integer
+          maximum: 99
+          minimum: 0
+        name:
+          type: integer
+          maximum: 99
+          minimum: 0
+        project:
+          type: integer
+          maximum: 99
+          minimum: 0
+        sector:
+          type: integer
+          maximum: 99
+          minimum: 0
+        village:
+          type: integer
+          maximum: 99
+          minimum: 0
+        district:
+          type: integer
+          maximum: 99
+          minimum: 0
+        state:
+          type: integer
+          maximum: 99
+          minimum: 0
+        lat:
+          type: integer
+          maximum: 99
+          minimum: 0
+        lng:
+          type: integer
+          maximum: 99
+          minimum: 0
+        rooms:
+          type: integer
+          maximum: 99
+          minimum: 0
+        buildingCondition:
+          type: integer
+          maximum: 99
+          minimum: 0
+        water:
+          type: integer
+          maximum: 99
+          minimum: 0
+        toilet:
+          type: integer
+          maximum: 99
+          minimum: 0
+        electricity:
+          type: integer
+          maximum: 99
+          minimum: 0
+        kitchen:
+          type: integer
+          maximum: 99
+          minimum: 0
+        playArea:
+          type: integer
+          maximum: 99
+          minimum: 0
+        solar:
+          type: integer
+          maximum: 99
+          minimum: 0
+        smartTv:
+          type: integer
+          maximum: 99
+          minimum: 0
+        workerName:
+          type: integer
+          maximum: 99
+          minimum: 0
+        workerPhone:
+          type: integer
+          maximum: 99
+          minimum: 0
+        workerEmail:
+          type: integer
+          maximum: 99
+          minimum: 0
+      required:
+      - code
+      - file
+      - name
     Profile:
       type: object
       properties:
@@ -2699,6 +3164,30 @@ components:
       - phone
       - regionId
       - role
+    WorkerCode:
+      type: object
+      properties:
+        phone:
+          type: string
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
+      - phone
+    WorkerImport:
+      type: object
+      properties:
+        workers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedWorker'
+          maxItems: 500
+      required:
+      - workers
     ZScoreRequest:
       type: object
       properties:

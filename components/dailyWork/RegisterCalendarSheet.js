@@ -3,11 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { getRegisterCalendar } from "../../database/dailyRegisterRepository";
 import { getMonth, shiftMonth } from "../../domain/calendar";
+import { exportAttendanceRegister } from "../../exports/exportFiles";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatMonth } from "../../utils/dateText";
+import ShareButton from "../exports/ShareButton";
 import IconButton from "../ui/IconButton";
 import QueryResult from "../ui/QueryResult";
 import Sheet from "../ui/Sheet";
@@ -57,6 +59,11 @@ export default function RegisterCalendarSheet({ centreId, date, onSelect, onClos
       <Text variant="caption" color="secondaryText" align="center">
         {t("dailyWork.calendar.hint")}
       </Text>
+      <ShareButton
+        label={t("exports.shareAttendance")}
+        exportFile={exportAttendanceRegister}
+        subject={{ centreId, month }}
+      />
     </Sheet>
   );
 }
