@@ -1,18 +1,11 @@
-import { View } from "react-native";
-
-import { ROLES } from "../../domain/enums";
 import { getSubtreeIds } from "../../domain/regionTree";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
-import { spacing } from "../../theme";
 import { formatCentres } from "../../utils/adminText";
-import { formatEnum } from "../../utils/enumText";
 import RegionPickerSheet from "../centres/RegionPickerSheet";
-import ChoiceCard from "../ui/ChoiceCard";
-import Columns from "../ui/Columns";
-import Field from "../ui/Field";
 import PickerField from "../ui/PickerField";
 import CentreSelectionSheet from "./CentreSelectionSheet";
+import RoleField from "./RoleField";
 
 /** The fields `role`, `regionId` and `centreIds` of `form`. */
 export default function AssignmentFields({ form, tree, centres }) {
@@ -33,21 +26,7 @@ export default function AssignmentFields({ form, tree, centres }) {
 
   return (
     <>
-      <Field label={t("admin.form.role")} hint={t(`admin.form.roleHints.${role}`)}>
-        <View role="radiogroup" aria-label={t("admin.form.role")}>
-          <Columns gap={spacing.xs}>
-            {ROLES.map((value) => (
-              <ChoiceCard
-                key={value}
-                picture={value}
-                label={formatEnum("role", value)}
-                isSelected={value === role}
-                onPress={() => form.setValue("role", value)}
-              />
-            ))}
-          </Columns>
-        </View>
-      </Field>
+      <RoleField {...form.getFieldProps("role")} />
       <PickerField
         label={t("admin.form.region")}
         icon="map-outline"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { normalizeDigits } from "../../domain/normalization";
 import { CODE_DIGIT_COUNT } from "../../domain/validation/accounts";
-import { colors, radii, sizes, spacing } from "../../theme";
+import { colors, sizes, spacing } from "../../theme";
 import Field from "../ui/Field";
 import Text from "../ui/Text";
 import TextInput from "../ui/TextInput";
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderWidth: 1.5,
     borderColor: colors.inputBorder,
-    borderRadius: radii.small,
+    borderRadius: spacing.sm + 2,
     backgroundColor: colors.card,
   },
   groupStart: { marginLeft: spacing.sm },

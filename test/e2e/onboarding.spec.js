@@ -7,6 +7,7 @@ import {
   openAdministration,
   readIssuedCode,
 } from "./support/accountActions";
+import { fillNewCentre } from "./support/centreActions";
 import { test as baseTest, expect } from "./support/fixtures";
 
 const ADMIN = { name: "Asha Rao", phone: "9876500001", password: "banyan-root-31" };
@@ -36,12 +37,7 @@ const test = baseTest.extend({
 
 async function addCentre(phone, { name, code }) {
   await phone.returnToTabs();
-  await phone.openTab("Centres");
-  await phone.getButton("New centre").click();
-  await phone.getField("Name").fill(name);
-  await phone.getField("Centre code").fill(code);
-  await phone.getRow("Region: ").click();
-  await phone.getRadio("Sitapur").click();
+  await fillNewCentre(phone, { name, code, regionName: "Sitapur" });
   await phone.getButton("Save").click();
   await phone.getButton("Edit centre").waitFor();
 }
@@ -68,7 +64,11 @@ test("from an empty database to an invited worker who sees only her centre", asy
   await expect
     .poll(() => smtpServer.mails)
     .toEqual([
-      { to: WORKER.email, subject: "Your Bagiya invitation / बगिया का आमंत्रण", text: expect.stringContaining(shownCode) },
+      {
+        to: WORKER.email,
+        subject: "Your Bagiya invitation / बगिया का आमंत्रण",
+        text: expect.stringContaining(shownCode),
+      },
     ]);
 
   const workerPhone = await openPhone();

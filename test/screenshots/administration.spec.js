@@ -54,6 +54,7 @@ defineScreenshots("users", "list, invitation and actions", async ({ openPhone, s
   await capture(phone, "list");
 
   await phone.getRow(LONG_NAME).click();
+  await phone.getButton(t("admin.actions.resendInvitation.label")).waitFor();
   await capture(phone, "invited", TALL);
   await phone.getButton(t("common.back")).click();
   await phone.getRow(accounts.worker.name).click();
@@ -81,6 +82,7 @@ defineScreenshots("regions", "tree and sheets", async ({ openPhone, server, capt
   await phone.getRow("Hargaon").waitFor();
   await capture(phone, "tree");
   await phone.getRow("Hargaon").click();
+  await phone.getText(t("admin.regions.emptyTitle")).waitFor();
   await capture(phone, "empty");
   await phone.getButton(t("common.back")).click();
 
