@@ -23,7 +23,7 @@ def load_users_by_contact(contacts: Collection[str]) -> dict[str, User]:
         .filter(Q(phone__in=keys) | Q(lower_email__in=keys))
         .prefetch_related("assignments__centre")
     )
-    users_by_contact = {}
+    users_by_contact: dict[str, User] = {}
     for user in users:
         user.assigned_centre_ids = sorted(assignment.centre_id for assignment in user.assignments.all())
         users_by_contact.update({contact.lower(): user for contact in (user.phone, user.email) if contact})
