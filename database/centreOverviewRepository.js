@@ -6,7 +6,6 @@ import sortBy from "lodash/sortBy";
 import { addDays, getMonth, getMonthStart } from "../domain/calendar";
 import { assessRisks, needsOlderEntries } from "../domain/risk";
 import { isActive } from "../domain/statusChanges";
-import { listDueVisits } from "../domain/visits";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { listRecords } from "./recordRepository";
@@ -110,29 +109,4 @@ export async function listFlaggedPeople(database, params) {
     flags: flagsById.get(beneficiary.id),
   }));
   return sortBy(rows, [({ flags }) => -Date.parse(flags[0].date), "beneficiary.name"]);
-}
-
-async function computeDueVisits(database, centreId, today) {
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
-  const visits = await listRecords(database, "homeVisits", { centreId });
-  return listDueVisits(beneficiaries, visits, today).map(({ beneficiary, members, ...dueVisit }) => ({
-    ...dueVisit,
-    activeMemberIds: members.map(({ id }) => id),
-  }));
-}
-
-/** Returns the rows of listDueVisits (overdue, today and upcoming) of all `centreIds`, by due date. */
-export async function listCentreDueVisits(database, params) {
-  const dueVisitsByCentreId = await getDailyValues(database, "dueVisits", params, computeDueVisits);
-  const dueVisits = sortBy([...dueVisitsByCentreId.values()].flat(), "dueDate");
-  const memberIds = dueVisits.flatMap(({ activeMemberIds }) => activeMemberIds);
-  const beneficiariesById = await getRecordsById(database, "beneficiaries", memberIds);
-  // A pull can remove a record between the two reads; the live query then runs again.
-  return dueVisits
-    .filter(({ activeMemberIds }) => activeMemberIds.every((id) => beneficiariesById[id]))
-    .map(({ activeMemberIds, ...dueVisit }) => ({
-      ...dueVisit,
-      beneficiary: beneficiariesById[dueVisit.beneficiaryId],
-      members: activeMemberIds.map((id) => beneficiariesById[id]),
-    }));
 }

@@ -1,30 +1,72 @@
 import keyBy from "lodash/keyBy";
+import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 
+import { addDays } from "../domain/calendar";
+import { NEWBORN_PERIOD_DAYS } from "../domain/newbornVisits";
+import { listDueVisits } from "../domain/visits";
+import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
-import { listCentreDueVisits } from "./centreOverviewRepository";
-import { listRecords } from "./recordRepository";
+import { getRecord, listRecords, queryRecords } from "./recordRepository";
 
 export const VISIT_LIST_TABLES = ["centres", "centre_downloads", "beneficiaries", "home_visits"];
 
-/**
- * Returns the rows of listCentreDueVisits, each with its `centre` and the `contact` to call: the first member with a
- * phone number, else the child's mother.
- */
-export async function listDueVisitRows(database, { centreIds, today }) {
-  const dueVisits = await listCentreDueVisits(database, { centreIds, today });
-  const centresById = keyBy(await listRecords(database, "centres", { id: centreIds }), "id");
-  const motherIds = dueVisits.flatMap(({ beneficiary: { phone, motherId } }) => (!phone && motherId ? [motherId] : []));
-  const mothersById = keyBy(await listRecords(database, "beneficiaries", { id: motherIds }), "id");
+// A cached row holds only what the list draws, because a sector's rows are parsed on every query.
+const ROW_FIELDS = ["beneficiaryId", "purpose", "newbornDay", "dueDate", "state", "daysLate", "newbornStrip"];
+const BENEFICIARY_FIELDS = ["id", "type", "sex", "dob", "photoKey", "lmpDate", "deliveryDate", "pregnancyOutcome"];
+
+/** An open visit depends only on each person's latest counted visit and on the visits of the newborn period. */
+function listSchedulingVisits(database, centreId, today) {
+  // The extra day covers the offset between a UTC timestamp and India's date.
+  const firstRecentDate = addDays(today, -NEWBORN_PERIOD_DAYS - 1);
+  return queryRecords(
+    database,
+    `WITH latest AS (
+       SELECT beneficiary_id, max(date) AS date FROM home_visits
+       WHERE centre_id = ? AND deleted = 0 AND body ->> 'isEnteredInError' IS NOT 1 GROUP BY beneficiary_id
+     )
+     SELECT body FROM latest CROSS JOIN home_visits AS visit USING (beneficiary_id)
+     WHERE visit.deleted = 0 AND visit.date >= min(latest.date, ?)`,
+    [centreId, firstRecentDate],
+  );
+}
+
+/** Returns the centre's `beneficiaries` and, as `dueVisits`, the result of listDueVisits. */
+export async function loadDueVisits(database, centreId, today) {
+  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
+  const visits = await listSchedulingVisits(database, centreId, today);
+  return { beneficiaries, dueVisits: listDueVisits(beneficiaries, visits, today) };
+}
+
+async function computeDueVisitRows(database, centreId, today) {
+  const centre = await getRecord(database, "centres", centreId);
+  const { beneficiaries, dueVisits } = await loadDueVisits(database, centreId, today);
+  const beneficiariesById = keyBy(beneficiaries, "id");
 
   return dueVisits.map((dueVisit) => {
     const { beneficiary, members } = dueVisit;
+    const contact = [...members, beneficiariesById[beneficiary.motherId]].find((person) => person?.phone);
     return {
-      ...dueVisit,
-      centre: centresById[beneficiary.centreId],
-      contact: members.find(({ phone }) => phone) ?? mothersById[beneficiary.motherId] ?? beneficiary,
+      ...pick(dueVisit, ROW_FIELDS),
+      beneficiary: pick(beneficiary, BENEFICIARY_FIELDS),
+      memberNames: members.map(({ name }) => name),
+      centreName: centre?.name,
+      contact: contact ? pick(contact, "name", "phone") : null,
     };
   });
+}
+
+/**
+ * Returns the open visits of `centreIds` by due date, cached per centre and day. `contact` is whom to call: the first
+ * member with a phone number, else the child's mother, else null.
+ */
+export async function listDueVisitRows(database, { centreIds, today }) {
+  const rowsByCentreId = await getCachedCentreValues(
+    database,
+    { centreIds, name: "dueVisitRows", cacheKey: today },
+    (centreId) => computeDueVisitRows(database, centreId, today),
+  );
+  return sortBy([...rowsByCentreId.values()].flat(), "dueDate");
 }
 
 /**
@@ -44,25 +86,28 @@ export async function getVisitOverview(database, { centreId, today }) {
 }
 
 /**
- * Returns the latest `limit` visits of `centreIds` as `rows` of `{ visit, beneficiary, centreName }`, newest first.
- * `hasMore` tells whether there are earlier ones.
+ * Returns the latest `limit` visits of `centreIds` as `rows` of `{ visit, beneficiary, centreName }`, newest first and
+ * without those of deleted beneficiaries. `hasMore` tells whether there are earlier ones.
  */
 export async function listDoneVisitRows(database, { centreIds, limit }) {
+  // Without a join, the inner SELECT stops reading each centre's index once its visits are too old for the page.
   const rows = await database.query(
     `SELECT visit.body AS visit, beneficiary.body AS beneficiary, centre.name AS centreName
-     FROM home_visits AS visit
-     CROSS JOIN beneficiaries AS beneficiary ON beneficiary.id = visit.beneficiary_id
-     CROSS JOIN centres AS centre ON centre.id = visit.centre_id
-     WHERE visit.centre_id IN (SELECT value FROM json_each(?)) AND visit.deleted = 0 AND beneficiary.deleted = 0
-     ORDER BY visit.date DESC LIMIT ?`,
+     FROM (
+       SELECT rowid AS visit_rowid FROM home_visits
+       WHERE centre_id IN (SELECT value FROM json_each(?)) AND deleted = 0 ORDER BY date DESC LIMIT ?
+     )
+     CROSS JOIN home_visits AS visit ON visit.rowid = visit_rowid
+     LEFT JOIN beneficiaries AS beneficiary ON beneficiary.id = visit.beneficiary_id AND beneficiary.deleted = 0
+     LEFT JOIN centres AS centre ON centre.id = visit.centre_id
+     ORDER BY visit.date DESC`,
     [JSON.stringify(centreIds), limit + 1],
   );
   return {
-    rows: rows.slice(0, limit).map(({ visit, beneficiary, centreName }) => ({
-      visit: JSON.parse(visit),
-      beneficiary: JSON.parse(beneficiary),
-      centreName,
-    })),
+    rows: rows
+      .slice(0, limit)
+      .filter(({ beneficiary }) => beneficiary !== null)
+      .map((row) => ({ ...row, visit: JSON.parse(row.visit), beneficiary: JSON.parse(row.beneficiary) })),
     hasMore: rows.length > limit,
   };
 }

@@ -4,9 +4,9 @@ import { createRecord } from "../domain/recordDefaults";
 import { compareByDate, isCounted } from "../domain/records";
 import { listFlaggedBeneficiaries } from "../domain/risk";
 import { applyStatusChanges } from "../domain/statusChanges";
-import { listCentreDueVisits } from "./centreOverviewRepository";
 import { getProvenance } from "./provenanceRepository";
 import { getRecord, listRecords, saveRecord, updateRecord } from "./recordRepository";
+import { loadDueVisits } from "./visitListRepository";
 
 export const VISIT_TABLES = ["centres", "beneficiaries", "entries", "home_visits", "users", "sync_queue"];
 
@@ -27,7 +27,7 @@ export async function getVisitFormData(database, { beneficiaryId, visitId, today
   if (!storedBeneficiary || (visitId && !storedVisit)) return null;
 
   const beneficiary = applyStatusChanges(storedBeneficiary, today);
-  const dueVisits = await listCentreDueVisits(database, { centreIds: [beneficiary.centreId], today });
+  const { dueVisits } = await loadDueVisits(database, beneficiary.centreId, today);
   const dueVisit = dueVisits.find(({ memberIds }) => memberIds.includes(beneficiaryId)) ?? null;
   const members = uniqBy([beneficiary, ...(dueVisit?.members ?? [])], "id");
   const memberIds = members.map(({ id }) => id);

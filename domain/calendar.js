@@ -27,6 +27,10 @@ export function toIndiaDate(timestamp) {
   return new Date(shiftedTime).toISOString().slice(0, 10);
 }
 
+export function getCurrentTimestamp() {
+  return moment().toISOString();
+}
+
 export function getToday() {
   return toIndiaDate(Date.now());
 }

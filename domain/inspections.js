@@ -4,6 +4,7 @@ import sortBy from "lodash/sortBy";
 
 import { toIndiaDate } from "./calendar";
 import { calculateMonitoringScore } from "./monitoringScore";
+import { compareByDate } from "./records";
 import { getRecordTimestamp } from "./recordTimestamp";
 import { getRegionPath, getSubtreeIds } from "./regionTree";
 
@@ -25,11 +26,12 @@ export function canEditTemplate(template, user, regionTree) {
  * Returns the latest of one centre's `inspections` that precedes `inspection`, or null. Only those of the same
  * template count, because scores of different templates are not comparable.
  */
-export function findPreviousInspection(inspections, { id, templateId, date }) {
-  const candidates = inspections.filter(
-    (other) => other.id !== id && other.templateId === templateId && other.date <= date,
+export function findPreviousInspection(inspections, inspection) {
+  const earlierInspections = inspections.filter(
+    (other) =>
+      other.id !== inspection.id && other.templateId === inspection.templateId && compareByDate(other, inspection) < 0,
   );
-  return sortBy(candidates, ["date", "updatedAt"]).at(-1) ?? null;
+  return earlierInspections.sort(compareByDate).at(-1) ?? null;
 }
 
 /** Returns the answers of `previousInspection` by item key, without those whose item has changed its answer type. */

@@ -15,7 +15,7 @@ import CardList from "../ui/CardList";
 import EmptyState from "../ui/EmptyState";
 import QueryResult from "../ui/QueryResult";
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 
 function groupByDay(rows, today) {
   const rowsByDate = groupBy(rows, ({ visit }) => toIndiaDate(visit.date));

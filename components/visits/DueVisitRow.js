@@ -14,8 +14,8 @@ import NewbornStrip from "./NewbornStrip";
 /** A row of listDueVisitRows, which starts the visit when tapped. */
 export default function DueVisitRow({ dueVisit, today, hasCentreName, hasStrip = true }) {
   const navigation = useNavigation();
-  const { beneficiary, members, centre, contact, state, dueDate, daysLate, newbornStrip } = dueVisit;
-  const description = joinParts(hasCentreName && centre?.name, formatDueVisitName(dueVisit));
+  const { beneficiary, memberNames, centreName, contact, state, dueDate, daysLate, newbornStrip } = dueVisit;
+  const description = joinParts(hasCentreName && centreName, formatDueVisitName(dueVisit));
   const lateness = (
     <Text key="lateness" variant="caption" weight="bold" color="moderate">
       {t("visits.daysLate", { count: daysLate })}
@@ -26,9 +26,9 @@ export default function DueVisitRow({ dueVisit, today, hasCentreName, hasStrip =
     <View>
       <BeneficiaryRow
         beneficiary={beneficiary}
-        title={members.map(({ name }) => name).join(", ")}
+        title={memberNames.join(", ")}
         subtitle={[`${description} · `, state === "overdue" ? lateness : formatRelativeDate(dueDate, today)]}
-        action={contact.phone ? <CallButton beneficiary={contact} /> : null}
+        action={contact && <CallButton beneficiary={contact} />}
         accessibilityHint={t("visits.start")}
         onPress={() => navigation.navigate("VisitForm", { beneficiaryId: beneficiary.id })}
       />

@@ -6,6 +6,7 @@ import FormContent from "../../components/ui/FormContent";
 import ProgressBar from "../../components/ui/ProgressBar";
 import Screen from "../../components/ui/Screen";
 import TextField from "../../components/ui/TextField";
+import { getCurrentTimestamp } from "../../domain/calendar";
 import { findPreviousInspection, getPreviousAnswers } from "../../domain/inspections";
 import { LIMITS } from "../../domain/limits";
 import { listUnansweredItems } from "../../domain/monitoringScore";
@@ -18,7 +19,8 @@ import { useInspectionForm } from "./useInspectionForm";
 export default function InspectionForm({ centre, template, storedRecord, inspections }) {
   const { form, fields, setAnswer } = useInspectionForm({ centre, template, storedRecord });
   const { items, answers, score } = fields;
-  const previousAnswers = getPreviousAnswers(items, findPreviousInspection(inspections, fields));
+  const previousInspection = findPreviousInspection(inspections, { ...fields, updatedAt: getCurrentTimestamp() });
+  const previousAnswers = getPreviousAnswers(items, previousInspection);
   const unansweredCount = listUnansweredItems(items, answers).length;
   const answeredCount = items.length - unansweredCount;
   const progressText = t("monitoring.form.progress", { answeredCount, itemCount: items.length });

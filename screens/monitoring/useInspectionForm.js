@@ -4,7 +4,7 @@ import pick from "lodash/pick";
 import { useState } from "react";
 
 import { getInspectionDraftKey, saveInspection } from "../../database/inspectionRepository";
-import { getToday } from "../../domain/calendar";
+import { getCurrentTimestamp, getToday } from "../../domain/calendar";
 import { buildInspectionFields, getInitialInspectionValues } from "../../domain/inspections";
 import { validateRecord } from "../../domain/validation";
 import { useToast } from "../../hooks/useToast";
@@ -24,7 +24,7 @@ export function useInspectionForm({ centre, template, storedRecord: openedRecord
   const getChecklist = (values) => values.checklist ?? pick(template, "version", "items");
 
   function buildFields(values) {
-    const context = { checklist: getChecklist(values), storedRecord, currentTimestamp: new Date().toISOString() };
+    const context = { checklist: getChecklist(values), storedRecord, currentTimestamp: getCurrentTimestamp() };
     return { id: recordId, ...identity, ...buildInspectionFields(values, context) };
   }
 

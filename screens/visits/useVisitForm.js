@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { saveVisit } from "../../database/visitRepository";
-import { getToday, toIndiaDate } from "../../domain/calendar";
+import { getCurrentTimestamp, getToday, toIndiaDate } from "../../domain/calendar";
 import { validateRecord } from "../../domain/validation";
 import { buildVisitFields, getInitialVisitValues } from "../../domain/visitForm";
 import { suggestNextDueDate } from "../../domain/visitSuggestions";
@@ -23,7 +23,7 @@ export function useVisitForm(formData, today) {
   const location = useLocation({ isAutomatic: !storedVisit });
 
   function buildFields(values) {
-    const context = { storedVisit, position: location.position, currentTimestamp: new Date().toISOString() };
+    const context = { storedVisit, position: location.position, currentTimestamp: getCurrentTimestamp() };
     return { id: visitId, beneficiaryId: beneficiary.id, ...buildVisitFields(values, context) };
   }
 

@@ -1,10 +1,11 @@
 import { getBeneficiaryList, searchBeneficiaries } from "../../database/beneficiaryListRepository";
 import { deriveStatusChanges, getBeneficiaryProfile, updateBeneficiary } from "../../database/beneficiaryRepository";
 import { replaceCentreDownloads, setCentresPulledAt } from "../../database/centreDownloadRepository";
-import { getCentreCounts, listCentreDueVisits, listFlaggedPeople } from "../../database/centreOverviewRepository";
+import { getCentreCounts, listFlaggedPeople } from "../../database/centreOverviewRepository";
 import { storePulledRecords } from "../../database/pulledRecordRepository";
 import { countUnsynced } from "../../database/queueRepository";
 import { getRecord, saveRecord } from "../../database/recordRepository";
+import { listDueVisitRows } from "../../database/visitListRepository";
 import { buildChild, buildGrowthEntry, buildPregnantWoman, CENTRE_ID, createTestId, TODAY } from "../support/factories";
 import { openTestDatabase } from "../support/testDatabase";
 
@@ -99,7 +100,7 @@ test("searches every held centre and lists active people first", async () => {
 test.each([
   ["getCentreCounts", getCentreCounts],
   ["listFlaggedPeople", listFlaggedPeople],
-  ["listCentreDueVisits", listCentreDueVisits],
+  ["listDueVisitRows", listDueVisitRows],
   ["getBeneficiaryList", getBeneficiaryList],
   ["searchBeneficiaries", searchBeneficiaries],
   ["getBeneficiaryProfile", getBeneficiaryProfile],
