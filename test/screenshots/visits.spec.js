@@ -1,0 +1,30 @@
+import { t } from "../../i18n";
+import { defineScreenshots } from "./defineScreenshots";
+import { createSectorWithHistory } from "./sectorWithHistory";
+
+defineScreenshots("visits", "lists, form and detail", async ({ openPhone, server, capture }) => {
+  const { accounts } = await createSectorWithHistory(server);
+  const phone = await openPhone(accounts.worker);
+  await phone.getText(t("visits.home.title")).waitFor();
+  await capture(phone, "home", { height: 1000 });
+
+  await phone.openTab("Visits");
+  await phone.getText(t("visits.sections.overdue")).waitFor();
+  await capture(phone, "due");
+  await phone.getRow("Diya Verma").click();
+  await phone.page.getByRole("checkbox").first().click();
+  await capture(phone, "form", { height: 1650 });
+  await phone.getButton(t("visits.form.save")).click();
+  await phone.getRadio(t("visits.views.upcoming")).click();
+  await phone.getRow("Shabnam Bano").waitFor();
+  await capture(phone, "upcoming");
+  await phone.getRadio(t("visits.views.done")).click();
+  await phone.getRow(t("enums.visitPurpose.growth")).waitFor();
+  await capture(phone, "done");
+
+  await phone.getRow(t("enums.visitPurpose.growth")).click();
+  await phone.getRow(t("visits.correct")).waitFor();
+  await capture(phone, "detail");
+  await phone.getRow(t("entries.errorMark.action")).click();
+  await capture(phone, "errorMark");
+});
