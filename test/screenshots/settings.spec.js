@@ -64,6 +64,7 @@ defineScreenshots("sync", "queue, refusal and conflicts", async ({ openPhone, se
   }
   await phone.expectPendingCount(1);
   await phone.openTab("Sync");
+  await phone.getButton(t("sync.conflicts.keep")).first().waitFor();
   await capture(phone, "tab", TALL);
 
   await phone.getButton(t("common.seeAll", { count: 3 })).click();
@@ -72,6 +73,7 @@ defineScreenshots("sync", "queue, refusal and conflicts", async ({ openPhone, se
   await phone.returnToTabs();
 
   await phone.getRow(t("auth.signOut")).click();
+  await phone.getButton(t("settings.signOut.review")).waitFor();
   await capture(phone, "signOutBlocked");
   await phone.getButton(t("settings.signOut.review")).click();
   await capture(phone, "queue");
