@@ -8,8 +8,6 @@ const OWNER_TYPES = ["centres", "monitoringRecords", "beneficiaries", "homeVisit
 const MEDIA_COLUMNS =
   "key, local_uri AS localUri, owner_type AS ownerType, owner_id AS ownerId, error_code AS errorCode";
 
-/** The live queries of this module subscribe to these tables. */
-export const MEDIA_TABLES = ["media", "unattached_photos"];
 
 export async function addUnattachedPhoto(database, { key, localUri }) {
   await database.run("INSERT INTO unattached_photos (key, local_uri, captured_at) VALUES (?, ?, ?)", [

@@ -1,7 +1,7 @@
 import compact from "lodash/compact";
 import difference from "lodash/difference";
 
-export function listPhotoKeys(record) {
+function listPhotoKeys(record) {
   return compact([record?.photoKey, ...(record?.photoKeys ?? [])]);
 }
 

@@ -9,7 +9,7 @@ import { getRecord, listRecords } from "./recordRepository";
 export const USER_TABLES = ["users", "regions", "centres"];
 
 /** Returns `{ id, name, code, regionId }` of every centre, without parsing whole records. */
-export function listCentreNames(database) {
+function listCentreNames(database) {
   return database.query("SELECT id, name, code, region_id AS regionId FROM centres WHERE deleted = 0");
 }
 

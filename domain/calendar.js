@@ -88,6 +88,12 @@ export function getMonthEnd(month) {
   return `${month}-${countMonthDays(year, monthIndex)}`;
 }
 
+export function listMonthDates(month) {
+  const startDate = getMonthStart(month);
+  const dayCount = countDays(startDate, getMonthEnd(month)) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
 export function shiftMonth(month, monthCount) {
   return getMonth(addMonths(getMonthStart(month), monthCount));
 }

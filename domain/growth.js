@@ -2,7 +2,7 @@ import { countCompletedMonths, countDays } from "./calendar";
 import { calculateLmsMeasurement, calculateLmsScore, getLmsParameters } from "./whoStandards";
 
 export const LAST_Z_SCORE_DAY = 1826;
-export const FIRST_STANDING_DAY = 731;
+const FIRST_STANDING_DAY = 731;
 export const MUAC_AGE_MONTHS = { min: 6, max: 59 };
 export const MUAC_CUTOFFS_CM = { severe: 11.5, moderate: 12.5 };
 

@@ -53,16 +53,6 @@ export function getGrowthSeries(child, entries, indicator) {
     .filter(({ x, y }) => Number.isFinite(x) && Number.isFinite(y));
 }
 
-/** Returns the latest `weightKg`, `heightCm` and `muacCm`, each as `{ value, date }` or null. */
-export function getLatestMeasurements(entries) {
-  const growthEntries = listEntriesOfKind(entries, "growth");
-  const findLatest = (field) => {
-    const entry = findLast(growthEntries, ({ data }) => Number.isFinite(data[field]));
-    return entry ? { value: entry.data[field], date: entry.date } : null;
-  };
-  return { weightKg: findLatest("weightKg"), heightCm: findLatest("heightCm"), muacCm: findLatest("muacCm") };
-}
-
 /**
  * Compares the latest weight with the last one at least three weeks older. Returns `{ direction, changeKg, sinceDate }`
  * with the direction "rising", "flat" or "falling", or null without such a pair.

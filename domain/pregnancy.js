@@ -1,8 +1,8 @@
 import { addDays, countDays } from "./calendar";
 
 export const PREGNANCY_DAYS = 280;
-export const HAEMOGLOBIN_CUTOFFS = { severe: 7, moderate: 10, mild: 11 };
-export const HIGH_BLOOD_PRESSURE = { systolic: 140, diastolic: 90 };
+const HAEMOGLOBIN_CUTOFFS = { severe: 7, moderate: 10, mild: 11 };
+const HIGH_BLOOD_PRESSURE = { systolic: 140, diastolic: 90 };
 
 export function getExpectedDeliveryDate(lmpDate) {
   return addDays(lmpDate, PREGNANCY_DAYS);

@@ -46,11 +46,6 @@ export function getSubtreeIds(tree, regionId) {
   return ids;
 }
 
-/** Returns whether `parentId` can become the parent of `regionId` without forming a cycle. */
-export function canMoveRegion(tree, regionId, parentId) {
-  return !getSubtreeIds(tree, regionId).has(parentId);
-}
-
 /** Returns whether another sub-region of `parentId` has this name, ignoring letter case and spacing. */
 export function hasSiblingWithName(tree, { id, name, parentId }) {
   const comparableName = normalizeSearchText(name);

@@ -1,14 +1,8 @@
 import chunk from "lodash/chunk";
 
-import { addDays, countDays, getMonthEnd, getMonthStart, getWeekdayIndex } from "./calendar";
+import { getMonthStart, getWeekdayIndex, listMonthDates } from "./calendar";
 
 const WEEK_DAY_COUNT = 7;
-
-export function listMonthDates(month) {
-  const startDate = getMonthStart(month);
-  const dayCount = countDays(startDate, getMonthEnd(month)) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
-}
 
 /** Returns the weeks of `month`, each as seven dates from Sunday, with null for a day of another month. */
 export function listMonthWeeks(month) {

@@ -1,7 +1,7 @@
 import sortBy from "lodash/sortBy";
 
 import { buildAttendance, listAttendanceMonths } from "../domain/attendance";
-import { addDays, countDays, getMonthEnd, getMonthStart } from "../domain/calendar";
+import { listMonthDates } from "../domain/calendar";
 import { t } from "../i18n";
 import { formatDate, formatMonth } from "../utils/dateText";
 import { listCentreDetails } from "./centreDetails";
@@ -9,11 +9,6 @@ import { html } from "./html";
 import { buildPrintDocument, renderTable } from "./printLayout";
 
 const MARKS = { present: "✓", absent: "×", closed: "–" };
-
-function listMonthDates(month) {
-  const startDate = getMonthStart(month);
-  return Array.from({ length: countDays(startDate, getMonthEnd(month)) + 1 }, (_, index) => addDays(startDate, index));
-}
 
 /** Returns `[{ child, presentDates, absentDates }]` by name, for the children who came or were expected. */
 function listChildAttendance(beneficiaries, attendance) {

@@ -1,9 +1,9 @@
 import { getLanguage, t } from "../i18n";
 import { colors } from "../theme/colors";
 import { formatLongDate } from "../utils/dateText";
+import { NO_VALUE } from "../utils/text";
 import { html } from "./html";
 
-export const NO_VALUE = "–";
 
 // The system's fonts are used: Android and iOS both shape Devanagari in a printed page.
 // prettier-ignore

@@ -1,6 +1,5 @@
-import { NUTRITION_STATUSES } from "../domain/enums";
 import { countFacilities } from "../domain/summary/facilities";
-import { AGE_BANDS, FIGURE_NAMES_BY_GROUP, GROWTH_INDICATORS } from "../domain/summary/figures";
+import { AGE_BANDS, FIGURE_NAMES_BY_GROUP, GROWTH_INDICATORS, GROWTH_RESULTS } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
 import { t } from "../i18n";
 import { formatLongDate, formatMonth } from "../utils/dateText";
@@ -12,7 +11,6 @@ import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
 
 const HEADLINE_METRICS = ["beneficiaries", "coverage", "severeChildren", "visits", "score", "attendance"];
 const SERVICE_GROUPS = ["changes", "anaemia", "visits", "days", "ration", "meals", "attendance", "vaccines"];
-const GROWTH_RESULTS = [...NUTRITION_STATUSES, "notMeasured", "outsideAgeRange"];
 
 function formatMetric(metricName, figures) {
   const { getValue, isPercentage } = METRICS[metricName];

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useServices } from "./useServices";
 
 // A phone without network needs about half a minute for its first GPS fix.
-export const LOCATION_TIMEOUT_MS = 45_000;
+const LOCATION_TIMEOUT_MS = 45_000;
 const SUFFICIENT_ACCURACY_METRES = 30;
 // The sixth decimal of a degree is about 10 cm.
 const DECIMAL_COUNT = 6;

@@ -5,20 +5,20 @@ import get from "lodash/get";
 import isEqual from "lodash/isEqual";
 
 import { toIndiaDate } from "../domain/calendar";
-import { getLanguage, hasTranslation, t } from "../i18n";
+import { hasTranslation, t } from "../i18n";
 import { formatMaskedId } from "./beneficiaryText";
 import { formatState } from "./centreText";
 import { formatLongDate, formatTime } from "./dateText";
 import { formatEntrySummary, formatEntryTitle, formatEnumList } from "./entryText";
 import { formatEnum } from "./enumText";
 import { formatMeasurement } from "./growthText";
+import { formatItemLabel } from "./monitoringText";
 import { formatPhone, joinParts } from "./text";
 
 const isTimestamp = (value) => value.includes("T");
 const formatDay = (value) => formatLongDate(isTimestamp(value) ? toIndiaDate(value) : value);
 const formatDayAndTime = (value) =>
   isTimestamp(value) ? `${formatDay(value)}, ${formatTime(value)}` : formatDay(value);
-const formatItemLabel = ({ label, labelHindi }) => (getLanguage() === "hi" && labelHindi) || label;
 
 /** The record's own name, else that of its beneficiary or centre. */
 export function formatRecordTitle(collection, record, names) {

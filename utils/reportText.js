@@ -4,9 +4,8 @@ import { METRICS } from "../domain/summary/metrics";
 import { t } from "../i18n";
 import { formatMonth } from "./dateText";
 import { formatEnum } from "./enumText";
-import { formatCount, joinParts } from "./text";
+import { formatCount, joinParts, NO_VALUE } from "./text";
 
-const NO_VALUE = "–";
 const LAKH = 100_000;
 
 /** "1,240" or "12.5"; a dash for null. */

@@ -1,3 +1,6 @@
+/** Stands in for a missing value in a table or figure. */
+export const NO_VALUE = "–";
+
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(" · ");

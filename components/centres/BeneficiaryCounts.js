@@ -4,15 +4,11 @@ import { BENEFICIARY_TYPES } from "../../domain/enums";
 import { colors, spacing } from "../../theme";
 import { formatEnum } from "../../utils/enumText";
 import { formatCount } from "../../utils/text";
+import { TILE_BY_TYPE } from "../beneficiaries/BeneficiaryAvatar";
 import PictureTile from "../ui/PictureTile";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-const TILE_BY_TYPE = {
-  child: { picture: "baby", tint: "yellow" },
-  pregnant: { picture: "pregnant", tint: "violet" },
-  lactating: { picture: "lactating", tint: "green" },
-};
 
 /** Three tiles, for use inside a Card. `counts` is `{ child, pregnant, lactating }`, or null when unknown. */
 export default function BeneficiaryCounts({ counts, onSelectType, style }) {

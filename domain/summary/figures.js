@@ -11,9 +11,9 @@ import { BENEFICIARY_TYPES, DOSES, MEALS, NUTRITION_STATUSES } from "../enums";
 
 export const AGE_BANDS = ["underSixMonths", "sixMonthsToThreeYears", "threeToSixYears"];
 export const GROWTH_INDICATORS = ["muac", "underweight", "stunting", "wasting"];
-export const ANAEMIA_LEVELS = ["normal", "mild", "moderate", "severe"];
+const ANAEMIA_LEVELS = ["normal", "mild", "moderate", "severe"];
 
-const GROWTH_RESULTS = [...NUTRITION_STATUSES, "notMeasured", "outsideAgeRange"];
+export const GROWTH_RESULTS = [...NUTRITION_STATUSES, "notMeasured", "outsideAgeRange"];
 
 export const FIGURE_NAMES_BY_GROUP = {
   beneficiaries: BENEFICIARY_TYPES,
