@@ -1,8 +1,9 @@
+import { MILLISECONDS_PER_DAY } from "../domain/calendar";
 import { normalizeIdentifier } from "../domain/normalization";
 import { createVerifier, matchesVerifier } from "./passwordVerifier";
 import { SessionError } from "./SessionError";
 
-const MAX_OFFLINE_DURATION_MS = 30 * 86_400_000;
+const MAX_OFFLINE_DURATION_MS = 30 * MILLISECONDS_PER_DAY;
 const MAX_FAILED_ATTEMPT_COUNT = 5;
 
 const listIdentifiers = ({ phone, email }) => [phone, email].filter(Boolean).map(normalizeIdentifier);

@@ -6,7 +6,7 @@ import moment from "moment";
 export const INDIA_UTC_OFFSET_MINUTES = 330;
 const DATE_FORMAT = "YYYY-MM-DD";
 const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 // Month arithmetic works on integers: it runs for every entry and vaccine dose of a sector, where moment is too slow.

@@ -6,8 +6,8 @@ import { PRESCHOOL_START_MONTHS } from "./entryKinds";
 import { listRoster } from "./roster";
 
 export const SERVICE_FIELDS = ["hasSnack", "hasHotMeal", "hasPreschoolActivity"];
+export const REGISTER_FIELDS = ["isOpen", "closureReason", "presentChildIds", ...SERVICE_FIELDS];
 
-const REGISTER_FIELDS = ["isOpen", "closureReason", "presentChildIds", ...SERVICE_FIELDS];
 const ALL_SERVICES = { hasSnack: true, hasHotMeal: true, hasPreschoolActivity: true };
 const NO_SERVICES = { hasSnack: false, hasHotMeal: false, hasPreschoolActivity: false };
 

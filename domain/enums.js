@@ -39,7 +39,6 @@ export const DOSES = [
   ...["dptBooster2", "td1", "td2", "tdBooster"],
 ];
 
-export const VISIT_PURPOSES = ["pregnancy", "newborn", "postnatal", "growth", "followUp", "other"];
 export const COUNSELLING_TOPICS_BY_STAGE = {
   pregnancy: [
     "ironTablets",

@@ -1,12 +1,13 @@
+import { ROLES } from "./enums";
+
 // These only decide which actions a screen offers; the server enforces them, together with the user's scope.
-const EVERYONE = ["worker", "supervisor", "admin"];
 const SUPERVISING_ROLES = ["supervisor", "admin"];
 const ADMINISTRATORS = ["admin"];
 
 const ROLES_BY_ACTION = {
-  editCentre: EVERYONE,
-  editBeneficiaries: EVERYONE,
-  exitBeneficiary: EVERYONE,
+  editCentre: ROLES,
+  editBeneficiaries: ROLES,
+  exitBeneficiary: ROLES,
   changeDeceasedStatus: SUPERVISING_ROLES,
   deleteRecords: SUPERVISING_ROLES,
   submitMonitoring: SUPERVISING_ROLES,

@@ -1,7 +1,7 @@
 import { retryRefusedItems } from "../database/syncOverviewRepository";
 import { t } from "../i18n";
-import { useAction } from "./useAction";
 import { useToast } from "./useToast";
+import { useToastAction } from "./useToastAction";
 import { useWorkspace } from "./useWorkspace";
 
 /** An action whose `run(items)` queues refused records and photos again and starts a sync. */
@@ -16,5 +16,5 @@ export function useRetryRefused({ onQueued } = {}) {
     onQueued?.();
   }
 
-  return useAction(retryItems, { onError: (message) => showToast(message, "error") });
+  return useToastAction(retryItems);
 }

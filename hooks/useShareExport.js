@@ -1,6 +1,5 @@
-import { useAction } from "./useAction";
 import { useServices } from "./useServices";
-import { useToast } from "./useToast";
+import { useToastAction } from "./useToastAction";
 import { useToday } from "./useToday";
 import { useWorkspace } from "./useWorkspace";
 
@@ -8,10 +7,7 @@ import { useWorkspace } from "./useWorkspace";
 export function useShareExport(exportFile, subject) {
   const { database } = useWorkspace();
   const { printing, sharing } = useServices();
-  const { showToast } = useToast();
   const today = useToday();
 
-  return useAction(async () => sharing.shareFile(await exportFile({ database, printing, today }, subject)), {
-    onError: (message) => showToast(message, "error"),
-  });
+  return useToastAction(async () => sharing.shareFile(await exportFile({ database, printing, today }, subject)));
 }

@@ -25,6 +25,11 @@ export function hasTranslation(key) {
   return has(translations[i18n.locale], key);
 }
 
+/** Like `t`, but returns null for a `key` without a text. */
+export function findTranslation(key, values) {
+  return hasTranslation(key) ? t(key, values) : null;
+}
+
 export function getLanguage() {
   return i18n.locale;
 }

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { MILLISECONDS_PER_DAY } from "../domain/calendar";
 // A correct clock can trail the server's by a little, for example on a phone that was set by hand.
 const TOLERANCE_MS = 10 * 60_000;
 
@@ -8,6 +8,6 @@ export function isClockWrong({ currentTime, lastSyncedAt, lastServerTime }) {
   const [syncTime, serverTime] = [Date.parse(lastSyncedAt), Date.parse(lastServerTime)];
   const isBehind = currentTime < serverTime - TOLERANCE_MS;
   // A clock that now reads earlier than it did at the sync has been set back since.
-  const isAhead = syncTime - serverTime >= DAY_MS && currentTime >= syncTime;
+  const isAhead = syncTime - serverTime >= MILLISECONDS_PER_DAY && currentTime >= syncTime;
   return isBehind || isAhead;
 }

@@ -6,6 +6,7 @@ import union from "lodash/union";
 
 import { markConflictReviewed } from "../database/conflictRepository";
 import { getRecord, updateRecord } from "../database/recordRepository";
+import { REGISTER_FIELDS } from "../domain/dailyRegister";
 import { applyGrowthResults } from "../domain/growth";
 import { calculateMonitoringScore } from "../domain/monitoringScore";
 import { hasPermission } from "../domain/permissions";
@@ -37,14 +38,6 @@ const LINKED_FIELD_GROUPS = [
   ["data.quantity", "data.unit"],
   ["data.systolic", "data.diastolic"],
   ["data.heightCm", "data.measurementPosition"],
-];
-const REGISTER_FIELDS = [
-  "isOpen",
-  "closureReason",
-  "presentChildIds",
-  "hasSnack",
-  "hasHotMeal",
-  "hasPreschoolActivity",
 ];
 
 function compareVersions(winningVersion, losingVersion, parentPath) {

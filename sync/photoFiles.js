@@ -3,12 +3,13 @@ import difference from "lodash/difference";
 
 import { requestPhoto } from "../api/mediaApi";
 import { addDownloadedPhoto, addUnattachedPhoto, removeUnusedPhotoRows } from "../database/mediaRepository";
+import { MILLISECONDS_PER_DAY } from "../domain/calendar";
 
 // A photo's row is written before its file, and the clean-up lists files before it reads rows. So it never takes a
 // file that is being added for an orphan.
 
 // Covers a form that is open and has not saved its draft yet.
-const UNATTACHED_GRACE_PERIOD_MS = 24 * 60 * 60_000;
+const UNATTACHED_GRACE_PERIOD_MS = MILLISECONDS_PER_DAY;
 // About 200 MB.
 const MAX_CACHED_PHOTO_COUNT = 1000;
 const downloadSemaphore = new Semaphore(2);

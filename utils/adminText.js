@@ -1,6 +1,6 @@
 import mapValues from "lodash/mapValues";
 
-import { hasTranslation, t } from "../i18n";
+import { findTranslation, hasTranslation, t } from "../i18n";
 import { formatTimestamp } from "./dateText";
 import { formatEnum } from "./enumText";
 import { formatCount, joinParts } from "./text";
@@ -41,8 +41,7 @@ export function formatCode(code) {
 
 /** Returns the message for a refusal of an account or user route, or null for any other error. */
 export function formatAdminError(error) {
-  const key = `admin.errors.${error.code}`;
-  return hasTranslation(key) ? t(key) : null;
+  return findTranslation(`admin.errors.${error.code}`);
 }
 
 /** Gives each `{ code }` of `errors` the message in admin.fieldErrors, where there is one. */

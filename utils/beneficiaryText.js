@@ -8,6 +8,8 @@ import { joinParts } from "./text";
 const MAX_MONTHS_IN_DAYS = 1;
 const VISIBLE_ID_CHARACTER_COUNT = 4;
 
+export const TONE_BY_FINDING_LEVEL = { normal: "normal", mild: "moderate", moderate: "moderate", severe: "severe" };
+
 /** "9 days", "7 months", "2 years", "3 y 4 m"; from six years on, whole years. */
 export function formatAge(dob, today) {
   const { years, months, totalMonths, totalDays } = getAge(dob, today);

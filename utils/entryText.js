@@ -2,6 +2,7 @@ import { DEVELOPMENTAL_AREAS, DOSES } from "../domain/enums";
 import { findLeadingResult, listEntryResults } from "../domain/growthResults";
 import { classifyAnaemia, classifyBloodPressure } from "../domain/pregnancy";
 import { t } from "../i18n";
+import { TONE_BY_FINDING_LEVEL } from "./beneficiaryText";
 import { formatEnum } from "./enumText";
 import { formatMeasurement } from "./growthText";
 import { joinParts } from "./text";
@@ -81,14 +82,12 @@ export function formatEntrySummary({ kind, data }) {
   return joinParts(...(SUMMARY_FORMATTERS[data.type ?? kind]?.(data) ?? []));
 }
 
-const TONE_BY_ANAEMIA = { normal: "normal", mild: "moderate", moderate: "moderate", severe: "severe" };
-
 /** Returns the `{ label, tone }` results of the data of a pregnancy check. */
 export function listPregnancyBadges(data) {
   const anaemia = classifyAnaemia(data.haemoglobin);
   const pressure = classifyBloodPressure(data);
   return [
-    anaemia && { label: t(`entries.anaemia.${anaemia}`), tone: TONE_BY_ANAEMIA[anaemia] },
+    anaemia && { label: t(`entries.anaemia.${anaemia}`), tone: TONE_BY_FINDING_LEVEL[anaemia] },
     pressure && { label: t(`entries.bloodPressure.${pressure}`), tone: pressure === "high" ? "severe" : "normal" },
   ].filter(Boolean);
 }

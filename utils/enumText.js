@@ -1,9 +1,8 @@
-import { hasTranslation, t } from "../i18n";
+import { findTranslation } from "../i18n";
 
 /** Returns the label of `value` in the enum `name` of locales/. A value that the app does not know is shown as it is. */
 export function formatEnum(name, value) {
-  const key = `enums.${name}.${value}`;
-  return hasTranslation(key) ? t(key) : value;
+  return findTranslation(`enums.${name}.${value}`) ?? value;
 }
 
 /** Returns the `{ value, label }` options of `values`, for chips, segments and option sheets. */

@@ -1,4 +1,4 @@
-import { hasTranslation, t } from "../i18n";
+import { findTranslation, hasTranslation, t } from "../i18n";
 
 /**
  * Returns the message for a validation `error` of the field at `fieldPath`: its own `message`, else
@@ -16,12 +16,10 @@ export function formatExpectedFailure(error) {
   if (/disk is full|no space left/i.test(error.message)) {
     return t("common.errors.storageFull");
   }
-  const key = `common.errors.${error.code}`;
-  return hasTranslation(key) ? t(key) : null;
+  return findTranslation(`common.errors.${error.code}`);
 }
 
 /** Returns the message for an error of the session manager, or null when `error` is not one. */
 export function formatSessionError(error) {
-  const key = `auth.errors.${error.code}`;
-  return hasTranslation(key) ? t(key) : null;
+  return findTranslation(`auth.errors.${error.code}`);
 }

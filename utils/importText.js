@@ -1,8 +1,7 @@
-import { hasTranslation, t } from "../i18n";
+import { findTranslation, t } from "../i18n";
 
 export function formatImportError({ code }) {
-  const key = `imports.errors.${code}`;
-  return hasTranslation(key) ? t(key) : null;
+  return findTranslation(`imports.errors.${code}`);
 }
 
 export function formatColumnName({ heading }, index) {
@@ -15,7 +14,6 @@ export function formatColumnExample({ example }) {
 
 /** Names the cause of a row's problem, after the value that has it. */
 export function formatImportProblem({ code, value }) {
-  const key = `imports.problems.${code}`;
-  const cause = t(hasTranslation(key) ? key : "imports.problems.invalid");
+  const cause = findTranslation(`imports.problems.${code}`) ?? t("imports.problems.invalid");
   return value ? `“${value}” – ${cause}` : cause;
 }

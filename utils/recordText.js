@@ -12,7 +12,7 @@ import { formatLongDate, formatTime } from "./dateText";
 import { formatEntrySummary, formatEntryTitle, formatEnumList } from "./entryText";
 import { formatEnum } from "./enumText";
 import { formatMeasurement } from "./growthText";
-import { formatItemLabel } from "./monitoringText";
+import { formatAnswer, formatItemLabel } from "./monitoringText";
 import { formatPhone, joinParts } from "./text";
 
 const isTimestamp = (value) => value.includes("T");
@@ -58,10 +58,6 @@ function formatReferences(ids, { names }) {
 function formatItem(item) {
   const weight = t("sync.values.itemWeight", { weight: item.weight });
   return `${formatItemLabel(item)} (${formatEnum("answerType", item.answerType)}, ${weight})`;
-}
-
-function formatAnswer(answer) {
-  return typeof answer === "number" ? t("sync.values.score", { score: answer }) : formatEnum("answer", answer);
 }
 
 // Lists the members of an object that have a value; a member that is `true` shows as its label alone.

@@ -1,5 +1,5 @@
 // Text for the items of getUnsyncedItems.
-import { hasTranslation, t } from "../i18n";
+import { findTranslation, t } from "../i18n";
 import { formatFieldError } from "./errorText";
 import { formatFieldLabel, formatRecordKind, formatRecordTitle } from "./recordText";
 
@@ -14,13 +14,12 @@ export function formatItemKind({ isPhoto, collection, record }) {
 
 export function formatRefusalReason({ isPhoto, error }) {
   const key = `sync.refusal.reasons.${isPhoto && error.code === "invalid" ? "invalidPhoto" : error.code}`;
-  return t(hasTranslation(key) ? key : "sync.refusal.reasons.other");
+  return findTranslation(key) ?? t("sync.refusal.reasons.other");
 }
 
 // The server sends no limits, which the forms' messages for a length or a range need.
 function formatRefusedField(field, code) {
-  const key = `sync.refusal.fieldErrors.${code}`;
-  return hasTranslation(key) ? t(key) : formatFieldError(field, { code });
+  return findTranslation(`sync.refusal.fieldErrors.${code}`) ?? formatFieldError(field, { code });
 }
 
 /** "Phone number: A phone number has 10 digits", for each refused field. */

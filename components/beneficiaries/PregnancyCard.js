@@ -4,15 +4,13 @@ import { countDays } from "../../domain/calendar";
 import { getExpectedDeliveryDate, getPregnancyWeek, PREGNANCY_DAYS } from "../../domain/pregnancy";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
-import { formatFinding } from "../../utils/beneficiaryText";
+import { formatFinding, TONE_BY_FINDING_LEVEL } from "../../utils/beneficiaryText";
 import { formatShortDate } from "../../utils/dateText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import ProgressBar from "../ui/ProgressBar";
 import Text from "../ui/Text";
 import TextLink from "../ui/TextLink";
-
-const TONE_BY_LEVEL = { normal: "normal", mild: "moderate", moderate: "moderate", severe: "severe" };
 
 function formatResult(finding) {
   const { reason, level, values } = finding;
@@ -38,7 +36,7 @@ export default function PregnancyCard({ lmpDate, findings, today, onRecordDelive
       <ProgressBar label={weekText} value={countDays(lmpDate, today)} total={PREGNANCY_DAYS} />
       <View style={styles.line}>
         {findings.map((finding) => (
-          <Badge key={finding.reason} tone={TONE_BY_LEVEL[finding.level]} label={formatResult(finding)} />
+          <Badge key={finding.reason} tone={TONE_BY_FINDING_LEVEL[finding.level]} label={formatResult(finding)} />
         ))}
         {findings.length === 0 && <Badge label={t("beneficiaries.pregnancy.noCheck")} />}
         <TextLink label={t("beneficiaries.delivery.title")} onPress={onRecordDelivery} style={styles.action} />

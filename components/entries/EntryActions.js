@@ -2,10 +2,10 @@ import { View } from "react-native";
 
 import { deleteEntry, setEnteredInError } from "../../database/entryRepository";
 import { hasPermission } from "../../domain/permissions";
-import { useAction } from "../../hooks/useAction";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
 import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatLongDate } from "../../utils/dateText";
@@ -23,14 +23,11 @@ export default function EntryActions({ entry, beneficiary, onClose }) {
   const { showToast } = useToast();
   const names = { title: formatEntryTitle(entry), date: formatLongDate(entry.date), name: beneficiary.name };
 
-  const restoration = useAction(
-    async () => {
-      await setEnteredInError(database, entry.id, false);
-      showToast(t("entries.restored"));
-      onClose();
-    },
-    { onError: (message) => showToast(message, "error") },
-  );
+  const restoration = useToastAction(async () => {
+    await setEnteredInError(database, entry.id, false);
+    showToast(t("entries.restored"));
+    onClose();
+  });
 
   function openCorrection() {
     onClose();

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { countClassified } from "../../domain/summary/rates";
 import { t } from "../../i18n";
 import { colors, radii, spacing } from "../../theme";
+import { CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
 import { formatFigureName } from "../../utils/reportText";
 import { formatCount } from "../../utils/text";
 import RingChart from "../charts/RingChart";
@@ -10,12 +11,7 @@ import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
-const COLOR_BY_RESULT = {
-  normal: colors.chartNormal,
-  moderate: colors.chartModerate,
-  severe: colors.chartSevere,
-  notMeasured: colors.border,
-};
+const COLOR_BY_RESULT = { ...CHART_COLOR_BY_STATUS, notMeasured: colors.border };
 // From this count on, the number needs a smaller size to fit inside the ring.
 const LARGE_COUNT = 10_000;
 

@@ -1,7 +1,6 @@
 import { countUnsynced } from "../../database/queueRepository";
-import { useAction } from "../../hooks/useAction";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import Row from "../ui/Row";
@@ -11,16 +10,12 @@ import SignOutSheet from "./SignOutSheet";
 export default function SignOutRow() {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
 
-  const signOutRequest = useAction(
-    async () => {
-      const unsyncedCounts = await countUnsynced(database);
-      if (Object.values(unsyncedCounts).some((count) => count > 0)) openSheet(SignOutBlockedSheet, unsyncedCounts);
-      else openSheet(SignOutSheet);
-    },
-    { onError: (message) => showToast(message, "error") },
-  );
+  const signOutRequest = useToastAction(async () => {
+    const unsyncedCounts = await countUnsynced(database);
+    if (Object.values(unsyncedCounts).some((count) => count > 0)) openSheet(SignOutBlockedSheet, unsyncedCounts);
+    else openSheet(SignOutSheet);
+  });
 
   return <Row icon="log-out-outline" title={t("auth.signOut")} onPress={() => signOutRequest.run()} />;
 }

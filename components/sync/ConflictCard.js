@@ -4,9 +4,9 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { markConflictReviewed } from "../../database/conflictRepository";
-import { useAction } from "../../hooks/useAction";
 import { useProfile } from "../../hooks/useSession";
 import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { listDifferingFields, listLinkedFields, listRestorableFields, restoreLosingFields } from "../../sync/conflicts";
@@ -31,15 +31,12 @@ export default function ConflictCard({ conflict, names }) {
   const canChoose = fields.length > 1 && restorableFields.length > 0;
   const isOwnVersionLost = conflict.losingUserId === profile.id && conflict.winningUserId !== profile.id;
 
-  const resolution = useAction(
-    async (fieldsToRestore) => {
-      const hasRestored = fieldsToRestore.length > 0;
-      if (hasRestored) await restoreLosingFields(database, conflict, fieldsToRestore);
-      else await markConflictReviewed(database, conflict.id);
-      showToast(t(hasRestored ? "sync.conflicts.restored" : "sync.conflicts.reviewed"));
-    },
-    { onError: (message) => showToast(message, "error") },
-  );
+  const resolution = useToastAction(async (fieldsToRestore) => {
+    const hasRestored = fieldsToRestore.length > 0;
+    if (hasRestored) await restoreLosingFields(database, conflict, fieldsToRestore);
+    else await markConflictReviewed(database, conflict.id);
+    showToast(t(hasRestored ? "sync.conflicts.restored" : "sync.conflicts.reviewed"));
+  });
 
   function chooseField(field, isRestored) {
     const linkedFields = listLinkedFields(conflict, field).filter((linkedField) =>

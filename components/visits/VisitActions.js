@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import { updateRecord } from "../../database/recordRepository";
 import { toIndiaDate } from "../../domain/calendar";
 import { hasPermission } from "../../domain/permissions";
-import { useAction } from "../../hooks/useAction";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
 import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatLongDate } from "../../utils/dateText";
@@ -27,9 +27,7 @@ export default function VisitActions({ visit, beneficiary }) {
     showToast(message);
   }
 
-  const restoration = useAction(() => updateVisit({ isEnteredInError: false }, t("visits.restored")), {
-    onError: (message) => showToast(message, "error"),
-  });
+  const restoration = useToastAction(() => updateVisit({ isEnteredInError: false }, t("visits.restored")));
 
   function confirmErrorMark() {
     openSheet(ConfirmationSheet, {

@@ -5,10 +5,9 @@ import EmptyState from "../../components/ui/EmptyState";
 import Footer from "../../components/ui/Footer";
 import Screen from "../../components/ui/Screen";
 import Text from "../../components/ui/Text";
-import { useAction } from "../../hooks/useAction";
 import { useSessionManager } from "../../hooks/useSession";
 import { useSyncState } from "../../hooks/useSyncState";
-import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { colors, spacing } from "../../theme";
@@ -17,11 +16,8 @@ import { formatCount } from "../../utils/text";
 export default function FirstSyncScreen() {
   const sessionManager = useSessionManager();
   const { syncEngine } = useWorkspace();
-  const { showToast } = useToast();
   const { isSyncing, isOnline, failure, downloadedRecordCount } = useSyncState();
-  const signOut = useAction(() => sessionManager.signOut({ removeData: false }), {
-    onError: (message) => showToast(message, "error"),
-  });
+  const signOut = useToastAction(() => sessionManager.signOut({ removeData: false }));
   const isPaused = !isSyncing && (Boolean(failure) || !isOnline);
   const progress = (
     <Text variant="subheading" color="primary" align="center" aria-live="polite">

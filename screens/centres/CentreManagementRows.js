@@ -5,10 +5,10 @@ import RowGroup from "../../components/ui/RowGroup";
 import { getCentreCounts } from "../../database/centreOverviewRepository";
 import { countCentreRecords } from "../../database/centreRepository";
 import { hasPermission } from "../../domain/permissions";
-import { useAction } from "../../hooks/useAction";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
 import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -33,7 +33,7 @@ export default function CentreManagementRows({ centre, hasRecords }) {
     openSheet(DeleteCentreSheet, { centre, activeCount, recordCounts, onDeleted: () => navigation.goBack() });
   }
 
-  const deletion = useAction(confirmDeletion, { onError: (message) => showToast(message, "error") });
+  const deletion = useToastAction(confirmDeletion);
   const canViewHistory = hasPermission(profile, "viewHistory");
   const canDelete = hasPermission(profile, "deleteRecords");
   const openHistory = () => navigation.navigate("RecordHistory", { collection: "centres", recordId: centre.id });

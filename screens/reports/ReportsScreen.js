@@ -4,11 +4,10 @@ import Chip from "../../components/ui/Chip";
 import OptionSheet from "../../components/ui/OptionSheet";
 import { listReportScopes } from "../../database/reportRepository";
 import { getMonth } from "../../domain/calendar";
-import { useAction } from "../../hooks/useAction";
 import { useFilters } from "../../hooks/useFilters";
 import { useReport } from "../../hooks/useReport";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useToastAction } from "../../hooks/useToastAction";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -43,7 +42,6 @@ function getScope(id, tree) {
 export default function ReportsScreen() {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
   const [{ scope, month }, changeFilters] = useFilters("reports", { scope: {}, month: getMonth(useToday()) });
   const query = useReport(scope, month);
   const scopeId = scope.centreId ?? scope.regionId ?? null;
@@ -57,7 +55,7 @@ export default function ReportsScreen() {
       onSelect: (id) => changeFilters({ scope: getScope(id, scopes.tree) }),
     });
   }
-  const chooseScope = useAction(openScopeSheet, { onError: (message) => showToast(message, "error") });
+  const chooseScope = useToastAction(openScopeSheet);
 
   const scopeChip = query.data && (
     <Chip
