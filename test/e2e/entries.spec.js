@@ -1,6 +1,7 @@
 import { signInToApi } from "../support/apiSession";
+import { getPastDate } from "../support/clock";
 import { createTestSector } from "../support/testSector";
-import { buildCentreChild, buildPastEntry, getPastDate, openBeneficiary } from "./support/beneficiaryRecords";
+import { buildCentreChild, buildPastEntry, openBeneficiary } from "./support/beneficiaryRecords";
 import { expect, test } from "./support/fixtures";
 
 /** Stores a child of `ageDays`, with one growth entry of today if `growthData` is given, and opens her record. */

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillDate, pressButton, pressRadio, renderCentre, setClockToToday } from "../support/beneficiaryScreens";
+import { setClockToToday } from "../support/clock";
 import {
   buildChild,
   buildLactatingWoman,
@@ -8,6 +8,8 @@ import {
   buildPregnantWoman,
   TODAY,
 } from "../support/factories";
+import { renderCentre } from "../support/renderCentre";
+import { fillDate, pressButton, pressRadio } from "../support/screenActions";
 
 setClockToToday();
 

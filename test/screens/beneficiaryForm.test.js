@@ -1,16 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getDraft } from "../../database/draftRepository";
-import {
-  fillDate,
-  fillField,
-  pressButton,
-  pressRadio,
-  renderCentre,
-  setClockToToday,
-} from "../support/beneficiaryScreens";
+import { setClockToToday } from "../support/clock";
 import { buildChild, buildLactatingWoman, CENTRE_ID } from "../support/factories";
 import { openRoute, startApp } from "../support/renderApp";
+import { renderCentre } from "../support/renderCentre";
+import { fillDate, fillField, pressButton, pressRadio } from "../support/screenActions";
 
 const NEW_FORM_ROUTE = ["BeneficiaryForm", { centreId: CENTRE_ID }];
 

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressButton, pressRadio, renderCentre, setClockToToday } from "../support/beneficiaryScreens";
+import { setClockToToday } from "../support/clock";
 import { buildChild, buildGrowthEntry, buildPregnantWoman, CENTRE_ID } from "../support/factories";
+import { renderCentre } from "../support/renderCentre";
+import { fillField, pressButton, pressRadio } from "../support/screenActions";
 
 const LIST_ROUTE = ["BeneficiaryList", { centreId: CENTRE_ID }];
 const woman = buildPregnantWoman({ name: "Sunita Devi" });

@@ -8,13 +8,13 @@ import { getRecord, listRecords } from "../../database/recordRepository";
 import { buildCentre, buildRegion, CENTRE_ID, REGION_ID } from "../support/factories";
 import { createFakeLocation, createFakePhotos } from "../support/fakeMediaServices";
 import { openRoute, renderApp } from "../support/renderApp";
+import { pressButton } from "../support/screenActions";
 
 const records = { regions: [buildRegion({ id: REGION_ID })], centres: [buildCentre({ id: CENTRE_ID, code: "0AB" })] };
 const EDIT_ROUTE = ["CentreForm", { centreId: CENTRE_ID }];
 const DRAFT_KEY = `centre:${CENTRE_ID}`;
 
 const openEditForm = (services) => renderApp({ records, route: EDIT_ROUTE, services });
-const pressButton = async (user, name) => user.press(await screen.findByRole("button", { name }));
 
 async function saveCentre({ user, database }) {
   await pressButton(user, "Save");

@@ -14,6 +14,7 @@ import {
   USER_ID,
 } from "../support/factories";
 import { renderApp } from "../support/renderApp";
+import { pressButton } from "../support/screenActions";
 
 const ADMIN = { role: "admin", centreIds: [] };
 const DETAIL_ROUTE = ["CentreDetail", { centreId: CENTRE_ID }];
@@ -21,7 +22,6 @@ const district = buildRegion({ name: "Barabanki" });
 const regions = [district, buildRegion({ id: REGION_ID, name: "Dewa", parentId: district.id })];
 const centre = buildCentre({ id: CENTRE_ID, lat: 27.0361, lng: 81.1669, updatedBy: USER_ID });
 const buildToddler = (overrides) => buildChild({ dob: addDays(getToday(), -700), ...overrides });
-const pressButton = async (user, name) => user.press(await screen.findByRole("button", { name }));
 
 describe("Home", () => {
   test("shows how many children of the centre were weighed this month", async () => {

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { getPastDate } from "../support/clock";
 import { buildChild, buildGrowthEntry, buildPregnantWoman } from "../support/factories";
-import { getPastDate, renderBeneficiary } from "../support/renderBeneficiary";
+import { renderBeneficiary } from "../support/renderBeneficiary";
 
 describe("growth", () => {
   let app;

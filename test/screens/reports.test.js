@@ -13,6 +13,7 @@ import {
   buildServerSummary,
 } from "../support/factories";
 import { renderApp } from "../support/renderApp";
+import { findButton } from "../support/screenActions";
 
 const today = getToday();
 const month = getMonth(today);
@@ -22,8 +23,6 @@ const centre = buildCentre({ id: CENTRE_ID, name: "Rampur 1" });
 const otherCentre = buildCentre({ name: "Devipur", code: "0102" });
 const child = buildChild({ name: "Asha Kumari", dob: addMonths(today, -24), registrationDate: today });
 const severeEntry = buildGrowthEntry({ beneficiaryId: child.id, date: today, data: { muacCm: 11 } });
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 function openWorkerReport(records) {
   return renderApp({ records: { regions, centres: [centre], ...records }, route: ["Reports"] });

@@ -3,12 +3,12 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { setLanguage } from "../../i18n";
 import { buildCentre, buildRegion, CENTRE_ID, REGION_ID, USER_ID } from "../support/factories";
 import { renderApp } from "../support/renderApp";
+import { findButton } from "../support/screenActions";
 
 const PHOTO_PATH = `photos/${USER_ID}/photo.jpg`;
 const records = { regions: [buildRegion({ id: REGION_ID })], centres: [buildCentre({ id: CENTRE_ID })] };
 
 const renderSettings = (options) => renderApp({ records, route: ["Sync"], ...options });
-const findButton = (name) => screen.findByRole("button", { name });
 
 afterEach(() => setLanguage("en"));
 

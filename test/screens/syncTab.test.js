@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getRecord, saveRecord, updateRecord } from "../../database/recordRepository";
 import { buildCentre, buildChild, buildGrowthEntry, CENTRE_ID } from "../support/factories";
 import { openRoute, renderApp } from "../support/renderApp";
+import { findButton } from "../support/screenActions";
 import { acceptChanges, buildPullReply, refuseChanges } from "../support/syncReplies";
 
 const centre = buildCentre({ id: CENTRE_ID });
@@ -10,7 +11,6 @@ const child = buildChild({ name: "Asha Kumari", phone: "9876500001" });
 
 const renderSyncTab = (options) =>
   renderApp({ records: { centres: [centre], beneficiaries: [child] }, route: ["Sync"], ...options });
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function renderRefusedEdit(error) {
   const refuse = (request) => {

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { getPastDate } from "../support/clock";
 import { buildGrowthEntry, buildNutritionEntry, buildVisit, USER_ID } from "../support/factories";
-import { getPastDate, renderBeneficiary } from "../support/renderBeneficiary";
+import { renderBeneficiary } from "../support/renderBeneficiary";
 
 const buildWeighing = (overrides) =>
   buildGrowthEntry({ date: getPastDate(3), data: { weightKg: 11.2 }, createdBy: USER_ID, ...overrides });

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { getToday } from "../../domain/calendar";
+import { getPastDate } from "../support/clock";
 import { buildChild } from "../support/factories";
-import { getPastDate, renderBeneficiary } from "../support/renderBeneficiary";
+import { renderBeneficiary } from "../support/renderBeneficiary";
 
 let app;
 

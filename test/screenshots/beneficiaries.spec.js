@@ -9,7 +9,6 @@ import { defineScreenshots } from "./defineScreenshots";
 const LONG_NAME = "Lakshmi Priyadarshini Annapurna Vishwakarma Shrivastava Chaturvedi Rajeshwari Ji";
 
 const pressButton = (phone, key, values) => phone.getButton(t(key, values)).last().click();
-const closeSheet = (phone) => phone.getButton(t("common.close")).click({ position: { x: 5, y: 5 } });
 
 async function createSectorWithFamily(server) {
   const today = getToday();
@@ -56,7 +55,7 @@ defineScreenshots("beneficiaries", "Home, search and list", async ({ openPhone, 
   await pressButton(phone, "beneficiaries.filters.title");
   await phone.page.getByRole("radio", { name: t("enums.nutritionStatus.severe") }).click();
   await capture(phone, "filters");
-  await closeSheet(phone);
+  await phone.closeSheet();
   await phone.page.getByRole("searchbox").fill("zzz");
   await capture(phone, "listNoResults");
 });

@@ -9,13 +9,6 @@ import { defineScreenshots } from "./defineScreenshots";
 
 const LONG_NAME = "Shri Lal Bahadur Shastri Adarsh Anganwadi Kendra Mohalla Purana Bazar Ward No 12";
 
-async function closeSheet(phone) {
-  await phone
-    .getButton(t("common.close"))
-    .first()
-    .click({ position: { x: 8, y: 8 } });
-}
-
 /** Gives the first centre facilities, a position, three children of whom two are weighed, and an inspection. */
 async function fillFirstCentre(server, { accounts, centres: [centre] }) {
   const api = await signInToApi(server, accounts.supervisor);
@@ -62,7 +55,7 @@ defineScreenshots("centres", "supervisor", async ({ openPhone, server, capture }
   await capture(phone, "list");
   await phone.getButton(t("centres.list.missingFacility")).click();
   await capture(phone, "facilityFilter");
-  await closeSheet(phone);
+  await phone.closeSheet();
 
   await openCentre(phone, "Rampur 1");
   await phone.getText(t("centres.detail.latestMonitoring")).waitFor();
@@ -70,7 +63,7 @@ defineScreenshots("centres", "supervisor", async ({ openPhone, server, capture }
   await phone.getButton(t("centres.deletion.action")).click();
   await phone.getText(t("centres.deletion.blockedTitle", { name: "Rampur 1" })).waitFor();
   await capture(phone, "deletionBlocked");
-  await closeSheet(phone);
+  await phone.closeSheet();
 
   await phone.getButton(t("centres.detail.edit")).click();
   await phone.getButton(t("location.use")).click();
@@ -87,7 +80,7 @@ defineScreenshots("centres", "administrator", async ({ openPhone, server, captur
   await phone.getButton(t("centres.list.region")).click();
   await phone.getRadio("Dewa").waitFor();
   await capture(phone, "regionPicker");
-  await closeSheet(phone);
+  await phone.closeSheet();
   await phone.page.getByRole("searchbox").fill("zzz");
   await capture(phone, "noResults");
   await phone.getButton(t("centres.list.clearFilters")).click();
@@ -100,7 +93,7 @@ defineScreenshots("centres", "administrator", async ({ openPhone, server, captur
   await fillNewCentre(phone, { name: LONG_NAME, code: sector.centres[0].code, regionName: "Dewa" });
   await phone.getButton(t("photos.add")).click();
   await capture(phone, "photoSource");
-  await closeSheet(phone);
+  await phone.closeSheet();
   await takePhoto(phone);
   await phone.getButton(t("location.use")).click();
   await phone.page.getByRole("checkbox").first().click();

@@ -21,7 +21,7 @@ defineScreenshots("dailyWork", "a worker's day", async ({ openPhone, capture }) 
   await capture(phone, "register");
   await pressButton(phone, "dailyWork.changeDate");
   await capture(phone, "calendar");
-  await phone.getButton(t("common.close")).click({ position: { x: 5, y: 5 } });
+  await phone.closeSheet();
   await phone.getRadio(t("dailyWork.register.closed")).click();
   await pressButton(phone, "common.save");
   await capture(phone, "registerClosed");

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { toNoonTimestamp } from "../../domain/calendar";
 import { t } from "../../i18n";
 import { formatEnum } from "../../utils/enumText";
-import { buildCentreChild, buildPastEntry, getPastDate, openBeneficiary } from "../e2e/support/beneficiaryRecords";
+import { buildCentreChild, buildPastEntry, openBeneficiary } from "../e2e/support/beneficiaryRecords";
+import { getPastDate } from "../support/clock";
 import { buildPregnantWoman, buildVisit } from "../support/factories";
 import { createTestSector } from "../support/testSector";
 import { defineScreenshots } from "./defineScreenshots";
@@ -63,7 +64,6 @@ async function openSamplePhone({ server, openPhone }, accountKey = "worker") {
 
 const openTab = (phone, tab) => phone.getRadio(t(`beneficiaries.detail.tabs.${tab}`)).click();
 const fillMeasurement = (phone, field, text) => phone.getField(t(`entries.fields.${field}`)).fill(text);
-const closeSheet = (phone) => phone.getButton(t("common.close")).click({ position: { x: 10, y: 10 } });
 
 async function openEntrySheet(phone, kind) {
   await phone.getButton(t("beneficiaries.detail.addEntry")).click();
@@ -71,7 +71,7 @@ async function openEntrySheet(phone, kind) {
 }
 
 async function discardSheet(phone) {
-  await closeSheet(phone);
+  await phone.closeSheet();
   await phone.getButton(t("common.discard.confirm")).click();
 }
 
@@ -118,7 +118,7 @@ defineScreenshots("entries", "every kind", async ({ capture, ...fixtures }) => {
   await capture(phone, "growthEmpty");
   await phone.getButton(t("beneficiaries.detail.addEntry")).click();
   await capture(phone, "add");
-  await closeSheet(phone);
+  await phone.closeSheet();
 
   const typesByKind = {
     nutrition: ["takeHomeRation", "meal"],

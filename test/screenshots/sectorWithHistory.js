@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { addDays, addMonths, getToday, toNoonTimestamp } from "../../domain/calendar";
+import { addMonths, getToday, toNoonTimestamp } from "../../domain/calendar";
 import { calculateMonitoringScore } from "../../domain/monitoringScore";
 import builtInTemplate from "../../server/monitoring/builtin_template.json";
+import { getPastDate } from "../support/clock";
 import {
   buildChild,
   buildGrowthEntry,
@@ -12,8 +13,6 @@ import {
   buildVisit,
 } from "../support/factories";
 import { createTestSector } from "../support/testSector";
-
-const getPastDate = (dayCount) => addDays(getToday(), -dayCount);
 
 function buildFamilies(centreId, createdBy) {
   const getFields = (name, registrationDate) => ({ id: randomUUID(), centreId, name, registrationDate });

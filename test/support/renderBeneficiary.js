@@ -1,11 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { listEntries } from "../../database/entryRepository";
-import { addDays, getToday } from "../../domain/calendar";
+import { getPastDate } from "./clock";
 import { BENEFICIARY_ID, buildCentre, buildChild, buildUser, CENTRE_ID, USER_ID } from "./factories";
 import { renderApp } from "./renderApp";
-
-export const getPastDate = (dayCount) => addDays(getToday(), -dayCount);
 
 /** Opens the record of `beneficiary`, by default a girl of 24 months, with her `entries` and `homeVisits`. */
 export async function renderBeneficiary({ beneficiary, entries = [], homeVisits = [], ...options } = {}) {

@@ -1,11 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { addDays, getToday } from "../../../domain/calendar";
 import { applyGrowthResults } from "../../../domain/growth";
 import { t } from "../../../i18n";
+import { getPastDate } from "../../support/clock";
 import { buildChild, buildGrowthEntry } from "../../support/factories";
-
-export const getPastDate = (dayCount) => addDays(getToday(), -dayCount);
 
 /** A girl of `centre`, registered at birth, who is `ageDays` old today. */
 export function buildCentreChild(centre, ageDays, overrides) {

@@ -96,6 +96,13 @@ export class Phone {
     await this.page.getByRole("tab", { name: t(`common.tabs.${routeName}`) }).click();
   }
 
+  /** Taps a corner of the backdrop, whose centre a tall sheet covers. */
+  async closeSheet() {
+    await this.getButton(t("common.close"))
+      .first()
+      .click({ position: { x: 5, y: 5 } });
+  }
+
   /** Goes back until the tabs show. */
   async returnToTabs() {
     const backButton = this.getButton(t("common.back"));

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { getToday } from "../../../domain/calendar";
 import { getDailyRegisterId } from "../../../domain/dailyRegisterId";
+import { getPastDate } from "../../support/clock";
 import {
   CONTRACT_SERVERS,
   buildChange,
   buildGrowthEntry,
-  getDateDaysAgo,
   getTimeMinutesAgo,
   listIds,
   setUpContractFixture,
@@ -132,9 +132,9 @@ describe.each(CONTRACT_SERVERS)("push on %s", (_, startServer) => {
         type: "lactating",
         dob: "2000-01-01",
         sex: null,
-        deliveryDate: getDateDaysAgo(5),
+        deliveryDate: getPastDate(5),
       });
-      const baby = fixture.buildChild({ dob: getDateDaysAgo(5), motherId: mother.id });
+      const baby = fixture.buildChild({ dob: getPastDate(5), motherId: mother.id });
       const entry = buildGrowthEntry(baby, { data: { weightKg: 3.1 } });
 
       const { accepted } = await device.pushChanges([
@@ -273,7 +273,7 @@ describe.each(CONTRACT_SERVERS)("push on %s", (_, startServer) => {
     });
 
     test("accepts a child who turned six after her registration, and exits her", async () => {
-      const child = fixture.buildChild({ dob: getDateDaysAgo(2197), registrationDate: getDateDaysAgo(10) });
+      const child = fixture.buildChild({ dob: getPastDate(2197), registrationDate: getPastDate(10) });
 
       await pushAs("worker", "beneficiaries", child);
 

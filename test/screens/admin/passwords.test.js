@@ -4,11 +4,11 @@ import axios from "axios";
 import { createFakeAdapter } from "../../support/fakeAdapter";
 import { createFakeServices } from "../../support/fakeServices";
 import { renderApp, startApp } from "../../support/renderApp";
+import { findButton } from "../../support/screenActions";
 import { buildSessionReply, createAcceptingHandlers, PROFILE } from "../../support/syncReplies";
 
 const NEW_PASSWORD = "neem-leaf-77";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const buildRefusal = (fieldErrors) => ({ status: 400, data: { code: "invalid", fieldErrors } });
 
 async function openFromSignIn(linkName, handlers) {

@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { getRecord, listRecords } from "../../../database/recordRepository";
 import { buildRegion } from "../../support/factories";
+import { findButton } from "../../support/screenActions";
 import { district, emptySector, renderAsAdmin, sector } from "./adminFixture";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const renderRegion = ({ id }, records) =>
   renderAsAdmin({ route: ["RegionTree", { regionId: id }], records, isOnline: false });
 

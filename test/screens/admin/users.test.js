@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 
 import { buildRegion, buildUser } from "../../support/factories";
+import { findButton } from "../../support/screenActions";
 import { admin, centres, district, invitedSupervisor, renderAsAdmin, sector, worker } from "./adminFixture";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const buildCodeReply = (user) => ({
   status: 201,
   data: { user, code: "01234567", expiresAt: "2999-01-01T00:00:00.000Z" },

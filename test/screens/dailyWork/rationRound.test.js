@@ -2,8 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { listRecords } from "../../../database/recordRepository";
 import { getRationRound } from "../../../database/roundRepository";
-import { fillField, pressButton, renderCentre, setClockToToday } from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import { buildChild, buildNutritionEntry, buildPregnantWoman, CENTRE_ID } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
+import { fillField, pressButton } from "../../support/screenActions";
 
 setClockToToday();
 

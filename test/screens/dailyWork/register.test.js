@@ -3,8 +3,10 @@ import { act, screen } from "@testing-library/react-native";
 import { storePulledRecords } from "../../../database/pulledRecordRepository";
 import { listRecords } from "../../../database/recordRepository";
 import { getDailyRegisterId } from "../../../domain/dailyRegisterId";
-import { pressButton, pressRadio, renderCentre, setClockToToday } from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import { buildChild, buildDailyRegister, buildEducationEntry, CENTRE_ID, TODAY } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
+import { pressButton, pressRadio } from "../../support/screenActions";
 
 setClockToToday();
 

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderCentre, setClockToToday } from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import { buildChild, buildDailyRegister, buildGrowthEntry } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
 
 setClockToToday();
 

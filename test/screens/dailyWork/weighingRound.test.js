@@ -2,8 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 
 import { storePulledRecords } from "../../../database/pulledRecordRepository";
 import { listRecords } from "../../../database/recordRepository";
-import { fillField, pressButton, pressRadio, renderCentre, setClockToToday } from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import { buildChild, buildGrowthEntry, CENTRE_ID } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
+import { fillField, pressButton, pressRadio } from "../../support/screenActions";
 
 setClockToToday();
 

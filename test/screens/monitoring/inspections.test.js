@@ -3,7 +3,7 @@ import { act, screen, within } from "@testing-library/react-native";
 import { storePulledRecords } from "../../../database/pulledRecordRepository";
 import { listRecords } from "../../../database/recordRepository";
 import { reviseTemplate } from "../../../domain/checklistTemplates";
-import { pressButton, renderCentre, setClockToToday } from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import {
   buildChecklistItem,
   buildMonitoringRecord,
@@ -13,6 +13,8 @@ import {
   REGION_ID,
   TEMPLATE_ID,
 } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
+import { pressButton } from "../../support/screenActions";
 
 setClockToToday();
 

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { listRecords } from "../../../database/recordRepository";
-import { fillField, pressButton, renderCentre } from "../../support/beneficiaryScreens";
 import { buildChecklistItem, buildRegion, buildTemplate, REGION_ID } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
+import { fillField, pressButton } from "../../support/screenActions";
 
 const items = [buildChecklistItem({ key: "water" }), buildChecklistItem({ key: "toilet", label: "Toilet is clean" })];
 const ownTemplate = buildTemplate({ name: "Kitchen check", items });

@@ -2,16 +2,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { getDraft } from "../../../database/draftRepository";
 import { listRecords } from "../../../database/recordRepository";
-import {
-  fillDate,
-  fillField,
-  pressButton,
-  pressRadio,
-  renderCentre,
-  setClockToToday,
-} from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import { buildChild, buildGrowthEntry, buildPregnantWoman, buildVisit } from "../../support/factories";
 import { createFakeLocation } from "../../support/fakeMediaServices";
+import { renderCentre } from "../../support/renderCentre";
+import { fillDate, fillField, pressButton, pressRadio } from "../../support/screenActions";
 
 setClockToToday();
 

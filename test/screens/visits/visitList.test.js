@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressRadio, renderCentre, setClockToToday } from "../../support/beneficiaryScreens";
+import { setClockToToday } from "../../support/clock";
 import {
   buildCentre,
   buildChild,
@@ -9,18 +9,19 @@ import {
   buildVisit,
   CENTRE_ID,
 } from "../../support/factories";
+import { renderCentre } from "../../support/renderCentre";
+import { findButton, pressButton, pressRadio } from "../../support/screenActions";
 
 setClockToToday();
 
 const overdueWoman = buildPregnantWoman({ name: "Kavita Yadav", registrationDate: "2026-05-13", phone: "9876500001" });
 const upcomingWoman = buildPregnantWoman({ name: "Shabnam Bano", registrationDate: "2026-05-20" });
 const renderTab = (options) => renderCentre({ route: ["Visits"], ...options });
-const findRow = (name) => screen.findByRole("button", { name });
 
 test("shows an overdue visit with its days late and a call button", async () => {
   await renderTab({ beneficiaries: [overdueWoman] });
 
-  expect(await findRow(/Month 6 visit/)).toHaveTextContent(/Kavita Yadav.*2 days late/);
+  expect(await findButton(/Month 6 visit/)).toHaveTextContent(/Kavita Yadav.*2 days late/);
   expect(screen.getByRole("button", { name: /Call Kavita Yadav/ })).toBeOnTheScreen();
 });
 
@@ -30,7 +31,7 @@ test("lists a visit that is not due yet as upcoming", async () => {
 
   await pressRadio(user, "Upcoming");
 
-  expect(await findRow(/Shabnam Bano/)).toHaveTextContent(/20 June/);
+  expect(await findButton(/Shabnam Bano/)).toHaveTextContent(/20 June/);
 });
 
 test("shows twins and their mother as one row with the newborn schedule", async () => {
@@ -39,7 +40,7 @@ test("shows twins and their mother as one row with the newborn schedule", async 
 
   await renderTab({ beneficiaries: [mother, ...twins] });
 
-  expect(await findRow(/Rekha Devi, Luv, Kush/)).toHaveTextContent(/Day 14/);
+  expect(await findButton(/Rekha Devi, Luv, Kush/)).toHaveTextContent(/Day 14/);
   expect(screen.getByRole("img", { name: /Day 28/ })).toBeOnTheScreen();
 });
 
@@ -79,7 +80,7 @@ test("starts a visit for someone who is not due", async () => {
   await user.paste(await screen.findByRole("searchbox"), "asha");
   await pressButton(user, /Asha Kumari/);
 
-  expect(await findRow("Save visit")).toBeOnTheScreen();
+  expect(await findButton("Save visit")).toBeOnTheScreen();
 });
 
 test("shows due visits on Home, without upcoming ones", async () => {
