@@ -1,4 +1,5 @@
 import { MILLISECONDS_PER_DAY } from "../domain/calendar";
+
 // A correct clock can trail the server's by a little, for example on a phone that was set by hand.
 const TOLERANCE_MS = 10 * 60_000;
 
