@@ -1,7 +1,7 @@
 import { getHalfMonth } from "../domain/rationRound";
 import { isRegisteredAfter } from "../domain/roster";
 import { t } from "../i18n";
-import { describeBeneficiary } from "./beneficiaryText";
+import { describeBeneficiary, formatAge } from "./beneficiaryText";
 import { formatDate, formatShortDate } from "./dateText";
 import { formatEntrySummary } from "./entryText";
 import { joinParts } from "./text";
@@ -11,7 +11,8 @@ export function describeRosterPerson(person, date) {
   const registrationText =
     isRegisteredAfter(person, date) &&
     t("dailyWork.registeredLater", { date: formatShortDate(person.registrationDate, date) });
-  return joinParts(describeBeneficiary(person, date), person.guardianName, registrationText);
+  const description = person.type === "child" ? formatAge(person.dob, date) : describeBeneficiary(person, date);
+  return joinParts(description, person.guardianName, registrationText);
 }
 
 /** "Present 18 of 22 days · food on 17 days", for one month of listAttendanceMonths. */

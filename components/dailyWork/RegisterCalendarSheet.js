@@ -11,8 +11,8 @@ import { spacing } from "../../theme";
 import { formatMonth } from "../../utils/dateText";
 import ShareButton from "../exports/ShareButton";
 import IconButton from "../ui/IconButton";
-import QueryResult from "../ui/QueryResult";
 import Sheet from "../ui/Sheet";
+import StatusState from "../ui/StatusState";
 import Text from "../ui/Text";
 import MonthGrid from "./MonthGrid";
 
@@ -51,11 +51,17 @@ export default function RegisterCalendarSheet({ centreId, date, onSelect, onClos
           onPress={() => setMonth(shiftMonth(month, 1))}
         />
       </View>
-      <QueryResult query={calendar} isInset>
-        {(data) => (
-          <MonthGrid {...data} legendStatuses={LEGEND_STATUSES} selectedDate={date} onSelectDate={selectDate} />
-        )}
-      </QueryResult>
+      {calendar.error ? (
+        <StatusState status="error" onRetry={calendar.retry} isCompact />
+      ) : (
+        // The bare grid stands in while the days load, so the sheet opens at its final height.
+        <MonthGrid
+          {...(calendar.data ?? { month, days: [] })}
+          legendStatuses={LEGEND_STATUSES}
+          selectedDate={date}
+          onSelectDate={calendar.data && selectDate}
+        />
+      )}
       <Text variant="caption" color="secondaryText" align="center">
         {t("dailyWork.calendar.hint")}
       </Text>

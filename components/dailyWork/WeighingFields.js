@@ -5,19 +5,15 @@ import { findLeadingResult, listEntryResults } from "../../domain/growthResults"
 import { useEntries } from "../../hooks/useEntries";
 import { useSettledValue } from "../../hooks/useSettledValue";
 import { t } from "../../i18n";
-import { describeRosterPerson } from "../../utils/dailyWorkText";
 import { getMeasurementPosition } from "../../utils/entryValues";
-import { formatEnum, getEnumOptions } from "../../utils/enumText";
-import BeneficiaryAvatar from "../beneficiaries/BeneficiaryAvatar";
+import { getEnumOptions } from "../../utils/enumText";
 import { RESULT_DELAY_MILLISECONDS } from "../entries/MeasurementRow";
 import GrowthInputs from "../growth/GrowthInputs";
 import GrowthResult from "../growth/GrowthResult";
-import Badge from "../ui/Badge";
-import Icon from "../ui/Icon";
-import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import SegmentedControl from "../ui/SegmentedControl";
 import SwitchRow from "../ui/SwitchRow";
+import WeighingChildCard from "./WeighingChildCard";
 
 /**
  * The measurements of `child`, with the valid part of them as `entry`. The inputs stay mounted from one child to the
@@ -37,22 +33,7 @@ export default function WeighingFields({ form, child, entry, onChooseChild }) {
 
   return (
     <>
-      <RowGroup>
-        <Row
-          accessibilityHint={t("dailyWork.weighing.chooseChild")}
-          title={child.name}
-          subtitle={describeRosterPerson(child, entry.date)}
-          leading={<BeneficiaryAvatar beneficiary={child} />}
-          trailing={
-            status ? (
-              <Badge tone={status} label={formatEnum("nutritionStatus", status)} />
-            ) : (
-              <Icon name="chevron-down" color="primary" />
-            )
-          }
-          onPress={onChooseChild}
-        />
-      </RowGroup>
+      <WeighingChildCard child={child} date={entry.date} status={status} onPress={onChooseChild} />
       <GrowthInputs ref={inputsRef} autoFocus form={form} entry={entry} entries={entries} onSubmit={form.submit} />
       <SegmentedControl
         label={t("growth.position")}

@@ -1,5 +1,6 @@
 import sortBy from "lodash/sortBy";
 import xor from "lodash/xor";
+import { StyleSheet } from "react-native";
 
 import CentreDayFrame from "../../components/dailyWork/CentreDayFrame";
 import RegisterCalendarSheet from "../../components/dailyWork/RegisterCalendarSheet";
@@ -7,6 +8,7 @@ import RegisterDayFields from "../../components/dailyWork/RegisterDayFields";
 import TickAllBar from "../../components/dailyWork/TickAllBar";
 import TickRow from "../../components/dailyWork/TickRow";
 import CardList from "../../components/ui/CardList";
+import Chip from "../../components/ui/Chip";
 import EmptyState from "../../components/ui/EmptyState";
 import Footer from "../../components/ui/Footer";
 import FormFields from "../../components/ui/FormFields";
@@ -17,6 +19,7 @@ import { useDiscardConfirmation, useLeaveConfirmation } from "../../components/u
 import { listExpectedPeople } from "../../domain/roster";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
+import { tones } from "../../theme";
 import { describeRosterPerson } from "../../utils/dailyWorkText";
 import { useRegisterForm } from "./useRegisterForm";
 
@@ -60,11 +63,12 @@ export default function RegisterForm({ centreId, day, onChangeDate, onReload, on
         />
       )}
       {missingDayCount > 0 && (
-        <Notice
-          tone="moderate"
-          message={t("dailyWork.register.missingDays", { count: missingDayCount })}
-          actionLabel={t("common.openCalendar")}
-          onAction={openCalendar}
+        <Chip
+          icon="warning"
+          trailingIcon="chevron-forward"
+          label={t("dailyWork.today.missingDays", { count: missingDayCount })}
+          onPress={openCalendar}
+          style={styles.missingDays}
         />
       )}
       <RegisterDayFields form={form} isSavedAsOpen={day.register?.isOpen} />
@@ -111,3 +115,7 @@ export default function RegisterForm({ centreId, day, onChangeDate, onReload, on
     </CentreDayFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  missingDays: { alignSelf: "flex-start", backgroundColor: tones.moderate.background },
+});

@@ -55,6 +55,7 @@ export default function WeighingForm({ centreId, round, child, onNext, onSelectC
           variant="secondary"
           disabled={form.isSubmitting}
           onPress={() => leaveChild(onNext)}
+          style={styles.skipButton}
         />
         <Button
           label={t("dailyWork.weighing.saveAndNext")}
@@ -84,5 +85,6 @@ export default function WeighingForm({ centreId, round, child, onNext, onSelectC
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: spacing.sm },
+  skipButton: { paddingHorizontal: spacing.xl },
   saveButton: { flex: 1 },
 });

@@ -16,7 +16,8 @@ async function openOfflinePhone(openPhone, account) {
   return phone;
 }
 
-async function syncPhone(phone) {
+async function syncPhone(phone, pendingCount) {
+  await phone.expectPendingCount(pendingCount);
   await phone.setOnline(true);
   await phone.expectPendingCount(0);
 }
@@ -55,7 +56,7 @@ test("a day with 23 of 25 children present takes at most 6 taps from Home", asyn
 
   expect(await getTapCount()).toBe(5);
   await expect(phone.getButton("Attendance: 23 of 25")).toBeVisible();
-  await syncPhone(phone);
+  await syncPhone(phone, 1);
   const expectedIds = beneficiaries.filter(({ name }) => !["Child 02", "Child 24"].includes(name)).map(({ id }) => id);
   expect(await pullRecords("dailyRegisters")).toMatchObject([
     { date: getToday(), presentChildIds: expectedIds.sort(), hasSnack: true, hasHotMeal: true },
@@ -75,7 +76,7 @@ test("a weighing round takes at most 3 taps per child and ends with the referral
   expect((await getTapCount()) / 3).toBe(2);
   await expect(phone.getButton("Refer Child 02")).toBeVisible();
   await expect(phone.getRow(/^Refer /)).toHaveCount(1);
-  await syncPhone(phone);
+  await syncPhone(phone, 3);
   const statuses = (await pullRecords("entries")).map(({ nutritionStatus }) => nutritionStatus);
   expect(statuses.sort()).toEqual(["normal", "normal", "severe"]);
 });
@@ -97,7 +98,7 @@ test("ration for 40 people takes at most 5 taps from Home", async ({ openPhone, 
 
   await expect(phone.getButton("Ration: All done")).toBeVisible();
   expect(await getTapCount()).toBe(3);
-  await syncPhone(phone);
+  await syncPhone(phone, 40);
   const quantities = (await pullRecords("entries")).map(({ data }) => data.quantity);
   expect(quantities.sort()).toEqual([...Array(30).fill(1.5), ...Array(10).fill(2)]);
 });
@@ -114,7 +115,7 @@ test("a weighing round interrupted by a restart loses no saved child", async ({ 
   await phone.getButton("Weighing: 1 left").click();
   await expect(phone.getText("2 of 3 measured")).toBeVisible();
   await expect(phone.getRow("Child 03")).toBeVisible();
-  await syncPhone(phone);
+  await syncPhone(phone, 2);
   expect((await pullRecords("entries")).map(({ data }) => data.weightKg).sort()).toEqual([11.1, 11.2]);
 });
 
@@ -125,8 +126,8 @@ test("two phones marking the same day give one record and a readable conflict", 
   await markDay(firstPhone, ["Child 01"]);
   await markDay(secondPhone, ["Child 02"]);
 
-  await syncPhone(secondPhone);
-  await syncPhone(firstPhone);
+  await syncPhone(secondPhone, 1);
+  await syncPhone(firstPhone, 1);
 
   const expectedIds = [beneficiaries[0].id, beneficiaries[2].id].sort();
   expect(await pullRecords("dailyRegisters")).toMatchObject([{ presentChildIds: expectedIds }]);

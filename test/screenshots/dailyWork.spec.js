@@ -39,6 +39,7 @@ defineScreenshots("dailyWork", "a worker's day", async ({ openPhone, capture }) 
   await pressButton(phone, "common.done");
   await pressButton(phone, "common.save");
   await getTodayTile(phone, "ration").click();
+  await phone.getText(t("dailyWork.ration.allReceived")).waitFor();
   await capture(phone, "rationReceived");
   await phone.returnToTabs();
 
@@ -76,6 +77,7 @@ defineScreenshots("dailyWork", "an empty centre", async ({ openPhone, capture })
   await phone.getRow(t("centres.beneficiaryCount", { count: 0 })).click();
   for (const job of ["register", "weighing", "ration"]) {
     await pressButton(phone, `centres.detail.${job}`);
+    await phone.getText(t(`dailyWork.${job}.emptyTitle`)).waitFor();
     await capture(phone, `${job}Empty`);
     await pressButton(phone, "common.back");
   }

@@ -65,7 +65,7 @@ test("corrects a saved day", async () => {
 test("fills in a missing day from the calendar", async () => {
   const app = await openRegister({ dailyRegisters: [buildRegister("2026-06-12")] });
 
-  await pressButton(app.user, "Open calendar");
+  await pressButton(app.user, "1 day has no register");
   await pressButton(app.user, "13 June 2026: Missing");
   await screen.findByText("13 June · Rampur 1");
   await pressButton(app.user, "All present");
