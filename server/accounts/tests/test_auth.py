@@ -21,7 +21,7 @@ def log_in(identifier=PHONE, password=PASSWORD):
     return APIClient().post("/auth/login", {"identifier": identifier, "password": password})
 
 
-def refresh(session):
+def request_refresh(session):
     return APIClient().post("/auth/refresh", {"refreshToken": session["refreshToken"]})
 
 
@@ -114,17 +114,17 @@ def test_successful_login_resets_the_failure_count(user):
 def test_refresh_can_be_repeated(user):
     session = log_in().json()
 
-    assert [refresh(session).status_code, refresh(session).status_code] == [200, 200]
+    assert [request_refresh(session).status_code, request_refresh(session).status_code] == [200, 200]
 
 
 def test_refresh_extends_the_session_beyond_thirty_days(user):
     start_time = timezone.now()
     session = log_in().json()
     with time_machine.travel(start_time + timedelta(days=29)):
-        renewed_session = refresh(session).json()
+        renewed_session = request_refresh(session).json()
 
     with time_machine.travel(start_time + timedelta(days=31)):
-        assert (refresh(session).status_code, refresh(renewed_session).status_code) == (401, 200)
+        assert (request_refresh(session).status_code, request_refresh(renewed_session).status_code) == (401, 200)
 
 
 def test_access_token_expires_after_a_day(user):
@@ -137,7 +137,7 @@ def test_access_token_expires_after_a_day(user):
 def test_tokens_are_not_interchangeable(user):
     session = log_in().json()
 
-    assert refresh({"refreshToken": session["accessToken"]}).status_code == 401
+    assert request_refresh({"refreshToken": session["accessToken"]}).status_code == 401
     assert log_out(session["refreshToken"]).status_code == 401
 
 
@@ -145,7 +145,7 @@ def test_logout_revokes_both_tokens(user):
     session = log_in().json()
 
     assert log_out(session["accessToken"]).status_code == 204
-    assert (log_out(session["accessToken"]).status_code, refresh(session).status_code) == (401, 401)
+    assert (log_out(session["accessToken"]).status_code, request_refresh(session).status_code) == (401, 401)
 
 
 def test_logout_spares_other_devices(user):
@@ -153,7 +153,7 @@ def test_logout_spares_other_devices(user):
 
     log_out(log_in().json()["accessToken"])
 
-    assert refresh(other_session).status_code == 200
+    assert request_refresh(other_session).status_code == 200
 
 
 def test_deactivation_takes_effect_on_the_next_request(user):
@@ -170,7 +170,7 @@ def test_reactivation_does_not_revive_tokens(user):
     user.is_active = True
     user.save()
 
-    assert refresh(session).status_code == 401
+    assert request_refresh(session).status_code == 401
 
 
 def test_revoke_sessions_spares_the_kept_session(user):
@@ -180,4 +180,4 @@ def test_revoke_sessions_spares_the_kept_session(user):
 
     revoke_sessions(user, kept_session_id)
 
-    assert (refresh(kept_session).status_code, refresh(other_session).status_code) == (200, 401)
+    assert (request_refresh(kept_session).status_code, request_refresh(other_session).status_code) == (200, 401)

@@ -39,12 +39,12 @@ class CollectionWriter:
 
     def write_changes(self, changes: list[Change]) -> None:
         self.stored_records = self.collection.model.objects.in_bulk([change.record.id for change in changes])
-        self.rules.load([change.record for change in changes], list(self.stored_records.values()))
+        self.rules.load_related([change.record for change in changes], list(self.stored_records.values()))
         # A change may depend on a later one, as a child does on her mother: repeat while any gets through.
         while len(blocked_changes := self._decide_changes(changes)) not in (0, len(changes)):
             changes = blocked_changes
         self._save_records()
-        self.rules.finish(self.replacements)
+        self.rules.update_dependents(self.replacements)
 
     def _decide_changes(self, changes: list[Change]) -> list[Change]:
         """Return the changes that were refused for the state of another record."""
@@ -64,14 +64,14 @@ class CollectionWriter:
             self._log_change(change, ChangeOutcome.REPEATED, None, [])
             return
         self._stamp_authors(pushed, stored)
-        self.rules.authorize(pushed, stored)
-        self.rules.prepare(pushed, stored)
+        self.rules.authorize_change(pushed, stored)
+        self.rules.prepare_record(pushed, stored)
         outcome = decide_outcome(change, stored)
         if outcome == ChangeOutcome.LOST_CONFLICT:
-            self.rules.absorb_loser(pushed, stored)
+            self.rules.merge_losing_version(pushed, stored)
             self.defended_records.append(stored)
         else:
-            self.rules.admit_winner(pushed, stored)
+            self.rules.check_winning_version(pushed, stored)
             self._replace_record(pushed, stored)
         self._record_outcome(change, stored, outcome)
 

@@ -39,7 +39,8 @@ class WriteRules(Generic[RecordT]):
     """A collection's rules for one push.
 
     A hook refuses a change by raising RefusalError. `pushed` is the unsaved row built from the payload, and `stored`
-    is the row in the database, if any. Only list_lock_ids(), load() and finish() may query, once for all changes.
+    is the row in the database, if any. Only list_lock_ids(), load_related() and update_dependents() may query,
+    once for all changes.
     """
 
     # API names of the writable fields that the server overwrites, and that therefore never make a conflict.
@@ -57,24 +58,24 @@ class WriteRules(Generic[RecordT]):
         """Return the ids to pass to core.locks.acquire_locks()."""
         raise NotImplementedError
 
-    def load(self, pushed_records: list[RecordT], stored_records: list[RecordT]) -> None:
+    def load_related(self, pushed_records: list[RecordT], stored_records: list[RecordT]) -> None:
         """Read what the other hooks need. The locks are held."""
 
-    def authorize(self, pushed: RecordT, stored: RecordT | None) -> None:
+    def authorize_change(self, pushed: RecordT, stored: RecordT | None) -> None:
         """Check scope and role against both versions."""
         if self.scope.is_worker and pushed.deleted != (stored is not None and stored.deleted):
             raise ForbiddenError
 
-    def prepare(self, pushed: RecordT, stored: RecordT | None) -> None:
+    def prepare_record(self, pushed: RecordT, stored: RecordT | None) -> None:
         """Validate pushed against related records, and set the fields that the server derives."""
 
-    def admit_winner(self, pushed: RecordT, stored: RecordT | None) -> None:
+    def check_winning_version(self, pushed: RecordT, stored: RecordT | None) -> None:
         """Check the constraints between records. If this returns, pushed replaces stored."""
 
-    def absorb_loser(self, pushed: RecordT, stored: RecordT) -> None:
+    def merge_losing_version(self, pushed: RecordT, stored: RecordT) -> None:
         """Copy into stored whatever must survive of a version that lost a conflict."""
 
-    def finish(self, replacements: list[tuple[RecordT, RecordT]]) -> None:
+    def update_dependents(self, replacements: list[tuple[RecordT, RecordT]]) -> None:
         """Update dependent rows after saving. replacements holds the (pushed, stored) pairs of updated records."""
 
     def get_owner(self, record: RecordT) -> Owner:

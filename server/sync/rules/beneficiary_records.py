@@ -27,7 +27,7 @@ class BeneficiaryRecordRules(CentreRecordRules[BeneficiaryRecordT]):
         beneficiary_ids = {record.beneficiary_id for record in pushed_records}
         return Beneficiary.objects.filter(id__in=beneficiary_ids).values_list("centre_id", flat=True)
 
-    def load(self, pushed_records: list[BeneficiaryRecordT], stored_records: list[BeneficiaryRecordT]) -> None:
+    def load_related(self, pushed_records: list[BeneficiaryRecordT], stored_records: list[BeneficiaryRecordT]) -> None:
         beneficiary_ids = {record.beneficiary_id for record in pushed_records}
         self.beneficiaries = Beneficiary.objects.only("centre_id", "type", "dob").in_bulk(beneficiary_ids)
         centre_ids = {beneficiary.centre_id for beneficiary in self.beneficiaries.values()}
@@ -50,7 +50,7 @@ def get_entered_content(entry: Entry) -> tuple[Any, ...]:
 
 
 class EntryRules(BeneficiaryRecordRules[Entry]):
-    def prepare(self, pushed: Entry, stored: Entry | None) -> None:
+    def prepare_record(self, pushed: Entry, stored: Entry | None) -> None:
         beneficiary = self.beneficiaries[pushed.beneficiary_id]
         if stored and get_entered_content(pushed) == get_entered_content(stored):
             # The stored z-scores may have been recomputed since the device pulled, which is no difference of content.
@@ -62,7 +62,7 @@ class EntryRules(BeneficiaryRecordRules[Entry]):
 
 
 class HomeVisitRules(BeneficiaryRecordRules[HomeVisit]):
-    def prepare(self, pushed: HomeVisit, stored: HomeVisit | None) -> None:
+    def prepare_record(self, pushed: HomeVisit, stored: HomeVisit | None) -> None:
         beneficiary = self.beneficiaries[pushed.beneficiary_id]
         if stored is None or (pushed.date, pushed.next_due_date) != (stored.date, stored.next_due_date):
             validate_home_visit(pushed, beneficiary)

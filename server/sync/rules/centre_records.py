@@ -20,18 +20,18 @@ class CentreRecordRules(WriteRules[CentreRecordT]):
     def list_lock_ids(cls, scope: Scope, pushed_records: list[CentreRecordT]) -> Iterable[UUID]:
         return [record.centre_id for record in pushed_records]
 
-    def load(self, pushed_records: list[CentreRecordT], stored_records: list[CentreRecordT]) -> None:
+    def load_related(self, pushed_records: list[CentreRecordT], stored_records: list[CentreRecordT]) -> None:
         self.load_centres({record.centre_id for record in [*pushed_records, *stored_records]})
 
     def load_centres(self, centre_ids: set[UUID]) -> None:
         self.is_deleted_by_centre_id = dict(Centre.objects.filter(id__in=centre_ids).values_list("id", "deleted"))
         self.centre_ids_in_scope = self.scope.filter_centre_ids(centre_ids)
 
-    def authorize(self, pushed: CentreRecordT, stored: CentreRecordT | None) -> None:
+    def authorize_change(self, pushed: CentreRecordT, stored: CentreRecordT | None) -> None:
         if stored:
             self.require_centre(stored.centre_id)
         self.authorize_parent(pushed, stored)
-        super().authorize(pushed, stored)
+        super().authorize_change(pushed, stored)
 
     def authorize_parent(self, pushed: CentreRecordT, stored: CentreRecordT | None) -> None:
         # Only an administrator can have a new centre waiting in her queue.

@@ -24,7 +24,7 @@ class CentreRules(WriteRules[Centre]):
         centre_ids = [centre.id for centre in pushed_records]
         return centre_ids if scope.is_worker else [REGION_TREE_LOCK_ID, *centre_ids]
 
-    def load(self, pushed_records: list[Centre], stored_records: list[Centre]) -> None:
+    def load_related(self, pushed_records: list[Centre], stored_records: list[Centre]) -> None:
         region_ids = {centre.region_id for centre in pushed_records}
         self.centre_ids_in_scope = self.scope.filter_centre_ids(centre.id for centre in stored_records)
         self.is_deleted_by_region_id = dict(Region.objects.filter(id__in=region_ids).values_list("id", "deleted"))
@@ -37,8 +37,8 @@ class CentreRules(WriteRules[Centre]):
         )
         self.occupied_centre_ids = set(active_beneficiaries.values_list("centre_id", flat=True).distinct())
 
-    def authorize(self, pushed: Centre, stored: Centre | None) -> None:
-        super().authorize(pushed, stored)
+    def authorize_change(self, pushed: Centre, stored: Centre | None) -> None:
+        super().authorize_change(pushed, stored)
         if stored and stored.id not in self.centre_ids_in_scope:
             raise ForbiddenError
         if not self.scope.is_admin:
@@ -47,10 +47,10 @@ class CentreRules(WriteRules[Centre]):
         elif pushed.region_id not in self.scope.managed_region_ids:
             raise ForbiddenError if pushed.region_id in self.is_deleted_by_region_id else MissingParentError
 
-    def prepare(self, pushed: Centre, stored: Centre | None) -> None:
+    def prepare_record(self, pushed: Centre, stored: Centre | None) -> None:
         pushed.last_sync_at = stored.last_sync_at if stored else None
 
-    def admit_winner(self, pushed: Centre, stored: Centre | None) -> None:
+    def check_winning_version(self, pushed: Centre, stored: Centre | None) -> None:
         if pushed.deleted and pushed.id in self.occupied_centre_ids:
             raise NotEmptyError("hasActiveBeneficiaries")
         if not pushed.deleted and self.is_deleted_by_region_id[pushed.region_id]:
@@ -61,7 +61,7 @@ class CentreRules(WriteRules[Centre]):
         self.code_counts[old_key] -= 1
         self.code_counts[new_key] += 1
 
-    def finish(self, replacements: list[tuple[Centre, Centre]]) -> None:
+    def update_dependents(self, replacements: list[tuple[Centre, Centre]]) -> None:
         moves = [(pushed, stored) for pushed, stored in replacements if pushed.region_id != stored.region_id]
         if moves:
             revise_scopes_after_centre_moves(

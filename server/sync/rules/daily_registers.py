@@ -5,7 +5,7 @@ from sync.rules.centre_records import CentreRecordRules
 
 
 class DailyRegisterRules(CentreRecordRules[DailyRegister]):
-    def prepare(self, pushed: DailyRegister, stored: DailyRegister | None) -> None:
+    def prepare_record(self, pushed: DailyRegister, stored: DailyRegister | None) -> None:
         if pushed.id != derive_register_id(pushed.centre_id, pushed.date):
             raise ConflictError("duplicateDay")
         pushed.present_child_ids = list(dict.fromkeys(pushed.present_child_ids))

@@ -16,7 +16,7 @@ class RegionRules(WriteRules[Region]):
     def list_lock_ids(cls, scope: Scope, pushed_records: list[Region]) -> Iterable[UUID]:
         return [REGION_TREE_LOCK_ID] if scope.is_admin else []
 
-    def load(self, pushed_records: list[Region], stored_records: list[Region]) -> None:
+    def load_related(self, pushed_records: list[Region], stored_records: list[Region]) -> None:
         # The user's subtree, kept current as changes are admitted.
         self.subtree = Region.objects.in_bulk(self.scope.managed_region_ids)
         parent_ids = {region.parent_id for region in pushed_records if region.parent_id}
@@ -27,7 +27,7 @@ class RegionRules(WriteRules[Region]):
             *User.objects.filter(region_id__in=deleted_ids, deleted=False).values_list("region_id", flat=True),
         }
 
-    def authorize(self, pushed: Region, stored: Region | None) -> None:
+    def authorize_change(self, pushed: Region, stored: Region | None) -> None:
         if not self.scope.is_admin or (stored and stored.id not in self.subtree):
             raise ForbiddenError
         if pushed.parent_id in self.subtree or (stored and pushed.parent_id == stored.parent_id):
@@ -37,7 +37,7 @@ class RegionRules(WriteRules[Region]):
         is_outside = pushed.parent_id is None or pushed.parent_id in self.existing_parent_ids
         raise ForbiddenError if is_outside else MissingParentError
 
-    def admit_winner(self, pushed: Region, stored: Region | None) -> None:
+    def check_winning_version(self, pushed: Region, stored: Region | None) -> None:
         if self._is_own_ancestor(pushed):
             raise ConflictError("regionCycle")
         if pushed.deleted and not self._is_empty(pushed):
@@ -60,7 +60,7 @@ class RegionRules(WriteRules[Region]):
         has_children = any(child.parent_id == region.id and not child.deleted for child in self.subtree.values())
         return not has_children and region.id not in self.occupied_ids
 
-    def finish(self, replacements: list[tuple[Region, Region]]) -> None:
+    def update_dependents(self, replacements: list[tuple[Region, Region]]) -> None:
         # The push's later collections may refer to regions that were just created.
         self.context.scope = Scope(self.scope.user)
         moves = [(pushed, stored) for pushed, stored in replacements if pushed.parent_id != stored.parent_id]
