@@ -6,7 +6,7 @@ import { formatEnum } from "./enumText";
 
 const LAST_PREGNANCY_MONTH = 9;
 
-/** Names a row of listDueVisits: "Day 7", "Month 4 visit" or "Follow-up". */
+/** Names a row of listDueVisits: "Day 7", "Month 4" or "Follow-up". */
 export function formatDueVisitName({ purpose, newbornDay, dueDate, beneficiary }) {
   if (purpose === "newborn") return t("beneficiaries.newborn.day", { day: newbornDay });
   if (purpose !== "pregnancy" || !beneficiary.lmpDate) return formatEnum("visitPurpose", purpose);

@@ -31,8 +31,8 @@ export default function ItemSheet({ title, item, onSave, onClose }) {
 
   return (
     <FormSheet form={form} title={title} submitLabel={t("common.done")} onClose={onClose}>
-      <TextField label={t("monitoring.templates.label")} {...form.getFieldProps("label")} />
-      <TextField label={t("monitoring.templates.labelHindi")} {...form.getFieldProps("labelHindi")} />
+      <TextField multiline label={t("monitoring.templates.label")} {...form.getFieldProps("label")} />
+      <TextField multiline label={t("monitoring.templates.labelHindi")} {...form.getFieldProps("labelHindi")} />
       <SegmentedField
         label={t("monitoring.templates.answerType")}
         options={getEnumOptions("answerType", ANSWER_TYPES)}

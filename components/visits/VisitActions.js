@@ -32,10 +32,10 @@ export default function VisitActions({ visit, beneficiary }) {
   function confirmErrorMark() {
     openSheet(ConfirmationSheet, {
       icon: "close-circle-outline",
-      title: t("entries.errorMark.title"),
+      title: t("visits.errorMarkTitle"),
       message: t("visits.errorMarkMessage", names),
       confirmLabel: t("entries.errorMark.action"),
-      onConfirm: () => updateVisit({ isEnteredInError: true }, t("entries.errorMark.done")),
+      onConfirm: () => updateVisit({ isEnteredInError: true }, t("visits.errorMarkDone")),
     });
   }
 

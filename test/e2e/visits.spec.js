@@ -26,7 +26,7 @@ async function pullVisits(server, account) {
 
 test("a visit is saved without GPS and with a warning when location is denied", async ({ openPhone, server }) => {
   const worker = await createSectorWithOverdueVisit(server);
-  const phone = await openPhone(worker);
+  const phone = await openPhone(worker, { permissions: [] });
 
   await phone.getRow("Kavita Yadav").first().click();
   await expect(phone.getText("You can still save without GPS.")).toBeVisible();

@@ -11,7 +11,7 @@ defineScreenshots("visits", "lists, form and detail", async ({ openPhone, server
   await phone.openTab("Visits");
   await phone.getText(t("visits.sections.overdue")).waitFor();
   await capture(phone, "due");
-  await phone.getRow("Diya Verma").click();
+  await phone.getRow("Diya Verma").first().click();
   await phone.page.getByRole("checkbox").first().click();
   await capture(phone, "form", { height: 1650 });
   await phone.getButton(t("visits.form.save")).click();

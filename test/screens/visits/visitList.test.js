@@ -4,6 +4,7 @@ import { setClockToToday } from "../../support/clock";
 import {
   buildCentre,
   buildChild,
+  buildGrowthEntry,
   buildLactatingWoman,
   buildPregnantWoman,
   buildVisit,
@@ -21,7 +22,7 @@ const renderTab = (options) => renderCentre({ route: ["Visits"], ...options });
 test("shows an overdue visit with its days late and a call button", async () => {
   await renderTab({ beneficiaries: [overdueWoman] });
 
-  expect(await findButton(/Month 6 visit/)).toHaveTextContent(/Kavita Yadav.*2 days late/);
+  expect(await findButton(/Month 6/)).toHaveTextContent(/Kavita Yadav.*2 days late/);
   expect(screen.getByRole("button", { name: /Call Kavita Yadav/ })).toBeOnTheScreen();
 });
 
@@ -88,4 +89,14 @@ test("shows due visits on Home, without upcoming ones", async () => {
 
   expect(await screen.findByText("Kavita Yadav")).toBeOnTheScreen();
   expect(screen.queryByText("Shabnam Bano")).toBeNull();
+});
+
+test("shows a supervisor's due visits beside the flagged people on Home", async () => {
+  const child = buildChild();
+  const entries = [buildGrowthEntry({ beneficiaryId: child.id, date: "2026-06-07", data: { muacCm: 11 } })];
+
+  await renderCentre({ profile: { role: "supervisor" }, beneficiaries: [overdueWoman, child], entries });
+
+  expect(await screen.findByText("MUAC 11.0 cm")).toBeOnTheScreen();
+  expect(await screen.findByText("Kavita Yadav")).toBeOnTheScreen();
 });
