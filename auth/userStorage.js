@@ -52,6 +52,7 @@ export function createUserStorage({ services, credentialStore, getCurrentTime })
     async removeUserData(userId) {
       const databaseItem = credentialStore.getDatabaseItem(userId);
       await removeUserPhotos(services.files, userId);
+      services.sharing.removeSharedFiles();
       await sqlite.deleteDatabase((await databaseItem.get()).name);
       await databaseItem.remove();
     },

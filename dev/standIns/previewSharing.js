@@ -10,4 +10,5 @@ export const previewSharing = {
     link.download = uri ? `${fileName}.html` : fileName;
     link.click();
   },
+  removeSharedFiles() {},
 };

@@ -69,6 +69,7 @@ export function createFakeServices(overrides = {}) {
     location: createFakeLocation(),
     systemApps: createFakeSystemApps(),
     webSockets: createFakeWebSockets(),
+    sharing: { removeSharedFiles() {} },
     ...overrides,
   };
 }

@@ -10,7 +10,8 @@ export default async function servePreview() {
   if (process.env.PREVIEW_URL) {
     return undefined;
   }
-  execFileSync("npx", ["expo", "export", "dev", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY], {
+  execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY], {
+    cwd: "dev",
     env: { ...process.env, EXPO_OFFLINE: "1" },
     stdio: ["ignore", "ignore", "inherit"],
   });
