@@ -6,7 +6,7 @@ PROBLEM_CODES = [
     *["required", "invalid", "tooShort", "tooLong", "outOfRange", "invalidPhone"],
     *["notYesOrNo", "notANumber", "unknownCondition", "unknownState", "roundedNumber", "lostCharacters", "extraCells"],
     *["repeatedCode", "ambiguousCode", "otherRegion", "ambiguousRegion", "outsideRegion"],
-    *["contactInUse", "contactRepeated"],
+    *["contactInUse", "contactRepeated", "formulaError"],
 ]
 
 

@@ -6,6 +6,8 @@ from collections.abc import Callable
 from pathlib import Path
 from typing import Any
 
+from openpyxl.cell.cell import ERROR_CODES
+
 from accounts.identifiers import normalize_phone
 from imports.errors import RowError
 from imports.headings import FACILITY_FIELDS, build_key
@@ -17,6 +19,8 @@ SCIENTIFIC_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 WRAPPED_DIGITS_PATTERN = re.compile(r"=\"(.*)\"|'(.*)|([0-9]+)[.,]0+")
 # A spreadsheet program writes these for Hindi letters when it saves a CSV file in a Western encoding.
 LOST_CHARACTERS_PATTERN = re.compile("\\?\\?|\ufffd")
+# What a cell holds in place of a value when its formula, such as a lookup of the name, has failed.
+FORMULA_ERRORS = {*ERROR_CODES, "#SPILL!", "#ERROR!"}
 EMPTY_MARKERS = {"", "-", "--", "\u2013", "na", "n/a", "n.a.", "null"}
 
 
@@ -89,6 +93,8 @@ def parse_cells(texts_by_field: dict[str, str]) -> dict[str, Any]:
     for field, text in texts_by_field.items():
         if LOST_CHARACTERS_PATTERN.search(text):
             raise RowError(field, "lostCharacters")
+        if text in FORMULA_ERRORS:
+            raise RowError(field, "formulaError")
         if not is_empty(text):
             plain_text = text.translate(DEVANAGARI_DIGITS)
             values[field] = PARSER_BY_FIELD[field](field, plain_text) if field in PARSER_BY_FIELD else plain_text

@@ -57,6 +57,8 @@ def test_office_file_gives_the_clean_result(admin_client, district, content):
         ("0101,Sonari,Bihar,2,yes", "code", "repeatedCode"),
         ("0103,Sonari, East,Bihar,2,yes", "code", "extraCells"),
         ("0103,?????? 2,Bihar,2,yes", "name", "lostCharacters"),
+        ("0103,#N/A,Bihar,2,yes", "name", "formulaError"),
+        ("#REF!,Sonari,Bihar,2,yes", "code", "formulaError"),
         ("0103,S,Bihar,2,yes", "name", "tooShort"),
         ("0103,Sonari,Awadh,2,yes", "state", "unknownState"),
         ("0103,Sonari,Bihar,two,yes", "rooms", "notANumber"),
