@@ -773,6 +773,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '409':
           content:
             application/json:
@@ -825,6 +831,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '409':
           content:
             application/json:
@@ -859,6 +871,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -904,6 +922,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '409':
           content:
             application/json:
@@ -939,6 +963,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -985,6 +1015,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '409':
           content:
             application/json:
@@ -1017,6 +1053,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -2358,6 +2400,7 @@ components:
           - outsideRegion
           - contactInUse
           - contactRepeated
+          - formulaError
           type: string
         value:
           type: string

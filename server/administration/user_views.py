@@ -21,7 +21,8 @@ from centres.scope import get_scope
 from centres.selectors import select_user_directory
 from core.serializers import describe_errors
 
-ERROR_RESPONSES = describe_errors(401, 403, 409)
+# 404 answers a user_id that is not a UUID. An unknown user gets 403, like one out of scope.
+ERROR_RESPONSES = describe_errors(401, 403, 404, 409)
 USER_RESPONSES = {200: UserSerializer, **ERROR_RESPONSES}
 CODE_RESPONSES = {201: IssuedCodeSerializer, **ERROR_RESPONSES}
 
@@ -112,7 +113,7 @@ class ResetCodeView(AdministratorView):
 
 
 class SessionListView(AdministratorView):
-    @extend_schema(operation_id="signOutUser", request=None, responses={204: None, **describe_errors(401, 403)})
+    @extend_schema(operation_id="signOutUser", request=None, responses={204: None, **describe_errors(401, 403, 404)})
     def delete(self, request: Request, user_id: UUID) -> Response:
         """Revoke the user's device sessions, except the one that makes this request."""
         users.sign_out_user(self.admin, user_id, cast(Token, request.auth)[SESSION_ID_CLAIM])

@@ -6,7 +6,11 @@ from django.urls import include, path
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
 
+from config.urls import handler400, handler404, handler500
 from devtools.loader import load_record_sets
+
+# Django reads the error handlers from the root URL configuration only.
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 
 @csrf_exempt
