@@ -1,6 +1,16 @@
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings.base import *  # noqa: F403
 from config.settings.base import DATABASE_POOL_SIZE, MIDDLEWARE, env
 from config.settings.services import build_databases, build_redis_caches, build_redis_channel_layers
+
+REQUIRED_VARIABLES = ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL"]
+
+if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
+    raise ImproperlyConfigured(
+        f"Missing environment variables: {', '.join(missing_variables)}. "
+        "Set them, or for development set DJANGO_SETTINGS_MODULE=config.settings.development."
+    )
 
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
