@@ -20,9 +20,20 @@ import { fontFiles } from "./theme/fontFiles";
 
 SplashScreen.preventAutoHideAsync();
 
-export default function App({ services }) {
-  const [sessionManager] = useState(() => createSessionManager({ services }));
-  const [store] = useState(() => createAppStore(sessionManager));
+/**
+ * Returns the root component. Android mounts it again in the running JavaScript runtime when it recreates the activity,
+ * so the session lives outside it: a second session would run its own transactions on the same SQLite connection.
+ */
+export default function createApp(services) {
+  const sessionManager = createSessionManager({ services });
+  const store = createAppStore(sessionManager);
+
+  return function Root() {
+    return <App services={services} sessionManager={sessionManager} store={store} />;
+  };
+}
+
+function App({ services, sessionManager, store }) {
   const [isRestored, setIsRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(fontFiles);
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));

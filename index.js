@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
-import App from "./App";
+import createApp from "./App";
 import { createCrashReports } from "./services/crashReports";
 import { createDeviceServices } from "./services/createDeviceServices";
 
@@ -12,4 +12,4 @@ const services = createDeviceServices({
 
 services.sharing.removeSharedFiles();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(services));

@@ -3,7 +3,7 @@ import { isRunningInExpoGo, registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
-import App from "../App";
+import createApp from "../App";
 import { createDeviceServices } from "../services/createDeviceServices";
 import { consoleCrashReports } from "./standIns/consoleCrashReports";
 import { createPreviewStandIns } from "./standIns/createPreviewStandIns";
@@ -28,6 +28,4 @@ function createServices() {
   return createDeviceServices({ apiUrl, crashReports: createCrashReports() });
 }
 
-const services = createServices();
-
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(createApp(createServices()));

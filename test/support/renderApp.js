@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent } from "@testing-library/react-native";
 import axios from "axios";
 
-import App from "../../App";
+import createApp from "../../App";
 import { createSessionManager } from "../../auth/sessionManager";
 import TabBar from "../../components/ui/TabBar";
 import { createFakeAdapter } from "./fakeAdapter";
@@ -20,9 +20,18 @@ afterEach(async () => {
 
 /** Mounts the whole app on `services`, as when the phone starts it, and returns its session manager. */
 export async function startApp(services) {
-  render(<App services={services} />);
+  const App = createApp(services);
+  render(<App />);
   await act(async () => {});
   return createSessionManager.mock.results.at(-1).value;
+}
+
+/** Mounts the same root component anew, as when Android recreates the activity in a running process. */
+export async function remountApp() {
+  const App = screen.UNSAFE_root.type;
+  screen.unmount();
+  render(<App />);
+  await act(async () => {});
 }
 
 export async function openRoute(name, params) {
