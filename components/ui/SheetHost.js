@@ -37,11 +37,17 @@ export default function SheetHost({ children }) {
 
   return (
     <SheetHostContext value={host}>
-      <View aria-hidden={Boolean(topSheet)} style={styles.content}>
+      {/* aria-hidden would end the flattening of a collapsable view, which detaches every native view inside it. */}
+      <View collapsable={false} aria-hidden={Boolean(topSheet)} style={styles.content}>
         {children}
       </View>
       {sheets.map((sheet) => (
-        <View key={sheet.id} aria-hidden={sheet !== topSheet} style={[styles.layer, sheet.isClosing && styles.closing]}>
+        <View
+          key={sheet.id}
+          collapsable={false}
+          aria-hidden={sheet !== topSheet}
+          style={[styles.layer, sheet.isClosing && styles.closing]}
+        >
           <SheetContext value={sheet}>
             <sheet.Component {...sheet.props} onClose={sheet.close} />
           </SheetContext>
