@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useContext, useEffect, useRef, useState } from "react";
 import { BackHandler, Pressable, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,6 +9,7 @@ import { SheetContext } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { colors, radii, spacing } from "../../theme";
 import SheetHeader from "./SheetHeader";
+import { useScrollToFocusedInput } from "./useScrollToFocusedInput";
 
 export const SHEET_ANIMATION_MILLISECONDS = 220;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MILLISECONDS };
@@ -21,12 +23,17 @@ const TALL_SNAP_POINTS = ["100%"];
 export default function Sheet({ footer, isTall, onDismissRequest, scrollRef, children, ...headerProps }) {
   const { isClosing, close } = useContext(SheetContext);
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // The keyboard covers the system bar.
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const sheetRef = useRef(null);
+  const contentRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.value + 1 }));
   const dismiss = onDismissRequest ?? close;
   useBackButton(isClosing ? null : dismiss);
+  useScrollToFocusedInput({ scrollRef, contentRef, delayMilliseconds: SHEET_ANIMATION_MILLISECONDS });
 
   useEffect(() => {
     if (isClosing) {
@@ -62,7 +69,11 @@ export default function Sheet({ footer, isTall, onDismissRequest, scrollRef, chi
           </View>
         ) : (
           <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}
+            >
               {header}
               {children}
             </View>
@@ -71,10 +82,7 @@ export default function Sheet({ footer, isTall, onDismissRequest, scrollRef, chi
         {/* Dynamic sizing measures the scroll content only, so the footer overlays padding of its own height. */}
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[
-            styles.footer,
-            { marginTop: -footerHeight, paddingBottom: insets.bottom + (footer ? spacing.lg : 0) },
-          ]}
+          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomInset + (footer ? spacing.lg : 0) }]}
         >
           {footer}
         </View>
