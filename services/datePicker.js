@@ -1,21 +1,47 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import moment from "moment";
+import { useEffect, useEffectEvent } from "react";
 
 // The picker works in the phone's time zone, so a date is converted to and from local time without an offset.
 const toLocalTime = (date) => (date ? moment(date).toDate() : undefined);
+const toDate = (localTime) => moment(localTime).format("YYYY-MM-DD");
 
-/** A dialog on Android and an inline calendar on iOS. `onClose` receives the chosen date, or null. */
-function Calendar({ date, minDate, maxDate, onClose }) {
+function getRangeProps({ date, minDate, maxDate }) {
+  return { value: toLocalTime(date), minimumDate: toLocalTime(minDate), maximumDate: toLocalTime(maxDate) };
+}
+
+// The library's component would reopen the dialog at every render of the form, which resets the user's selection.
+function CalendarDialog({ onChange, onClose, ...range }) {
+  const closeDialog = useEffectEvent((localTime) => {
+    onClose();
+    if (localTime) onChange(toDate(localTime));
+  });
+  const getInitialProps = useEffectEvent(() => getRangeProps(range));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getInitialProps(),
+      onValueChange: (event, localTime) => closeDialog(localTime),
+      onDismiss: () => closeDialog(null),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss("date");
+    };
+  }, []);
+
+  return null;
+}
+
+// It stays open after a change, because turning the month or year wheel is reported as one too.
+function InlineCalendar({ onChange, ...range }) {
   return (
     <DateTimePicker
-      value={toLocalTime(date)}
-      minimumDate={toLocalTime(minDate)}
-      maximumDate={toLocalTime(maxDate)}
-      display={process.env.EXPO_OS === "ios" ? "inline" : "default"}
-      onValueChange={(event, time) => onClose(moment(time).format("YYYY-MM-DD"))}
-      onDismiss={() => onClose(null)}
+      {...getRangeProps(range)}
+      display="inline"
+      onValueChange={(event, localTime) => onChange(toDate(localTime))}
     />
   );
 }
 
-export const datePicker = { Calendar };
+/** `Calendar` takes `date`, `minDate`, `maxDate`, `onChange(date)` and `onClose()`. */
+export const datePicker = { Calendar: process.env.EXPO_OS === "ios" ? InlineCalendar : CalendarDialog };

@@ -1,5 +1,5 @@
 import { Fragment, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { isValidDate } from "../../domain/calendar";
 import { useServices } from "../../hooks/useServices";
@@ -42,11 +42,9 @@ export default function DateField({ value = null, onChange, minDate, maxDate, hi
     }
   }
 
-  function closeCalendar(date) {
-    setIsCalendarOpen(false);
-    if (date) {
-      onChange(date);
-    }
+  function toggleCalendar() {
+    Keyboard.dismiss();
+    setIsCalendarOpen(!isCalendarOpen);
   }
 
   return (
@@ -72,19 +70,16 @@ export default function DateField({ value = null, onChange, minDate, maxDate, hi
             />
           </Fragment>
         ))}
-        <IconButton
-          variant="plain"
-          icon="calendar-outline"
-          label={t("common.openCalendar")}
-          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
-        />
+        <IconButton variant="plain" icon="calendar-outline" label={t("common.openCalendar")} onPress={toggleCalendar} />
       </InputFrame>
       {isCalendarOpen && (
         <datePicker.Calendar
           date={isValidDate(value) ? value : today}
-          minDate={minDate}
+          // The native picker throws for a minDate after maxDate, which a wrong phone clock can cause.
+          minDate={minDate > maxDate ? undefined : minDate}
           maxDate={maxDate}
-          onClose={closeCalendar}
+          onChange={onChange}
+          onClose={() => setIsCalendarOpen(false)}
         />
       )}
     </Field>

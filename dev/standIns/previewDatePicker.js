@@ -1,7 +1,10 @@
-function Calendar({ date, minDate, maxDate, onClose }) {
-  return (
-    <input type="date" value={date} min={minDate} max={maxDate} onChange={(event) => onClose(event.target.value)} />
-  );
+function Calendar({ date, minDate, maxDate, onChange, onClose }) {
+  function selectDate({ target }) {
+    onClose();
+    onChange(target.value || null);
+  }
+
+  return <input type="date" value={date} min={minDate} max={maxDate} onChange={selectDate} />;
 }
 
 export const previewDatePicker = { Calendar };
