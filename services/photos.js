@@ -1,3 +1,4 @@
+import { Directory, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -25,6 +26,12 @@ async function compressPhoto(uri) {
   }
 }
 
+/** The picker never deletes its full-size copies, which keep the EXIF position. Android makes two of a camera photo. */
+function removePickedFiles() {
+  const directory = new Directory(Paths.cache, "ImagePicker");
+  if (directory.exists) directory.delete();
+}
+
 /** The pickers resolve with a URI, or null when the user cancels. The system gallery needs no permission. */
 export const photos = {
   requestCameraPermission: async () => getPermissionStatus(await ImagePicker.requestCameraPermissionsAsync()),
@@ -33,4 +40,5 @@ export const photos = {
   /** The result of a picker during which Android killed the app. It can be read once. */
   getPendingPhoto: async () => getPickedUri(await ImagePicker.getPendingResultAsync()),
   compressPhoto,
+  removePickedFiles,
 };

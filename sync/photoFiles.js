@@ -19,7 +19,7 @@ const getPhotoPath = (userId, key) => `${getPhotoDirectory(userId)}/${key}.jpg`;
 
 /** Compresses the picked image at `uri` into the document directory and returns its new key. */
 export async function storePickedPhoto({ database, services }, uri) {
-  const compressedUri = await services.photos.compressPhoto(uri);
+  const compressedUri = await services.photos.compressPhoto(uri).finally(services.photos.removePickedFiles);
   const key = database.createUuid();
   const localUri = getPhotoPath(database.userId, key);
   await addUnattachedPhoto(database, { key, localUri });

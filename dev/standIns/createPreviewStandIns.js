@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackHandler, TextInput } from "react-native";
 
+import { photos } from "../../services/photos";
 import { previewDatePicker } from "./previewDatePicker";
 import { previewFilePicker } from "./previewFilePicker";
 import { previewFiles } from "./previewFiles";
@@ -36,6 +37,7 @@ export function createPreviewStandIns() {
     files: previewFiles,
     location: previewLocation,
     network: previewNetwork,
+    photos: { ...photos, removePickedFiles() {} },
     printing: previewPrinting,
     secureStorage: AsyncStorage,
     sharing: previewSharing,

@@ -1,8 +1,10 @@
+import { Directory } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
 import { photos } from "../../services/photos";
 
+jest.mock("expo-file-system", () => ({ Directory: jest.fn(), Paths: { cache: "file:///cache" } }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" },
@@ -49,4 +51,14 @@ test.each([
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 
   expect(await photos.getPendingPhoto()).toBe(expectedUri);
+});
+
+test("deletes the picker's cache directory", () => {
+  const directory = { exists: true, delete: jest.fn() };
+  Directory.mockReturnValue(directory);
+
+  photos.removePickedFiles();
+
+  expect(Directory).toHaveBeenCalledWith("file:///cache", "ImagePicker");
+  expect(directory.delete).toHaveBeenCalled();
 });

@@ -30,6 +30,7 @@ export function createFakePhotos({ cameraPermission = "granted", pendingUri = nu
     choosePhoto: async () => "file:///cache/gallery.jpg",
     getPendingPhoto: async () => pendingUri,
     compressPhoto: async (uri) => uri,
+    removePickedFiles() {},
   };
 }
 
