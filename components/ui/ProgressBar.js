@@ -8,6 +8,7 @@ export default function ProgressBar({ label, value, total, color = "primary" }) 
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -7,7 +7,7 @@ import RowGroup from "./RowGroup";
 /** The outline of `rowCount` rows, shown while data loads. */
 export default function Skeleton({ rowCount = 4, style }) {
   return (
-    <View role="progressbar" aria-label={t("common.loading")} style={style}>
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={style}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
