@@ -8,7 +8,7 @@ const MAX_FAILED_ATTEMPT_COUNT = 5;
 
 const listIdentifiers = ({ phone, email }) => [phone, email].filter(Boolean).map(normalizeIdentifier);
 
-/** What the phone remembers of each user who signed in on it, so that she can sign in without the server. */
+/** The stored account of each user who signed in on the phone, so that she can sign in without the server. */
 export function createOfflineAccounts({ credentialStore, random, getCurrentTime }) {
   const isExpired = (account) => getCurrentTime() - account.lastContactTime > MAX_OFFLINE_DURATION_MS;
 

@@ -64,7 +64,7 @@ export async function openSession({
       try {
         if (tokens) await requestLogout(apiClient);
       } catch (error) {
-        // Sign-out works offline: the phone forgets the tokens, and they expire on the server.
+        // Sign-out works offline: the phone deletes the tokens, and they expire on the server.
         if (!["offline", "unauthenticated"].includes(error.code)) services.crashReports.report(error);
       } finally {
         tokens = null;

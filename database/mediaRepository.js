@@ -8,7 +8,6 @@ const OWNER_TYPES = ["centres", "monitoringRecords", "beneficiaries", "homeVisit
 const MEDIA_COLUMNS =
   "key, local_uri AS localUri, owner_type AS ownerType, owner_id AS ownerId, error_code AS errorCode";
 
-
 export async function addUnattachedPhoto(database, { key, localUri }) {
   await database.run("INSERT INTO unattached_photos (key, local_uri, captured_at) VALUES (?, ?, ?)", [
     key,
@@ -84,7 +83,7 @@ export function retryRefusedPhoto(database, key) {
   return markPhotoRefused(database, key, null);
 }
 
-/** Gives up a refused photo and takes it off its record, where other phones would wait for it forever. */
+/** Deletes a refused photo and removes its key from its record, so that other phones stop requesting it. */
 export function discardRefusedPhoto(database, key) {
   return database.transaction(async (tx) => {
     const [photo] = await tx.query(`SELECT ${MEDIA_COLUMNS} FROM media WHERE key = ? AND error_code IS NOT NULL`, [

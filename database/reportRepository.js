@@ -2,12 +2,12 @@ import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import { buildRegionTree } from "../domain/regionTree";
-import { filterCentres, listAreas, listFilterRegions } from "../domain/summary/areas";
+import { listAreas, listFilterRegions, listScopeCentres } from "../domain/summary/areas";
 import { listFigurePeople } from "../domain/summary/centreSummary";
 import { sumFigures } from "../domain/summary/figures";
 import { getPeriod } from "../domain/summary/period";
 import { listRecords } from "./recordRepository";
-import { SUMMARY_TABLES, listSummaries, loadCentreRecords } from "./summaryRepository";
+import { listSummaries, loadCentreRecords, SUMMARY_TABLES } from "./summaryRepository";
 
 /**
  * @typedef {object} Report
@@ -32,7 +32,7 @@ const sortByName = (records) => sortBy(records, ({ name }) => name.toLowerCase()
 export async function loadScopeCentres(database, scope) {
   const tree = buildRegionTree(await listRecords(database, "regions"));
   const centres = await listRecords(database, "centres", { id: scope.centreId });
-  return { tree, centres: sortByName(filterCentres(centres, tree, scope)) };
+  return { tree, centres: sortByName(listScopeCentres(centres, tree, scope)) };
 }
 
 /** @returns {Promise<Report>} */

@@ -44,7 +44,7 @@ async function listLocalFigures(database, { centreIds, month, today, groups }) {
 async function sumMonth(database, { heldIds, remoteIds, month, today, groups }) {
   // Before the server's oldest month, the held centres alone would pass for the whole region.
   if (remoteIds.length > 0 && month < listReportMonths(today)[0]) return null;
-  // The beneficiary counts tell a month in which a figure was zero from a month without records.
+  // The beneficiary counts distinguish a month in which a figure was zero from a month without records.
   const serverGroups = uniq(["beneficiaries", ...groups]);
   const figures = sumFigures([
     await sumServerFigures(database, { centreIds: remoteIds, month, groups: serverGroups }),

@@ -87,7 +87,7 @@ export async function getVisitOverview(database, { centreId, today }) {
 
 /**
  * Returns the latest `limit` visits of `centreIds` as `rows` of `{ visit, beneficiary, centreName }`, newest first and
- * without those of deleted beneficiaries. `hasMore` tells whether there are earlier ones.
+ * without those of deleted beneficiaries. `hasMore` is whether there are earlier ones.
  */
 export async function listDoneVisitRows(database, { centreIds, limit }) {
   // Without a join, the inner SELECT stops reading each centre's index once its visits are too old for the page.

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { hasPermission } from "./permissions";
 import { applyStatusChanges, hasManualStatus } from "./statusChanges";
-import { collectErrors, failWith, pastDateField } from "./validation/fields";
+import { buildFailure, buildPastDateField, collectErrors } from "./validation/fields";
 
 export const ACTIVE_STATUS_FIELDS = { status: "active", exitDate: null, exitReason: null };
 
@@ -23,7 +23,7 @@ export function listExitReasons(status, { type }) {
 
 /** Returns the errors of `{ exitReason, exitDate }`, as validateRecord does. A user's exit needs both. */
 export function validateExit(values, { dob }, today) {
-  const exitDate = pastDateField(today).refine((date) => date >= dob, failWith("beforeBirth"));
+  const exitDate = buildPastDateField(today).refine((date) => date >= dob, buildFailure("beforeBirth"));
   return collectErrors(z.object({ exitReason: z.string(), exitDate }), values);
 }
 

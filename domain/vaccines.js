@@ -135,7 +135,7 @@ export function listDueVaccines(beneficiaries, entries, today) {
   return sortBy(rows, [({ state }) => state !== "overdue", "dueDate"]);
 }
 
-/** Returns whether `card` has doses from before registration that only the family's paper card can settle. */
+/** Returns whether `card` has doses from before registration that only the family's paper card can confirm. */
 export function needsCardCopy(card) {
   return card.some(({ state, isOptional }) => state === "notRecorded" && !isOptional);
 }

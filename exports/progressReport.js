@@ -1,5 +1,5 @@
-import { countFacilities } from "../domain/summary/facilities";
-import { AGE_BANDS, FIGURE_NAMES_BY_GROUP, GROWTH_INDICATORS, GROWTH_RESULTS } from "../domain/summary/figures";
+import { countCentresByFacility } from "../domain/summary/facilities";
+import { AGE_BANDS, FIGURE_NAMES_BY_GROUP, GROWTH_CONDITIONS, GROWTH_RESULTS } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
 import { t } from "../i18n";
 import { formatLongDate, formatMonth } from "../utils/dateText";
@@ -43,7 +43,7 @@ function renderGrowth(figures) {
   };
   return renderTable(
     [t("reports.groups.growth"), ...GROWTH_RESULTS.map((result) => formatFigureName(`muac.${result}`))],
-    GROWTH_INDICATORS.map((indicator) => [
+    GROWTH_CONDITIONS.map((indicator) => [
       t(`reports.groups.${indicator}`),
       ...GROWTH_RESULTS.map((result) => formatResult(indicator, result)),
     ]),
@@ -54,7 +54,7 @@ function renderFacilities({ centres, centre }) {
   const formatCentreCount = (count) => (centre ? t(count ? "common.yes" : "common.no") : formatAmount(count));
   return renderTable(
     [t("exports.facilitiesToday"), t(centre ? "exports.labels.available" : "exports.labels.centreCount")],
-    countFacilities(centres).map(({ facility, centreCount }) => [
+    countCentresByFacility(centres).map(({ facility, centreCount }) => [
       formatEnum("facility", facility),
       formatCentreCount(centreCount),
     ]),

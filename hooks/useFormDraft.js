@@ -5,7 +5,7 @@ import { getDraft, removeDraft, saveDraft } from "../database/draftRepository";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 
-const SAVE_DELAY_MILLISECONDS = 400;
+const SAVE_DELAY_MS = 400;
 
 /**
  * Keeps a form's `changedValues` in the database under `draftKey`, and passes those of an earlier run to `onRestore`.
@@ -43,7 +43,7 @@ export function useFormDraft({ draftKey, changedValues, onRestore }) {
     if (isLoading || !draftKey) {
       return undefined;
     }
-    timerRef.current = setTimeout(() => writeDraft(JSON.parse(serializedValues)), SAVE_DELAY_MILLISECONDS);
+    timerRef.current = setTimeout(() => writeDraft(JSON.parse(serializedValues)), SAVE_DELAY_MS);
     return () => clearTimeout(timerRef.current);
   }, [draftKey, isLoading, serializedValues, writeDraft]);
 

@@ -3,10 +3,10 @@ import { AppState } from "react-native";
 
 import { getToday } from "../domain/calendar";
 
-const CHECK_INTERVAL_MILLISECONDS = 60_000;
+const CHECK_INTERVAL_MS = 60_000;
 
 function subscribeToClock(listener) {
-  const timer = setInterval(listener, CHECK_INTERVAL_MILLISECONDS);
+  const timer = setInterval(listener, CHECK_INTERVAL_MS);
   const subscription = AppState.addEventListener("change", listener);
   return () => {
     clearInterval(timer);

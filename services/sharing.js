@@ -2,7 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 // Bluetooth, mail and cloud apps go on reading the file after the share dialog has closed.
-const REMOVAL_DELAY_MILLISECONDS = 5 * 60_000;
+const REMOVAL_DELAY_MS = 5 * 60_000;
 
 let removalTimer = null;
 
@@ -19,7 +19,7 @@ export const sharing = {
       else file.write(bytes);
       await shareAsync(file.uri, { mimeType });
     } finally {
-      removalTimer = setTimeout(sharing.removeSharedFiles, REMOVAL_DELAY_MILLISECONDS);
+      removalTimer = setTimeout(sharing.removeSharedFiles, REMOVAL_DELAY_MS);
     }
   },
 

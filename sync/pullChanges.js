@@ -19,7 +19,7 @@ const MAX_RECENT_CENTRE_COUNT = 50;
 
 const listCentreIds = (downloads) => downloads.map(({ centreId }) => centreId);
 
-/** After a change of scope, forgets the directory's cursors so that it is pulled afresh. Returns the sync state. */
+/** After a change of scope, resets the directory's cursors so that it is pulled in full. Returns the sync state. */
 function applyScope(database) {
   return database.transaction(async (tx) => {
     const { profile, scopeVersion } = await getSyncState(tx);

@@ -43,7 +43,7 @@ export function createSyncEngine({
   let lastSequenceNumber = 0;
 
   // Every job of the engine ends here, so a failure is recorded and never rejects into a timer or a listener.
-  async function attempt(job) {
+  async function runJob(job) {
     const { signal } = abortController;
     if (signal.aborted) return null;
     try {
@@ -91,18 +91,18 @@ export function createSyncEngine({
     scheduler?.updateBackoff({ shouldRetry: failures.some((failure) => failure && failure !== "unauthenticated") });
   }
 
-  const statusRunner = createSerialRunner(() => attempt(refreshStatus));
+  const statusRunner = createSerialRunner(() => runJob(refreshStatus));
 
   const backgroundRunner = createSerialRunner(async () => {
     const failures = [];
-    for (const task of backgroundTasks) failures.push(await attempt(task));
+    for (const task of backgroundTasks) failures.push(await runJob(task));
     if (!getState().failure) updateBackoff(failures);
   });
 
   const syncRunner = createSerialRunner(async () => {
-    await attempt(() => runDerivations(database, derivations));
-    const failure = await attempt(exchangeRecords);
-    await attempt(() => runDerivations(database, derivations));
+    await runJob(() => runDerivations(database, derivations));
+    const failure = await runJob(exchangeRecords);
+    await runJob(() => runDerivations(database, derivations));
     await statusRunner.run();
     setState({ isSyncing: false, failure });
     scheduler?.schedulePeriodicSync();

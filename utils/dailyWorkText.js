@@ -6,7 +6,7 @@ import { formatDate, formatShortDate } from "./dateText";
 import { formatEntrySummary } from "./entryText";
 import { joinParts } from "./text";
 
-/** Describes someone on the roster of `date`. The guardian's name tells apart two children of one name. */
+/** Describes someone on the roster of `date`. The guardian's name distinguishes two children of one name. */
 export function describeRosterPerson(person, date) {
   const registrationText =
     isRegisteredAfter(person, date) &&

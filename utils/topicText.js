@@ -2,7 +2,7 @@ import sum from "lodash/sum";
 import sumBy from "lodash/sumBy";
 
 import { FACILITIES } from "../domain/enums";
-import { countFacilities } from "../domain/summary/facilities";
+import { countCentresByFacility } from "../domain/summary/facilities";
 import { countAnaemic, getAverageAttendance, getMeasuringCoverage, getPercentage } from "../domain/summary/rates";
 import { t } from "../i18n";
 import { formatAmount, formatPercentage } from "./reportText";
@@ -38,7 +38,7 @@ const FORMATTERS_BY_TOPIC = {
       ? formatHeadline("attendance", { days: figures.days.open, average: getAverageAttendance(figures) })
       : t("reports.headlines.noRegister"),
   facilities: (_, centres) => {
-    const facilityCount = sumBy(countFacilities(centres), "centreCount");
+    const facilityCount = sumBy(countCentresByFacility(centres), "centreCount");
     const percentage = getPercentage(facilityCount, centres.length * FACILITIES.length);
     return formatHeadline("facilities", { percentage: formatPercentage(percentage) });
   },

@@ -10,9 +10,9 @@ import Notice from "../ui/Notice";
 import Skeleton from "../ui/Skeleton";
 import StatusState from "../ui/StatusState";
 import VirtualList from "../ui/VirtualList";
-import HistoryEntryCard from "./HistoryEntryCard";
+import RecordVersionCard from "./RecordVersionCard";
 
-/** `isUnsynced` tells that the record has an edit in this phone's queue. */
+/** `isUnsynced` means that the record has an edit in this phone's queue. */
 export default function HistoryList({ collection, recordId, isUnsynced }) {
   const today = useToday();
   const { entries, hasNextPage, isLoading, errorCode, errorMessage, loadPage } = useRecordHistory(collection, recordId);
@@ -51,7 +51,7 @@ export default function HistoryList({ collection, recordId, isUnsynced }) {
     <VirtualList
       data={entries}
       keyExtractor={({ id }) => String(id)}
-      renderItem={({ item }) => <HistoryEntryCard entry={item} today={today} />}
+      renderItem={({ item }) => <RecordVersionCard entry={item} today={today} />}
       ListHeaderComponent={isUnsynced ? header : null}
       ListFooterComponent={hasNextPage ? footer : null}
       refreshControl={undefined}

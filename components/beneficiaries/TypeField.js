@@ -1,8 +1,8 @@
 import { BENEFICIARY_TYPES } from "../../domain/enums";
 import { spacing } from "../../theme";
 import { formatEnum } from "../../utils/enumText";
-import ChoiceCard from "../ui/ChoiceCard";
 import Columns from "../ui/Columns";
+import PictureOption from "../ui/PictureOption";
 import { TILE_BY_TYPE } from "./BeneficiaryAvatar";
 
 /** The type of a new beneficiary. Until a birth date or age is typed, it also chooses which of the two `form` asks. */
@@ -19,7 +19,7 @@ export default function TypeField({ form }) {
   return (
     <Columns gap={spacing.sm}>
       {BENEFICIARY_TYPES.map((type) => (
-        <ChoiceCard
+        <PictureOption
           key={type}
           label={formatEnum("beneficiaryType", type)}
           picture={TILE_BY_TYPE[type].picture}

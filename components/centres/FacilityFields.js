@@ -5,8 +5,8 @@ import { LIMITS } from "../../domain/limits";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatEnum, getEnumOptions } from "../../utils/enumText";
-import ChoiceCard from "../ui/ChoiceCard";
 import Field from "../ui/Field";
+import PictureOption from "../ui/PictureOption";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import SegmentedField from "../ui/SegmentedField";
@@ -23,7 +23,7 @@ export default function FacilityFields({ form }) {
         <View style={styles.grid}>
           {FACILITIES.map((facility) => (
             <View key={facility} style={styles.cell}>
-              <ChoiceCard
+              <PictureOption
                 role="checkbox"
                 picture={facility}
                 label={formatEnum("facility", facility)}

@@ -4,7 +4,7 @@ import { validateRation } from "../../domain/rationRound";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { t } from "../../i18n";
 import { formatEnum, getEnumOptions } from "../../utils/enumText";
-import MeasurementRow from "../entries/MeasurementRow";
+import MeasurementInputGroup from "../entries/MeasurementInputGroup";
 import FormSheet from "../ui/FormSheet";
 import SegmentedField from "../ui/SegmentedField";
 
@@ -36,7 +36,7 @@ export default function RationQuantitySheet({ group, ration, onChange, onClose }
       submitLabel={t("common.done")}
       onClose={onClose}
     >
-      <MeasurementRow autoFocus inputs={[quantityInput]} />
+      <MeasurementInputGroup autoFocus inputs={[quantityInput]} />
       <SegmentedField
         label={t("entries.unit")}
         options={getEnumOptions("rationUnit", RATION_UNITS)}

@@ -6,8 +6,8 @@ import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { getEnumOptions } from "../../utils/enumText";
 import ChipField from "../ui/ChipField";
-import ChoiceCard from "../ui/ChoiceCard";
 import Notice from "../ui/Notice";
+import PictureOption from "../ui/PictureOption";
 import SegmentedControl from "../ui/SegmentedControl";
 
 const PICTURE_BY_SERVICE = { hasSnack: "snack", hasHotMeal: "meal", hasPreschoolActivity: "palette" };
@@ -29,7 +29,7 @@ export default function RegisterDayFields({ form, isSavedAsOpen }) {
       {values.isOpen ? (
         <View style={styles.services}>
           {SERVICE_FIELDS.map((field) => (
-            <ChoiceCard
+            <PictureOption
               key={field}
               role="checkbox"
               label={t(`dailyWork.register.services.${field}`)}

@@ -2,12 +2,12 @@ import { useEffect, useRef } from "react";
 
 import { MEASUREMENT_POSITIONS } from "../../domain/enums";
 import { findLeadingResult, listEntryResults } from "../../domain/growthResults";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useEntries } from "../../hooks/useEntries";
-import { useSettledValue } from "../../hooks/useSettledValue";
 import { t } from "../../i18n";
 import { getMeasurementPosition } from "../../utils/entryValues";
 import { getEnumOptions } from "../../utils/enumText";
-import { RESULT_DELAY_MILLISECONDS } from "../entries/MeasurementRow";
+import { RESULT_DELAY_MS } from "../entries/MeasurementInputGroup";
 import GrowthInputs from "../growth/GrowthInputs";
 import GrowthResult from "../growth/GrowthResult";
 import RowGroup from "../ui/RowGroup";
@@ -21,10 +21,10 @@ import WeighingChildCard from "./WeighingChildCard";
  */
 export default function WeighingFields({ form, child, entry, onChooseChild }) {
   const inputsRef = useRef(null);
-  // The query and the settled value both lag behind a change of child.
+  // The query and the debounced value both lag behind a change of child.
   const entries = (useEntries(child.id).data ?? []).filter(({ beneficiaryId }) => beneficiaryId === child.id);
-  const settledEntry = useSettledValue(entry, RESULT_DELAY_MILLISECONDS);
-  const shownEntry = settledEntry.beneficiaryId === child.id ? settledEntry : { ...entry, data: {} };
+  const debouncedEntry = useDebouncedValue(entry, RESULT_DELAY_MS);
+  const shownEntry = debouncedEntry.beneficiaryId === child.id ? debouncedEntry : { ...entry, data: {} };
   const status = findLeadingResult(listEntryResults(shownEntry, child), shownEntry.data.hasOedema)?.status;
 
   useEffect(() => {

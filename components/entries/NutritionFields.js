@@ -5,7 +5,7 @@ import { formatEnum, getEnumOptions } from "../../utils/enumText";
 import ChipField from "../ui/ChipField";
 import SegmentedField from "../ui/SegmentedField";
 import EntryTypeField from "./EntryTypeField";
-import MeasurementRow from "./MeasurementRow";
+import MeasurementInputGroup from "./MeasurementInputGroup";
 
 export default function NutritionFields({ form, entry, entries, canChooseType }) {
   const { type, unit } = form.values.data;
@@ -32,7 +32,7 @@ export default function NutritionFields({ form, entry, entries, canChooseType })
       )}
       {type === "takeHomeRation" && (
         <>
-          <MeasurementRow inputs={[quantityInput]} />
+          <MeasurementInputGroup inputs={[quantityInput]} />
           <SegmentedField
             label={t("entries.unit")}
             options={getEnumOptions("rationUnit", RATION_UNITS)}

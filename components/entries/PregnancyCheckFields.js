@@ -1,11 +1,11 @@
 import { findPreviousValue } from "../../domain/entryHistory";
-import { useSettledValue } from "../../hooks/useSettledValue";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { t } from "../../i18n";
-import MeasurementRow, { RESULT_DELAY_MILLISECONDS } from "./MeasurementRow";
+import MeasurementInputGroup, { RESULT_DELAY_MS } from "./MeasurementInputGroup";
 import PregnancyResult from "./PregnancyResult";
 
 export default function PregnancyCheckFields({ form, entry, entries, isNew }) {
-  const settledData = useSettledValue(entry.data, RESULT_DELAY_MILLISECONDS);
+  const debouncedData = useDebouncedValue(entry.data, RESULT_DELAY_MS);
 
   function buildInput(field, unit, inputProps) {
     return {
@@ -20,7 +20,7 @@ export default function PregnancyCheckFields({ form, entry, entries, isNew }) {
   const pressureProps = { inputMode: "numeric", maxLength: 3 };
   return (
     <>
-      <MeasurementRow
+      <MeasurementInputGroup
         autoFocus={isNew}
         error={form.getError("data")}
         inputs={[
@@ -28,13 +28,13 @@ export default function PregnancyCheckFields({ form, entry, entries, isNew }) {
           buildInput("haemoglobin", t("common.units.gramsPerDecilitre")),
         ]}
       />
-      <MeasurementRow
+      <MeasurementInputGroup
         inputs={[
           buildInput("systolic", t("entries.pressureUnit"), { ...pressureProps, completePattern: /^\d{3}$/ }),
           buildInput("diastolic", t("entries.pressureUnit"), pressureProps),
         ]}
       />
-      <PregnancyResult data={settledData} />
+      <PregnancyResult data={debouncedData} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { GROWTH_INDICATORS } from "../../domain/growthResults";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
+import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
 import { formatShortDate } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { listChartPoints } from "../../utils/growthChart";
@@ -15,8 +16,7 @@ import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import OptionSheet from "../ui/OptionSheet";
 import Text from "../ui/Text";
-import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
-import GrowthChart from "./GrowthChart";
+import WhoBandChart from "./WhoBandChart";
 
 function formatLatestPoint({ x, y, date }, indicator, entries, today) {
   const dateText = formatShortDate(date, today);
@@ -70,7 +70,7 @@ export default function GrowthChartCard({ child, entries, indicator, today, onIn
       </View>
       {series.length > 0 && (
         <>
-          <GrowthChart child={child} series={series} indicator={indicator} label={joinParts(title, subtitle)} />
+          <WhoBandChart child={child} series={series} indicator={indicator} label={joinParts(title, subtitle)} />
           <View aria-hidden style={styles.legend}>
             {NUTRITION_STATUSES.map((status) => (
               <View key={status} style={styles.legendItem}>

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from "react-native";
 
 import { MEASUREMENT_POSITIONS } from "../../domain/enums";
-import { useSettledValue } from "../../hooks/useSettledValue";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { getMeasurementPosition } from "../../utils/entryValues";
 import { getEnumOptions } from "../../utils/enumText";
-import { RESULT_DELAY_MILLISECONDS } from "../entries/MeasurementRow";
+import { RESULT_DELAY_MS } from "../entries/MeasurementInputGroup";
 import SegmentedControl from "../ui/SegmentedControl";
 import SwitchRow from "../ui/SwitchRow";
 import GrowthInputs from "./GrowthInputs";
 import GrowthResult from "./GrowthResult";
 
 export default function GrowthFields({ form, beneficiary, entry, entries, isNew }) {
-  const settledEntry = useSettledValue(entry, RESULT_DELAY_MILLISECONDS);
+  const debouncedEntry = useDebouncedValue(entry, RESULT_DELAY_MS);
 
   return (
     <View style={styles.fields}>
@@ -26,7 +26,7 @@ export default function GrowthFields({ form, beneficiary, entry, entries, isNew 
             value={getMeasurementPosition(form.values, beneficiary)}
             onChange={(position) => form.setValue("data.measurementPosition", position)}
           />
-          <GrowthResult entry={settledEntry} child={beneficiary} />
+          <GrowthResult entry={debouncedEntry} child={beneficiary} />
           <SwitchRow label={t("growth.oedemaQuestion")} {...form.getFieldProps("data.hasOedema")} />
         </>
       )}

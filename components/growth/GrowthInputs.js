@@ -1,6 +1,6 @@
 import { findPreviousValue } from "../../domain/entryHistory";
 import { t } from "../../i18n";
-import MeasurementRow from "../entries/MeasurementRow";
+import MeasurementInputGroup from "../entries/MeasurementInputGroup";
 
 // A height board reads to one decimal, so the height is complete with it. A scale can show two.
 const COMPLETE_HEIGHT_PATTERN = /[.,].$/;
@@ -15,7 +15,7 @@ export default function GrowthInputs({ form, entry, entries, ...rowProps }) {
   });
 
   return (
-    <MeasurementRow
+    <MeasurementInputGroup
       {...rowProps}
       error={form.getError("data")}
       inputs={[

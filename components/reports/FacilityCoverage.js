@@ -1,4 +1,4 @@
-import { countFacilities } from "../../domain/summary/facilities";
+import { countCentresByFacility } from "../../domain/summary/facilities";
 import { getPercentage } from "../../domain/summary/rates";
 import { t } from "../../i18n";
 import { formatEnum } from "../../utils/enumText";
@@ -28,7 +28,7 @@ export default function FacilityCoverage({ centres }) {
   return (
     <>
       <RowGroup>
-        {countFacilities(centres).map(({ facility, centreCount }) => (
+        {countCentresByFacility(centres).map(({ facility, centreCount }) => (
           <Row
             key={facility}
             title={formatEnum("facility", facility)}

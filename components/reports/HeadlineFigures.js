@@ -7,7 +7,7 @@ import BeneficiaryCounts from "../centres/BeneficiaryCounts";
 import Card from "../ui/Card";
 import Columns from "../ui/Columns";
 import ProgressBar from "../ui/ProgressBar";
-import ScoreCard from "./ScoreCard";
+import AverageScoreCard from "./AverageScoreCard";
 import StatCard from "./StatCard";
 import VisitsCard from "./VisitsCard";
 
@@ -33,7 +33,7 @@ export default function HeadlineFigures({ report }) {
           color={severe > 0 ? "severe" : "text"}
           onPress={() => openReportRoute("ReportFigure", { path: "growth.severe" })}
         />
-        <ScoreCard figures={figures} onPress={() => openReportRoute("ReportTopic", { topic: "monitoring" })} />
+        <AverageScoreCard figures={figures} onPress={() => openReportRoute("ReportTopic", { topic: "monitoring" })} />
       </Columns>
       <Columns>
         <StatCard

@@ -16,8 +16,8 @@ import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 import AreaSection from "./AreaSection";
 import AttentionSection from "./AttentionSection";
+import AverageScoreCard from "./AverageScoreCard";
 import NutritionCard from "./NutritionCard";
-import ScoreCard from "./ScoreCard";
 import { TOPICS } from "./topics";
 import VisitsCard from "./VisitsCard";
 
@@ -43,9 +43,9 @@ export default function ReportOverview({ report }) {
       <NutritionCard results={figures.muac} onPress={() => openTopic("nutrition")} />
       <Columns>
         <VisitsCard visits={figures.visits} onPress={() => openTopic("visits")} />
-        <ScoreCard figures={figures} onPress={() => openTopic("monitoring")}>
+        <AverageScoreCard figures={figures} onPress={() => openTopic("monitoring")}>
           <MiniBars percentages={scoreTrend.map(({ value }) => value)} />
-        </ScoreCard>
+        </AverageScoreCard>
       </Columns>
       {!centre && role !== "worker" && <AttentionSection report={report} />}
       {!centre && <AreaSection report={report} />}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, spacing } from "../../theme";
-import ScreenHeader from "./ScreenHeader";
+import TitleBar from "./TitleBar";
 
 /** The background, safe area and header of a screen. `toolbar` stays fixed between the header and `children`. */
 export default function Screen({ hasHeader = true, toolbar, children, ...headerProps }) {
@@ -10,7 +10,7 @@ export default function Screen({ hasHeader = true, toolbar, children, ...headerP
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {hasHeader && <ScreenHeader {...headerProps} />}
+      {hasHeader && <TitleBar {...headerProps} />}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {children}
     </View>

@@ -2,7 +2,7 @@ import { t } from "../../i18n";
 import LocationNotice from "../location/LocationNotice";
 import Notice from "../ui/Notice";
 
-/** Tells whether a new visit will get a GPS stamp. `location` comes from useLocation. */
+/** Shows whether a new visit will get a GPS stamp. `location` comes from useLocation. */
 export default function VisitLocationNotice({ location, isToday }) {
   if (!isToday) {
     return <Notice icon="navigate-outline" message={t("visits.form.earlierDay")} />;

@@ -2,7 +2,7 @@ import { addDays, getMonth, getWeekdayIndex, toNoonTimestamp } from "../../domai
 import { createRecord } from "../../domain/recordDefaults";
 
 /**
- * What every part of the generator needs to know about one centre.
+ * The inputs that every part of the generator shares for one centre.
  *
  * @typedef {object} CentreContext
  * @property {ReturnType<import("./random").createRandom>} random

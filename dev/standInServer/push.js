@@ -10,7 +10,7 @@ import { canWrite } from "./permissions";
 import { assertParentsUnchanged, assertValid, buildRecord, deriveFields } from "./recordBuilder";
 import { getScope } from "./scope";
 
-const CLOCK_TOLERANCE_MILLISECONDS = 60_000;
+const CLOCK_TOLERANCE_MS = 60_000;
 const COLLECTION_NAMES = WRITABLE_COLLECTIONS.map(({ name }) => name);
 const SERVER_SET_FIELDS = ["updatedAt", "updatedBy", "createdBy", "nutritionStatus", "score"];
 
@@ -27,7 +27,7 @@ const changeSchema = z.object({
 function correctTimestamp(updatedAt, sentAt) {
   const now = Date.now();
   const clockOffset = sentAt ? now - Date.parse(sentAt) : 0;
-  const shift = Math.abs(clockOffset) > CLOCK_TOLERANCE_MILLISECONDS ? clockOffset : 0;
+  const shift = Math.abs(clockOffset) > CLOCK_TOLERANCE_MS ? clockOffset : 0;
   return new Date(Math.min(Date.parse(updatedAt) + shift, now)).toISOString();
 }
 

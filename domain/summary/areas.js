@@ -10,7 +10,7 @@ import { getRegionPath, getSubtreeIds, listChildRegions } from "../regionTree";
  * @typedef {{ centreId?: string, regionId?: string }} ReportScope
  */
 
-export function filterCentres(centres, tree, { centreId, regionId }) {
+export function listScopeCentres(centres, tree, { centreId, regionId }) {
   if (centreId) return centres.filter(({ id }) => id === centreId);
   if (!regionId) return centres;
   const regionIds = getSubtreeIds(tree, regionId);

@@ -1,7 +1,7 @@
 import { FACILITIES } from "../enums";
 
 /** Returns `[{ facility, centreCount }]`: how many of `centres` have each facility today. */
-export function countFacilities(centres) {
+export function countCentresByFacility(centres) {
   return FACILITIES.map((facility) => ({
     facility,
     centreCount: centres.filter(({ facilities }) => facilities[facility]).length,

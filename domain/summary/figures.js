@@ -10,7 +10,7 @@ import { BENEFICIARY_TYPES, DOSES, MEALS, NUTRITION_STATUSES } from "../enums";
  */
 
 export const AGE_BANDS = ["underSixMonths", "sixMonthsToThreeYears", "threeToSixYears"];
-export const GROWTH_INDICATORS = ["muac", "underweight", "stunting", "wasting"];
+export const GROWTH_CONDITIONS = ["muac", "underweight", "stunting", "wasting"];
 const ANAEMIA_LEVELS = ["normal", "mild", "moderate", "severe"];
 
 export const GROWTH_RESULTS = [...NUTRITION_STATUSES, "notMeasured", "outsideAgeRange"];
@@ -21,7 +21,7 @@ export const FIGURE_NAMES_BY_GROUP = {
   boys: AGE_BANDS,
   changes: ["births", "liveDeliveries", "stillbirths", "registrations", "exits", "deaths"],
   growth: ["measured", "notMeasured", "severe"],
-  ...Object.fromEntries(GROWTH_INDICATORS.map((indicator) => [indicator, GROWTH_RESULTS])),
+  ...Object.fromEntries(GROWTH_CONDITIONS.map((indicator) => [indicator, GROWTH_RESULTS])),
   anaemia: [...ANAEMIA_LEVELS, "notMeasured"],
   visits: ["due", "done", "notDone", "extra"],
   monitoring: ["inspections", "scored", "scoreSum"],

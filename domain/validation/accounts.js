@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { normalizeIdentifier } from "../normalization";
-import { collectErrors, failWith, idField, nameField, phoneField } from "./fields";
+import { buildFailure, collectErrors, idField, nameField, phoneField } from "./fields";
 
 export const CODE_DIGIT_COUNT = 8;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -14,7 +14,7 @@ const identifierSchema = z.object({
     .refine((text) => z.union([phoneField, emailField]).safeParse(normalizeIdentifier(text)).success),
 });
 const codeSchema = z.object({
-  code: z.string().refine((code) => code.length === CODE_DIGIT_COUNT, failWith("tooShort")),
+  code: z.string().refine((code) => code.length === CODE_DIGIT_COUNT, buildFailure("tooShort")),
 });
 
 // Like validateRecord, each function returns `{ [field]: { code, min?, max? } }`.

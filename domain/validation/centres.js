@@ -3,14 +3,14 @@ import { z } from "zod";
 import { BUILDING_CONDITIONS, CLOSURE_REASONS, FACILITIES } from "../enums";
 import { LIMITS } from "../limits";
 import {
-  failWith,
+  buildFailure,
+  buildNumberField,
+  buildPastDateField,
+  buildTextField,
   flagField,
   idField,
   locationFields,
   nameField,
-  numberField,
-  pastDateField,
-  textField,
 } from "./fields";
 
 export function buildRegionSchema() {
@@ -18,9 +18,9 @@ export function buildRegionSchema() {
 }
 
 export function buildCentreSchema() {
-  const placeNameField = textField(LIMITS.placeName).optional();
+  const placeNameField = buildTextField(LIMITS.placeName).optional();
   return z.object({
-    code: textField(LIMITS.centreCode),
+    code: buildTextField(LIMITS.centreCode),
     name: nameField,
     regionId: idField,
     village: placeNameField,
@@ -28,7 +28,7 @@ export function buildCentreSchema() {
     state: placeNameField,
     ...locationFields,
     facilities: z.partialRecord(z.enum(FACILITIES), z.boolean()).optional(),
-    rooms: numberField(LIMITS.rooms).refine(Number.isInteger, failWith("invalid")).optional(),
+    rooms: buildNumberField(LIMITS.rooms).refine(Number.isInteger, buildFailure("invalid")).optional(),
     buildingCondition: z.enum(BUILDING_CONDITIONS).nullish(),
   });
 }
@@ -36,7 +36,7 @@ export function buildCentreSchema() {
 export function buildDailyRegisterSchema(record, { today }) {
   return z.object({
     centreId: idField,
-    date: pastDateField(today),
+    date: buildPastDateField(today),
     isOpen: flagField,
     closureReason: z.enum(CLOSURE_REASONS).nullish(),
     presentChildIds: z.array(idField).optional(),

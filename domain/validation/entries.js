@@ -13,10 +13,18 @@ import {
   SYMPTOMS,
 } from "../enums";
 import { LIMITS } from "../limits";
-import { failWith, flagField, idField, nonEmptyListField, numberField, pastDateField, textField } from "./fields";
+import {
+  buildFailure,
+  buildNonEmptyListField,
+  buildNumberField,
+  buildPastDateField,
+  buildTextField,
+  flagField,
+  idField,
+} from "./fields";
 
 const hasValue = (value) => value !== undefined && value !== null;
-const noteField = textField(LIMITS.note).nullish();
+const noteField = buildTextField(LIMITS.note).nullish();
 
 /** `fieldsByType` maps each value of `data.type` to the fields of that type. */
 function buildTypedSchema(fieldsByType) {
@@ -29,45 +37,45 @@ function buildTypedSchema(fieldsByType) {
 function buildMeasurementSchema(measurementFields, otherFields) {
   return z
     .object({ ...measurementFields, ...otherFields, note: noteField })
-    .refine((data) => Object.keys(measurementFields).some((field) => hasValue(data[field])), failWith("required"));
+    .refine((data) => Object.keys(measurementFields).some((field) => hasValue(data[field])), buildFailure("required"));
 }
 
 function buildGrowthSchema(beneficiary) {
   const isAdult = beneficiary && beneficiary.type !== "child";
   return buildMeasurementSchema(
     {
-      weightKg: numberField(isAdult ? LIMITS.adultWeightKg : LIMITS.childWeightKg).nullish(),
-      heightCm: numberField(LIMITS.heightCm).nullish(),
-      muacCm: numberField(LIMITS.muacCm).nullish(),
+      weightKg: buildNumberField(isAdult ? LIMITS.adultWeightKg : LIMITS.childWeightKg).nullish(),
+      heightCm: buildNumberField(LIMITS.heightCm).nullish(),
+      muacCm: buildNumberField(LIMITS.muacCm).nullish(),
     },
     { measurementPosition: z.enum(MEASUREMENT_POSITIONS).nullish(), hasOedema: z.boolean().nullish() },
   );
 }
 
 function buildPregnancyCheckSchema(data) {
-  const systolic = numberField(LIMITS.systolic);
-  const diastolic = numberField(LIMITS.diastolic).refine(
+  const systolic = buildNumberField(LIMITS.systolic);
+  const diastolic = buildNumberField(LIMITS.diastolic).refine(
     (pressure) => !systolic.safeParse(data.systolic).success || pressure < data.systolic,
-    failWith("invalid"),
+    buildFailure("invalid"),
   );
   const hasPressure = hasValue(data?.systolic) || hasValue(data?.diastolic);
   return buildMeasurementSchema({
-    weightKg: numberField(LIMITS.adultWeightKg).nullish(),
-    haemoglobin: numberField(LIMITS.haemoglobin).nullish(),
+    weightKg: buildNumberField(LIMITS.adultWeightKg).nullish(),
+    haemoglobin: buildNumberField(LIMITS.haemoglobin).nullish(),
     ...(hasPressure && { systolic, diastolic }),
   });
 }
 
-export const RATION_FIELDS = { quantity: numberField(LIMITS.rationQuantity), unit: z.enum(RATION_UNITS) };
+export const RATION_FIELDS = { quantity: buildNumberField(LIMITS.rationQuantity), unit: z.enum(RATION_UNITS) };
 
 const TYPED_SCHEMAS = {
   nutrition: buildTypedSchema({
-    meal: { meals: nonEmptyListField(z.enum(MEALS)) },
+    meal: { meals: buildNonEmptyListField(z.enum(MEALS)) },
     takeHomeRation: RATION_FIELDS,
   }),
   health: buildTypedSchema({
-    immunization: { doses: nonEmptyListField(z.enum(DOSES)), isDateUnknown: z.boolean().nullish() },
-    illness: { symptoms: nonEmptyListField(z.enum(SYMPTOMS)) },
+    immunization: { doses: buildNonEmptyListField(z.enum(DOSES)), isDateUnknown: z.boolean().nullish() },
+    illness: { symptoms: buildNonEmptyListField(z.enum(SYMPTOMS)) },
     referral: { facility: z.enum(REFERRAL_FACILITIES), outcome: z.enum(REFERRAL_OUTCOMES).nullish() },
     checkUp: {},
   }),
@@ -76,7 +84,7 @@ const TYPED_SCHEMAS = {
     assessment: {
       levels: z
         .partialRecord(z.enum(DEVELOPMENTAL_AREAS), z.enum(DEVELOPMENT_LEVELS).nullish())
-        .refine((levels) => Object.values(levels).some(hasValue), failWith("required")),
+        .refine((levels) => Object.values(levels).some(hasValue), buildFailure("required")),
     },
   }),
 };
@@ -96,8 +104,11 @@ export function buildEntrySchema(record, { today, beneficiary }) {
     beneficiaryId: idField,
     kind: z
       .enum(ENTRY_KINDS)
-      .refine((kind) => !beneficiary || isKindApplicable(kind, beneficiary), failWith("notApplicable")),
-    date: pastDateField(today).refine((date) => !beneficiary || date >= beneficiary.dob, failWith("beforeBirth")),
+      .refine((kind) => !beneficiary || isKindApplicable(kind, beneficiary), buildFailure("notApplicable")),
+    date: buildPastDateField(today).refine(
+      (date) => !beneficiary || date >= beneficiary.dob,
+      buildFailure("beforeBirth"),
+    ),
     data: buildDataSchema(record, beneficiary),
     isEnteredInError: flagField,
   });

@@ -3,29 +3,31 @@ import { z } from "zod";
 import { toIndiaDate } from "../calendar";
 import { LIMITS } from "../limits";
 import {
+  buildFailure,
+  buildPastTimestampField,
+  buildTextField,
   dateField,
-  failWith,
   flagField,
   idField,
   locationFields,
-  pastTimestampField,
   photoKeysField,
-  textField,
 } from "./fields";
 
 export function buildHomeVisitSchema(record, { today, beneficiary }) {
-  const visitDateField = pastTimestampField(today).refine(
+  const visitDateField = buildPastTimestampField(today).refine(
     (timestamp) => !beneficiary || toIndiaDate(timestamp) >= beneficiary.dob,
-    failWith("beforeBirth"),
+    buildFailure("beforeBirth"),
   );
   const visitDate = visitDateField.safeParse(record.date).success ? toIndiaDate(record.date) : null;
   return z.object({
     beneficiaryId: idField,
     date: visitDateField,
     purpose: z.string().trim().min(1),
-    findings: textField(LIMITS.findings).optional(),
+    findings: buildTextField(LIMITS.findings).optional(),
     counselling: z.array(z.string()).optional(),
-    nextDueDate: dateField.refine((date) => visitDate === null || date >= visitDate, failWith("dateOrder")).nullish(),
+    nextDueDate: dateField
+      .refine((date) => visitDate === null || date >= visitDate, buildFailure("dateOrder"))
+      .nullish(),
     ...locationFields,
     photoKeys: photoKeysField,
     isEnteredInError: flagField,

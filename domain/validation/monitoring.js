@@ -5,26 +5,26 @@ import { getVersionItems } from "../checklistTemplates";
 import { ANSWER_TYPES } from "../enums";
 import { LIMITS } from "../limits";
 import {
+  buildFailure,
+  buildNonEmptyListField,
+  buildNumberField,
+  buildPastTimestampField,
+  buildTextField,
   collectErrors,
-  failWith,
   flagField,
   idField,
   nameField,
-  nonEmptyListField,
-  numberField,
-  pastTimestampField,
   photoKeysField,
-  textField,
 } from "./fields";
 
 const versionField = z.int().min(1);
 
 const itemSchema = z.object({
   key: z.string().min(1),
-  label: textField(LIMITS.itemLabel),
-  labelHindi: textField({ max: LIMITS.itemLabel.max }).nullish(),
+  label: buildTextField(LIMITS.itemLabel),
+  labelHindi: buildTextField({ max: LIMITS.itemLabel.max }).nullish(),
   answerType: z.enum(ANSWER_TYPES),
-  weight: numberField(LIMITS.itemWeight),
+  weight: buildNumberField(LIMITS.itemWeight),
 });
 
 const ANSWER_SCHEMAS = {
@@ -40,11 +40,11 @@ export function validateChecklistItem(item) {
 export function buildTemplateSchema() {
   return z.object({
     name: nameField,
-    nameHindi: textField({ max: LIMITS.name.max }).optional(),
+    nameHindi: buildTextField({ max: LIMITS.name.max }).optional(),
     version: versionField,
-    items: nonEmptyListField(itemSchema)
-      .refine((items) => items.length <= LIMITS.checklistItems.max, failWith("tooLong", LIMITS.checklistItems))
-      .refine((items) => uniqBy(items, "key").length === items.length, failWith("duplicate")),
+    items: buildNonEmptyListField(itemSchema)
+      .refine((items) => items.length <= LIMITS.checklistItems.max, buildFailure("tooLong", LIMITS.checklistItems))
+      .refine((items) => uniqBy(items, "key").length === items.length, buildFailure("duplicate")),
     regionId: idField.nullish(),
     isRetired: flagField,
   });
@@ -62,10 +62,10 @@ export function buildMonitoringRecordSchema(record, { today, template }) {
   return z.object({
     centreId: idField,
     templateId: idField,
-    templateVersion: versionField.refine(() => items !== null, failWith("invalid")),
+    templateVersion: versionField.refine(() => items !== null, buildFailure("invalid")),
     answers: z.object(Object.fromEntries(answerFields)),
-    date: pastTimestampField(today),
-    observations: textField(LIMITS.observations).optional(),
+    date: buildPastTimestampField(today),
+    observations: buildTextField(LIMITS.observations).optional(),
     photoKeys: photoKeysField,
   });
 }

@@ -3,7 +3,7 @@ import BeneficiarySearchButton from "../../components/home/BeneficiarySearchButt
 import CentresSection from "../../components/home/CentresSection";
 import DueInspectionsSection from "../../components/home/DueInspectionsSection";
 import DueVisitsSection from "../../components/home/DueVisitsSection";
-import HomeHeader from "../../components/home/HomeHeader";
+import GreetingBanner from "../../components/home/GreetingBanner";
 import InterruptedCaptureNotice from "../../components/home/InterruptedCaptureNotice";
 import NeedsAttentionSection from "../../components/home/NeedsAttentionSection";
 import RegionOverview from "../../components/home/RegionOverview";
@@ -16,7 +16,7 @@ export default function HomeScreen() {
   return (
     <Screen hasHeader={false}>
       <ScrollContent canPullToSync>
-        <HomeHeader />
+        <GreetingBanner />
         <InterruptedCaptureNotice />
         <SyncNotices />
 

@@ -1,6 +1,6 @@
 import AboutSection from "../../components/settings/AboutSection";
-import AdministrationSection from "../../components/settings/AdministrationSection";
-import SettingsSection from "../../components/settings/SettingsSection";
+import AdministrationLinks from "../../components/settings/AdministrationLinks";
+import PreferencesSection from "../../components/settings/PreferencesSection";
 import ConflictSection from "../../components/sync/ConflictSection";
 import RefusedSection from "../../components/sync/RefusedSection";
 import SyncNotices from "../../components/sync/SyncNotices";
@@ -17,8 +17,8 @@ export default function SyncScreen() {
         <SyncStatusCard />
         <RefusedSection />
         <ConflictSection />
-        <AdministrationSection />
-        <SettingsSection />
+        <AdministrationLinks />
+        <PreferencesSection />
         <AboutSection />
       </ScrollContent>
     </Screen>

@@ -19,7 +19,7 @@ import { openTestDatabase } from "../support/testDatabase";
 
 const centreIds = [CENTRE_ID];
 const child = buildChild();
-const visitOn = (day, fields) =>
+const buildVisitOn = (day, fields) =>
   buildVisit({ beneficiaryId: child.id, date: `2026-06-${day}T06:30:00.000Z`, ...fields });
 
 async function openCentreDatabase(records) {
@@ -35,7 +35,7 @@ describe("visit lists", () => {
     const mother = buildPregnantWoman({ phone: "9876500001" });
     const database = await openCentreDatabase({
       beneficiaries: [mother, { ...child, motherId: mother.id }],
-      homeVisits: [visitOn("05", { nextDueDate: "2026-06-12" })],
+      homeVisits: [buildVisitOn("05", { nextDueDate: "2026-06-12" })],
     });
 
     const { dueVisits } = await getVisitOverview(database, { centreId: null, today: TODAY });
@@ -44,7 +44,12 @@ describe("visit lists", () => {
   });
 
   test("done visits are the latest ones that are not deleted", async () => {
-    const homeVisits = [visitOn("01"), visitOn("09"), visitOn("12", { deleted: true }), visitOn("05")];
+    const homeVisits = [
+      buildVisitOn("01"),
+      buildVisitOn("09"),
+      buildVisitOn("12", { deleted: true }),
+      buildVisitOn("05"),
+    ];
     const database = await openCentreDatabase({ beneficiaries: [child], homeVisits });
 
     expect(await listDoneVisitRows(database, { centreIds, limit: 2 })).toMatchObject({
@@ -57,7 +62,7 @@ describe("visit lists", () => {
     ["due", (database) => getVisitOverview(database, { centreId: null, today: TODAY })],
     ["done", (database) => listDoneVisitRows(database, { centreIds, limit: 10 })],
   ])("the %s list reads visits through an index", async (_, runQuery) => {
-    const database = await openCentreDatabase({ beneficiaries: [child], homeVisits: [visitOn("05")] });
+    const database = await openCentreDatabase({ beneficiaries: [child], homeVisits: [buildVisitOn("05")] });
     const query = jest.spyOn(database, "query");
 
     await runQuery(database);

@@ -16,7 +16,7 @@ test.each([
   ["Asha Kumari", "Usha Kumari"],
   ["Aarav Singh", "Aarav Yadav"],
   ["Baby of Pooja", "Baby of Rekha"],
-])("tells %s from %s", (name, existingName) => {
+])("distinguishes %s from %s", (name, existingName) => {
   expect(listReasons(buildChild({ name }), buildChild({ name: existingName }))).toEqual([]);
 });
 

@@ -10,7 +10,7 @@ import cases from "../cases/nutritionStatus.json";
 import { buildChild, buildGrowthEntry } from "../support/factories";
 
 // Measurements that score 0 are medians of the WHO Child Growth Standards for girls.
-const scoreGirl = (measurements) => calculateZScores({ sex: "female", ...measurements });
+const calculateGirlZScores = (measurements) => calculateZScores({ sex: "female", ...measurements });
 const NO_SCORES = { weightForAge: null, heightForAge: null, weightForHeight: null };
 
 test.each(cases)("$title", ({ dob, date, muacCm, expectedStatus }) => {
@@ -25,18 +25,18 @@ test.each([
   [0, "standing", 49.15],
   [1826, null, 109.42],
 ])("on day %s, measured %s, %s cm is the median", (ageDays, measurementPosition, heightCm) => {
-  expect(scoreGirl({ ageDays, measurementPosition, heightCm }).heightForAge).toBe(0);
+  expect(calculateGirlZScores({ ageDays, measurementPosition, heightCm }).heightForAge).toBe(0);
 });
 
 test.each([
   [730, 10.089],
   [731, 10.233],
 ])("on day %s, the median weight at 80 cm is %s kg", (ageDays, weightKg) => {
-  expect(scoreGirl({ ageDays, heightCm: 80, weightKg }).weightForHeight).toBe(0);
+  expect(calculateGirlZScores({ ageDays, heightCm: 80, weightKg }).weightForHeight).toBe(0);
 });
 
 test.each([-1, 1827])("gives no score on day %s", (ageDays) => {
-  expect(scoreGirl({ ageDays, weightKg: 18, heightCm: 109 })).toEqual(NO_SCORES);
+  expect(calculateGirlZScores({ ageDays, weightKg: 18, heightCm: 109 })).toEqual(NO_SCORES);
 });
 
 // On day 730, SD(-3) = 8.0636, SD(-2) = 9.0333, SD(2) = 14.8405 and SD(3) = 17.0079 kg.
@@ -44,17 +44,17 @@ test.each([
   [7.093, -4],
   [19.175, 4],
 ])("extends the scale linearly beyond 3: %s kg scores %s", (weightKg, expected) => {
-  expect(scoreGirl({ ageDays: 730, weightKg }).weightForAge).toBe(expected);
+  expect(calculateGirlZScores({ ageDays: 730, weightKg }).weightForAge).toBe(expected);
 });
 
 test("scores the last row of the length table after the position adjustment", () => {
   const measurements = { ageDays: 730, heightCm: 109.3, measurementPosition: "standing", weightKg: 18.332 };
 
-  expect(scoreGirl(measurements).weightForHeight).toBe(0);
+  expect(calculateGirlZScores(measurements).weightForHeight).toBe(0);
 });
 
 test("gives no weight for height outside its table", () => {
-  expect(scoreGirl({ ageDays: 0, heightCm: 44.9, weightKg: 2.2 }).weightForHeight).toBeNull();
+  expect(calculateGirlZScores({ ageDays: 0, heightCm: 44.9, weightKg: 2.2 }).weightForHeight).toBeNull();
 });
 
 test("counts oedema as severe wasting without weight-based scores", () => {

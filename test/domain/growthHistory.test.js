@@ -1,7 +1,7 @@
 import { getBandCurves, getGrowthSeries, getWeightTrend } from "../../domain/growthHistory";
 import { buildChild, buildGrowthEntry, TODAY } from "../support/factories";
 
-const measure = (date, data, fields) => buildGrowthEntry({ date, data, ...fields });
+const buildMeasurement = (date, data, fields) => buildGrowthEntry({ date, data, ...fields });
 
 test("draws WHO's bands through the published birth weights of girls", () => {
   const curves = getBandCurves({ indicator: "weightForAge", sex: "female" });
@@ -17,9 +17,9 @@ test("clamps a band to its table", () => {
 
 test("charts only counted entries that have the indicator", () => {
   const entries = [
-    measure(TODAY, { muacCm: 11 }),
-    measure("2026-05-15", { weightKg: 11 }),
-    measure("2026-04-15", { muacCm: 14 }, { isEnteredInError: true }),
+    buildMeasurement(TODAY, { muacCm: 11 }),
+    buildMeasurement("2026-05-15", { weightKg: 11 }),
+    buildMeasurement("2026-04-15", { muacCm: 14 }, { isEnteredInError: true }),
   ];
 
   expect(getGrowthSeries(buildChild(), entries, "muac")).toMatchObject([{ x: 730, y: 11, status: "severe" }]);
@@ -30,11 +30,13 @@ test.each([
   [8.3, "flat", 0],
   [8.4, "rising", 0.1],
 ])("finds %s kg a month after 8.3 kg %s", (weightKg, direction, changeKg) => {
-  const entries = [measure("2026-05-15", { weightKg: 8.3 }), measure(TODAY, { weightKg })];
+  const entries = [buildMeasurement("2026-05-15", { weightKg: 8.3 }), buildMeasurement(TODAY, { weightKg })];
 
   expect(getWeightTrend(entries)).toEqual({ direction, changeKg, sinceDate: "2026-05-15" });
 });
 
 test("finds no trend between weighings a day apart", () => {
-  expect(getWeightTrend([measure("2026-06-14", { weightKg: 8 }), measure(TODAY, { weightKg: 8 })])).toBeNull();
+  expect(
+    getWeightTrend([buildMeasurement("2026-06-14", { weightKg: 8 }), buildMeasurement(TODAY, { weightKg: 8 })]),
+  ).toBeNull();
 });

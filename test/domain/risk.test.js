@@ -8,16 +8,16 @@ import {
 } from "../support/factories";
 
 const child = buildChild();
-const measure = (date, data, fields) => buildGrowthEntry({ beneficiaryId: child.id, date, data, ...fields });
+const buildMeasurement = (date, data, fields) => buildGrowthEntry({ beneficiaryId: child.id, date, data, ...fields });
 const check = (date, data) => buildPregnancyCheckEntry({ date, data });
 const listReasons = (beneficiary, entries, today = TODAY) =>
   assessRisk(beneficiary, entries, today).flags.map(({ reason }) => reason);
-const severeMuac = measure("2026-06-01", { muacCm: 11 });
+const severeMuac = buildMeasurement("2026-06-01", { muacCm: 11 });
 
 test("flags a 24-month child with a MUAC of 11.0", () => {
-  expect(listFlaggedBeneficiaries([child, buildChild()], [measure(TODAY, { muacCm: 11 })], TODAY)).toMatchObject([
-    { beneficiary: child, flags: [{ reason: "muac", values: { muacCm: 11 }, date: TODAY }] },
-  ]);
+  expect(
+    listFlaggedBeneficiaries([child, buildChild()], [buildMeasurement(TODAY, { muacCm: 11 })], TODAY),
+  ).toMatchObject([{ beneficiary: child, flags: [{ reason: "muac", values: { muacCm: 11 }, date: TODAY }] }]);
 });
 
 test.each([
@@ -25,15 +25,15 @@ test.each([
   [{ weightKg: 11, heightCm: 84, hasOedema: true }, ["oedema"]],
   [{ heightCm: 74 }, []],
 ])("flags %j for %j", (data, expected) => {
-  expect(listReasons(child, [measure(TODAY, data)])).toEqual(expected);
+  expect(listReasons(child, [buildMeasurement(TODAY, data)])).toEqual(expected);
 });
 
 test("keeps a flag when a later entry measures another indicator", () => {
-  expect(listReasons(child, [severeMuac, measure(TODAY, { weightKg: 11 })])).toEqual(["muac"]);
+  expect(listReasons(child, [severeMuac, buildMeasurement(TODAY, { weightKg: 11 })])).toEqual(["muac"]);
 });
 
 test("ends a flag with a later measurement that is not severe", () => {
-  expect(listReasons(child, [measure(TODAY, { muacCm: 11.5 }), severeMuac])).toEqual([]);
+  expect(listReasons(child, [buildMeasurement(TODAY, { muacCm: 11.5 }), severeMuac])).toEqual([]);
 });
 
 test("ends a flag when the child leaves the age range", () => {
@@ -53,7 +53,7 @@ test.each([
   [{ muacCm: 12, weightKg: 11 }, "moderate"],
   [{ muacCm: 14 }, "normal"],
 ])("gives %j the overall status %s", (data, expected) => {
-  expect(assessRisk(child, [measure(TODAY, data)], TODAY).status).toBe(expected);
+  expect(assessRisk(child, [buildMeasurement(TODAY, data)], TODAY).status).toBe(expected);
 });
 
 test("gives no status to a child whose age no indicator covers", () => {

@@ -4,7 +4,7 @@ import { getVaccineCard, listDueVaccines } from "../../domain/vaccines";
 import { buildChild, buildImmunizationEntry, buildPregnantWoman, TODAY } from "../support/factories";
 
 const baby = buildChild({ dob: "2026-01-01", registrationDate: "2026-01-01" });
-const give = (doses, date, fields) =>
+const buildDoseEntry = (doses, date, fields) =>
   buildImmunizationEntry({ date, data: { type: "immunization", doses, ...fields } });
 const findDose = (dose, beneficiary, entries, today) =>
   getVaccineCard(beneficiary, entries, today).find((cardDose) => cardDose.dose === dose);
@@ -33,29 +33,29 @@ test.each([
 });
 
 test("keeps the gap after a late dose", () => {
-  const dose = findDose("penta2", baby, [give(["penta1"], "2026-06-01")], TODAY);
+  const dose = findDose("penta2", baby, [buildDoseEntry(["penta1"], "2026-06-01")], TODAY);
 
   expect(dose).toMatchObject({ state: "upcoming", dueDate: "2026-06-29" });
 });
 
 test("continues a series after its first dose's last age", () => {
-  expect(findDose("penta2", baby, [give(["penta1"], "2026-12-20")], "2027-01-20").state).toBe("due");
+  expect(findDose("penta2", baby, [buildDoseEntry(["penta1"], "2026-12-20")], "2027-01-20").state).toBe("due");
 });
 
 test("shows a dose with an unknown date as given without a date", () => {
-  const dose = findDose("bcg", baby, [give(["bcg"], TODAY, { isDateUnknown: true })], TODAY);
+  const dose = findDose("bcg", baby, [buildDoseEntry(["bcg"], TODAY, { isDateUnknown: true })], TODAY);
 
   expect(dose).toMatchObject({ state: "given", givenDate: null });
 });
 
 test("counts no gap from a dose with an unknown date", () => {
-  const dose = findDose("penta2", baby, [give(["penta1"], TODAY, { isDateUnknown: true })], TODAY);
+  const dose = findDose("penta2", baby, [buildDoseEntry(["penta1"], TODAY, { isDateUnknown: true })], TODAY);
 
   expect(dose.dueDate).toBe("2026-03-12");
 });
 
 test("ignores a dose entered in error", () => {
-  const entry = { ...give(["bcg"], "2026-01-02"), isEnteredInError: true };
+  const entry = { ...buildDoseEntry(["bcg"], "2026-01-02"), isEnteredInError: true };
 
   expect(findDose("bcg", baby, [entry], TODAY).state).toBe("overdue");
 });
@@ -83,11 +83,11 @@ describe("Td", () => {
   });
 
   test("has its second dose four weeks after the first", () => {
-    expect(findDose("td2", woman, [give(["td1"], "2026-06-10")], TODAY).dueDate).toBe("2026-07-08");
+    expect(findDose("td2", woman, [buildDoseEntry(["td1"], "2026-06-10")], TODAY).dueDate).toBe("2026-07-08");
   });
 
   test("needs no other dose after a booster", () => {
-    expect(listStates(woman, [give(["tdBooster"], TODAY)])).toEqual({ tdBooster: "given" });
+    expect(listStates(woman, [buildDoseEntry(["tdBooster"], TODAY)])).toEqual({ tdBooster: "given" });
   });
 
   test("ends at delivery", () => {

@@ -2,9 +2,10 @@ import { toIndiaDate, toNoonTimestamp } from "../../domain/calendar";
 import { getNewbornStrip, getVisitState, listDueVisits, listScheduledVisits } from "../../domain/visits";
 import { buildChild, buildLactatingWoman, buildPregnantWoman, buildVisit, TODAY } from "../support/factories";
 
-const visitOn = (date, { id }, fields) => buildVisit({ beneficiaryId: id, date: toNoonTimestamp(date), ...fields });
+const buildVisitOn = (date, { id }, fields) =>
+  buildVisit({ beneficiaryId: id, date: toNoonTimestamp(date), ...fields });
 const buildBaby = (mother, fields) => buildChild({ motherId: mother.id, dob: mother.deliveryDate, ...fields });
-const exitOn = (exitDate) => ({ status: "exited", exitReason: "movedAway", exitDate });
+const buildExitFields = (exitDate) => ({ status: "exited", exitReason: "movedAway", exitDate });
 
 describe("monthly and follow-up visits", () => {
   const woman = buildPregnantWoman({ registrationDate: "2026-05-15" });
@@ -21,13 +22,13 @@ describe("monthly and follow-up visits", () => {
   test("schedules 28 February after a visit on 31 January", () => {
     const registered = { ...woman, registrationDate: "2026-01-20" };
 
-    const rows = listDueVisits([registered], [visitOn("2026-01-31", woman)], "2026-02-01");
+    const rows = listDueVisits([registered], [buildVisitOn("2026-01-31", woman)], "2026-02-01");
 
     expect(rows).toMatchObject([{ dueDate: "2026-02-28", purpose: "pregnancy" }]);
   });
 
   test("completes the open visit with an early one and opens the next", () => {
-    const visit = visitOn("2026-06-01", woman, { nextDueDate: "2026-06-08" });
+    const visit = buildVisitOn("2026-06-01", woman, { nextDueDate: "2026-06-08" });
 
     expect(listScheduledVisits([woman], [visit])).toMatchObject([
       { dueDate: "2026-06-08", completedDate: null },
@@ -36,7 +37,7 @@ describe("monthly and follow-up visits", () => {
   });
 
   test("moves the due visit, and adds none, when a completed visit is edited", () => {
-    const visit = visitOn("2026-06-10", woman, { nextDueDate: "2026-07-10" });
+    const visit = buildVisitOn("2026-06-10", woman, { nextDueDate: "2026-07-10" });
 
     const rows = listDueVisits([woman], [{ ...visit, findings: "Tired", nextDueDate: "2026-06-20" }], TODAY);
 
@@ -44,18 +45,23 @@ describe("monthly and follow-up visits", () => {
   });
 
   test("does not let a second visit on the same day complete the next one", () => {
-    const visits = [visitOn("2026-06-10", woman), visitOn("2026-06-10", woman)];
+    const visits = [buildVisitOn("2026-06-10", woman), buildVisitOn("2026-06-10", woman)];
 
     expect(listScheduledVisits([woman], visits).map((visit) => visit.completedDate)).toEqual(["2026-06-10", null]);
   });
 
   test.each([{ isEnteredInError: true }, { deleted: true }])("ignores a visit with %j", (fields) => {
-    expect(listDueVisits([woman], [visitOn("2026-06-10", woman, fields)], TODAY)).toMatchObject([{ state: "today" }]);
+    expect(listDueVisits([woman], [buildVisitOn("2026-06-10", woman, fields)], TODAY)).toMatchObject([
+      { state: "today" },
+    ]);
   });
 
   test("schedules a child only from a next due date", () => {
     const [child, otherChild] = [buildChild(), buildChild()];
-    const visits = [visitOn("2026-06-05", child, { nextDueDate: "2026-06-12" }), visitOn("2026-06-05", otherChild)];
+    const visits = [
+      buildVisitOn("2026-06-05", child, { nextDueDate: "2026-06-12" }),
+      buildVisitOn("2026-06-05", otherChild),
+    ];
 
     expect(listDueVisits([child, otherChild], visits, TODAY)).toMatchObject([{ beneficiaryId: child.id, daysLate: 3 }]);
   });
@@ -63,14 +69,14 @@ describe("monthly and follow-up visits", () => {
   test("cancels the open pregnancy visit at delivery, even with a postnatal visit", () => {
     const mother = { ...woman, type: "lactating", deliveryDate: "2026-06-10" };
 
-    const scheduled = listScheduledVisits([mother], [visitOn("2026-06-10", mother)]);
+    const scheduled = listScheduledVisits([mother], [buildVisitOn("2026-06-10", mother)]);
 
     expect(scheduled.filter(({ purpose }) => purpose === "pregnancy")).toMatchObject([
       { completedDate: null, cancelledDate: "2026-06-10" },
     ]);
   });
 
-  test.each([{ type: "lactating", deliveryDate: "2026-07-05" }, exitOn("2026-07-05")])(
+  test.each([{ type: "lactating", deliveryDate: "2026-07-05" }, buildExitFields("2026-07-05")])(
     "keeps a visit overdue at the end of June after %j",
     (change) => {
       const [visit] = listScheduledVisits([{ ...woman, ...change }], []);
@@ -79,7 +85,7 @@ describe("monthly and follow-up visits", () => {
     },
   );
 
-  test.each([exitOn("2026-06-10"), { status: "deceased", exitDate: "2026-06-10" }, { deleted: true }])(
+  test.each([buildExitFields("2026-06-10"), { status: "deceased", exitDate: "2026-06-10" }, { deleted: true }])(
     "has nothing due after %j",
     (change) => {
       expect(listDueVisits([{ ...woman, ...change }], [], TODAY)).toEqual([]);
@@ -106,7 +112,7 @@ describe("newborn visits", () => {
     ["2026-07-13", 28],
     ["2026-07-14", undefined],
   ])("a visit on %s completes day %s", (date, expectedDay) => {
-    const scheduled = listScheduledVisits([mother], [visitOn(date, mother)]);
+    const scheduled = listScheduledVisits([mother], [buildVisitOn(date, mother)]);
 
     expect(scheduled.find(({ completedDate }) => completedDate)?.newbornDay).toBe(expectedDay);
   });
@@ -114,7 +120,7 @@ describe("newborn visits", () => {
   test("are shared: a visit to the baby counts for the mother", () => {
     const baby = buildBaby(mother);
 
-    const states = listStates([mother, baby], [visitOn("2026-06-04", baby)]);
+    const states = listStates([mother, baby], [buildVisitOn("2026-06-04", baby)]);
 
     expect(states).toEqual(["done", "missed", "today", "upcoming", "upcoming"]);
   });
@@ -136,7 +142,11 @@ describe("newborn visits", () => {
   test("share their row with a baby's follow-up", () => {
     const baby = buildBaby(mother);
 
-    const rows = listDueVisits([mother, baby], [visitOn("2026-06-08", baby, { nextDueDate: "2026-06-12" })], TODAY);
+    const rows = listDueVisits(
+      [mother, baby],
+      [buildVisitOn("2026-06-08", baby, { nextDueDate: "2026-06-12" })],
+      TODAY,
+    );
 
     expect(rows).toMatchObject([{ beneficiary: baby, purpose: "followUp", members: [mother, baby] }]);
   });
@@ -144,7 +154,7 @@ describe("newborn visits", () => {
   test("are not completed by a visit to an older sibling", () => {
     const sibling = buildChild({ motherId: mother.id });
 
-    expect(listStates([mother, sibling], [visitOn(TODAY, sibling)])[2]).toBe("today");
+    expect(listStates([mother, sibling], [buildVisitOn(TODAY, sibling)])[2]).toBe("today");
   });
 
   test("continue for the baby after the mother's death", () => {

@@ -4,7 +4,7 @@ import { createTestSector } from "../support/testSector";
 import { expect, test } from "./support/fixtures";
 
 // The draft is written after a pause in the input, and the screen gives no signal of it.
-const DRAFT_WRITE_MILLISECONDS = 3000;
+const DRAFT_WRITE_MS = 3000;
 
 function getAnswer({ page }, itemLabel, answer) {
   return page.getByRole("radiogroup", { name: itemLabel }).getByRole("radio", { name: answer, exact: true });
@@ -67,7 +67,7 @@ test("an inspection draft survives a restart", async ({ openPhone, server }) => 
   await phone.getRow(/Rampur 1.*Never inspected/).click();
   await phone.getField("Observations").fill("The roof leaks");
   await getAnswer(phone, firstItem.label, "No").click();
-  await phone.page.waitForTimeout(DRAFT_WRITE_MILLISECONDS);
+  await phone.page.waitForTimeout(DRAFT_WRITE_MS);
 
   await phone.restart();
   await phone.getRow(/Rampur 1.*Draft/).click();

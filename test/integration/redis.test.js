@@ -48,7 +48,7 @@ function openObservedSocket(url) {
 }
 
 /** Runs `action` while the device is subscribed and has no sync running. */
-function whileSubscribed(action) {
+function runWhileSubscribed(action) {
   return device.whileOnline(async () => {
     await waitUntil(() => socketEvents.includes("subscribed"));
     await device.syncEngine.waitUntilIdle();
@@ -81,7 +81,7 @@ describe("live updates", () => {
   test("a coworker's push reaches the device without a sync request", async () => {
     const child = buildCentreChild();
 
-    await whileSubscribed(async () => {
+    await runWhileSubscribed(async () => {
       await pushAsCoworker(child);
       await waitUntil(() => device.getRecord("beneficiaries", child.id));
     });
@@ -92,7 +92,7 @@ describe("live updates", () => {
   test("a change by a Celery worker reaches the device", async () => {
     const child = buildChildOverSix();
 
-    await whileSubscribed(async () => {
+    await runWhileSubscribed(async () => {
       await server.loadRecords({ beneficiaries: [child] });
       await withCeleryWorker(async (worker) => {
         await worker.queueTask(STATUS_TASK);
@@ -106,7 +106,7 @@ describe("live updates", () => {
   test("a phone that an administrator signs out locks at once", async () => {
     const admin = await signInToApi(server, sector.accounts.admin);
 
-    await whileSubscribed(async () => {
+    await runWhileSubscribed(async () => {
       await admin.http.delete(`/users/${sector.accounts.worker.id}/sessions`);
       await waitForState(device.sessionManager, { status: "signedOut" });
     });
@@ -129,7 +129,7 @@ describe("a Redis outage", () => {
   });
 
   test("is followed by hints on a socket that stayed open", async () => {
-    await whileSubscribed(async () => {
+    await runWhileSubscribed(async () => {
       await redis.stop();
       await redis.start();
       // Hints are lost until the server has subscribed to the new Redis process.

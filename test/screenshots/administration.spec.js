@@ -11,7 +11,7 @@ import { createTestSector } from "../support/testSector";
 import { defineScreenshots } from "./defineScreenshots";
 
 const LONG_NAME = "Shrimati Rajeshwari Devi Vishwakarma Chaturvedi Upadhyay Bhattacharya Srivastava";
-const TALL = { height: 1000 };
+const TALL_VIEWPORT = { height: 1000 };
 
 defineScreenshots("passwords", "codes and new passwords", async ({ openPhone, server, capture }) => {
   const { worker } = (await createTestSector(server)).accounts;
@@ -45,7 +45,7 @@ defineScreenshots("users", "list, invitation and actions", async ({ openPhone, s
   await phone.getButton(t("common.done")).click();
   await phone.getButton(t("admin.form.invite")).click();
   await phone.getText(t("admin.fieldErrors.phone.duplicate")).waitFor();
-  await capture(phone, "form", TALL);
+  await capture(phone, "form", TALL_VIEWPORT);
   await phone.getField(t("admin.form.phone")).fill(`9${accounts.worker.phone.slice(1)}`);
   await phone.getButton(t("admin.form.invite")).click();
   await phone.getButton(t("admin.code.share")).waitFor();
@@ -55,7 +55,7 @@ defineScreenshots("users", "list, invitation and actions", async ({ openPhone, s
 
   await phone.getRow(LONG_NAME).click();
   await phone.getButton(t("admin.actions.resendInvitation.label")).waitFor();
-  await capture(phone, "invited", TALL);
+  await capture(phone, "invited", TALL_VIEWPORT);
   await phone.getButton(t("common.back")).click();
   await phone.getRow(accounts.worker.name).click();
   await phone.getButton(t("admin.actions.signOutUser.label")).click();

@@ -3,13 +3,13 @@ import { test } from "../e2e/support/fixtures";
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "en,hi").split(",");
 const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? "320,412").split(",").map(Number);
 const HEIGHT_TO_WIDTH_RATIO = 2.1;
-// Sheets, toasts and images give no signal when they have come to rest.
-const SETTLE_MILLISECONDS = 500;
+// Sheets, toasts and images give no signal when they have finished animating or loading.
+const ANIMATION_WAIT_MS = 500;
 
 async function captureAtEveryWidth({ page }, filePrefix, height) {
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: height ?? Math.round(width * HEIGHT_TO_WIDTH_RATIO) });
-    await page.waitForTimeout(SETTLE_MILLISECONDS);
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
     await page.screenshot({ path: `${filePrefix}-${width}.png` });
   }
 }

@@ -6,7 +6,7 @@ import { t } from "../../i18n";
 import { formatMonth } from "../../utils/dateText";
 import { defineScreenshots } from "./defineScreenshots";
 
-const TALL = { height: 1500 };
+const TALL_VIEWPORT = { height: 1500 };
 const LISTED_TOPICS = ["beneficiaries", "growth", "changes", "anaemia", "vaccines", "food", "attendance", "facilities"];
 
 const getMonthLabel = (offset) => formatMonth(shiftMonth(getMonth(getToday()), offset));
@@ -25,7 +25,7 @@ defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture: c
   await phone.getButton(getMonthLabel(0)).click();
   await capture(phone, "months");
   await phone.getRadio(getMonthLabel(-1)).click();
-  await capture(phone, "centre", TALL);
+  await capture(phone, "centre", TALL_VIEWPORT);
 
   const labelsByTopic = {
     nutrition: t("reports.overview.nutrition"),
@@ -35,7 +35,7 @@ defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture: c
   };
   for (const [topic, label] of Object.entries(labelsByTopic)) {
     await phone.getRow(label).first().click();
-    await capture(phone, `topic-${topic}`, TALL);
+    await capture(phone, `topic-${topic}`, TALL_VIEWPORT);
     await goBack(phone);
   }
 
@@ -55,7 +55,7 @@ defineScreenshots("reports", "an empty month", async ({ openPhone, capture: capt
 defineScreenshots("reports", "an administrator's district", async ({ openPhone, capture: captureNow }) => {
   const capture = waitForData(captureNow);
   const phone = await openPhone(accounts.admin);
-  await capture(phone, "home", TALL);
+  await capture(phone, "home", TALL_VIEWPORT);
   await phone.openTab("Reports");
   await capture(phone, "region", { height: 2100 });
   await phone.getButton(t("reports.allCentres")).click();

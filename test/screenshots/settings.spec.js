@@ -5,7 +5,7 @@ import { buildChild, buildDailyRegister } from "../support/factories";
 import { createTestSector } from "../support/testSector";
 import { defineScreenshots } from "./defineScreenshots";
 
-const TALL = { height: 1500 };
+const TALL_VIEWPORT = { height: 1500 };
 
 function buildConflicts({ worker, coworker }, centre) {
   const fields = { centreId: centre.id, dob: addMonths(getToday(), -40), updatedAt: new Date().toISOString() };
@@ -65,11 +65,11 @@ defineScreenshots("sync", "queue, refusal and conflicts", async ({ openPhone, se
   await phone.expectPendingCount(1);
   await phone.openTab("Sync");
   await phone.getButton(t("sync.conflicts.keep")).first().waitFor();
-  await capture(phone, "tab", TALL);
+  await capture(phone, "tab", TALL_VIEWPORT);
 
   await phone.getButton(t("common.seeAll", { count: 3 })).click();
   await phone.page.getByRole("radio").nth(1).click();
-  await capture(phone, "conflicts", TALL);
+  await capture(phone, "conflicts", TALL_VIEWPORT);
   await phone.returnToTabs();
 
   await phone.getRow(t("auth.signOut")).click();

@@ -59,7 +59,7 @@ async function listDeviceViolations(device, serverRecords, keptMarkers) {
   ];
 }
 
-/** Returns a description of each lost version and each difference between a settled device and the server. */
+/** Returns a description of each lost version and each difference between a fully synced device and the server. */
 export async function listViolations(run) {
   const { changes: serverRecords } = await (await signInToApi(run.server, run.accounts.supervisor)).pullAll();
   const keptMarkers = await listKeptMarkers(run, serverRecords);

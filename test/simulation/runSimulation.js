@@ -11,14 +11,14 @@ const ACCOUNT_KEYS = ["worker", "worker", "coworker", "otherWorker", "supervisor
 
 // The first round delivers every queue to the server, and the second delivers the result to every device.
 // The clocks are set right first, because automatic exits follow the device's date.
-async function settleDevices(devices) {
+async function syncUntilConverged(devices) {
   for (const device of devices) device.clockOffsetMs = 0;
   for (const device of [...devices, ...devices]) await device.sync();
 }
 
 /**
  * Runs five devices with the app's sync engine through the random steps of `seed`, in a new sector of `server`.
- * Returns the `violations` found after they settle, and `counts` of what happened.
+ * Returns the `violations` found after their last sync, and `counts` of what happened.
  */
 export async function runSimulation(server, seed) {
   const random = seedrandom(String(seed));
@@ -42,7 +42,7 @@ export async function runSimulation(server, seed) {
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       await run.pickItem(WEIGHTED_STEPS)(run, run.pickItem(run.devices));
     }
-    await settleDevices(run.devices);
+    await syncUntilConverged(run.devices);
     return { violations: await listViolations(run), counts: run.counts };
   } finally {
     await Promise.all(run.devices.map((device) => device.close()));

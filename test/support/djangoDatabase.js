@@ -12,7 +12,7 @@ import { getDatabaseUrl, withConnection } from "./postgres";
 
 const NAME_PREFIX = "bagiya_harness_";
 const MAINTENANCE_DATABASE = "postgres";
-const MAX_IDLE_MILLISECONDS = 60 * 60 * 1000;
+const MAX_IDLE_MS = 60 * 60 * 1000;
 const TEMPLATE_INPUT_PATHS = [
   "server/poetry.lock",
   // The settings decide which apps are migrated.
@@ -66,7 +66,7 @@ async function buildTemplate(client, templateName, recordSets) {
 }
 
 async function dropAbandonedDatabases(client) {
-  const idleSince = new Date(Date.now() - MAX_IDLE_MILLISECONDS).toISOString();
+  const idleSince = new Date(Date.now() - MAX_IDLE_MS).toISOString();
   const { rows } = await client.query(
     `WITH abandoned AS MATERIALIZED (
        SELECT datname FROM pg_database

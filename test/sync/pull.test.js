@@ -7,7 +7,7 @@ import { buildPullReply, PROFILE, refuseChanges } from "../support/syncReplies";
 let adapter, database, syncEngine;
 
 const listPullParams = () => adapter.listRequests("/sync/pull").map(({ params }) => params);
-const answerPulls = (buildPage) => (adapter.handlers["/sync/pull"] = ({ params }) => buildPage(params));
+const setPullHandler = (buildPage) => (adapter.handlers["/sync/pull"] = ({ params }) => buildPage(params));
 const listIds = async (collection) => (await listRecords(database, collection)).map(({ id }) => id);
 
 describe("a worker's phone", () => {
@@ -28,7 +28,7 @@ describe("a worker's phone", () => {
   });
 
   test("sends the oldest lastPulledAt unchanged", async () => {
-    answerPulls(({ recordsOnly }) =>
+    setPullHandler(({ recordsOnly }) =>
       buildPullReply({ pulledAt: recordsOnly ? "2026-06-15T06:30:00.900Z" : "2026-06-15T06:30:00.100Z" }),
     );
     await syncEngine.syncNow();
@@ -39,7 +39,7 @@ describe("a worker's phone", () => {
   });
 
   test("skips a collection that only a newer server knows", async () => {
-    answerPulls(() => buildPullReply({ changes: { stockItems: [{ id: "1" }] } }));
+    setPullHandler(() => buildPullReply({ changes: { stockItems: [{ id: "1" }] } }));
 
     await syncEngine.syncNow();
 
@@ -50,7 +50,7 @@ describe("a worker's phone", () => {
     const [firstChild, secondChild] = [buildChild(), buildChild()];
     const firstPage = buildPullReply({ changes: { beneficiaries: [firstChild] }, nextCursor: "page-2" });
     beforeEach(async () => {
-      answerPulls(({ recordsOnly, cursor }) => (cursor ? null : recordsOnly ? firstPage : buildPullReply()));
+      setPullHandler(({ recordsOnly, cursor }) => (cursor ? null : recordsOnly ? firstPage : buildPullReply()));
       await syncEngine.syncNow();
     });
 
@@ -61,7 +61,7 @@ describe("a worker's phone", () => {
 
     test("resumes at the stored cursor and continues the progress count", async () => {
       const requestCount = listPullParams().length;
-      answerPulls(({ cursor }) => buildPullReply({ changes: { beneficiaries: cursor ? [secondChild] : [] } }));
+      setPullHandler(({ cursor }) => buildPullReply({ changes: { beneficiaries: cursor ? [secondChild] : [] } }));
 
       await syncEngine.syncNow();
 
@@ -71,7 +71,7 @@ describe("a worker's phone", () => {
     });
 
     test("starts again when the server rejects the cursor", async () => {
-      answerPulls(({ cursor }) => (cursor ? { status: 400, data: { code: "invalid" } } : buildPullReply()));
+      setPullHandler(({ cursor }) => (cursor ? { status: 400, data: { code: "invalid" } } : buildPullReply()));
 
       await syncEngine.syncNow();
 
@@ -91,7 +91,7 @@ describe("a worker's phone", () => {
 
     test("removes the synced records and keeps the refused one", async () => {
       const refusedChild = await saveRecord(database, "beneficiaries", buildChild());
-      answerPulls(() => buildPullReply({ profile }));
+      setPullHandler(() => buildPullReply({ profile }));
 
       await syncEngine.syncNow();
 
@@ -100,7 +100,7 @@ describe("a worker's phone", () => {
     });
 
     test("removes nothing until the directory has arrived", async () => {
-      answerPulls(({ since }) => (since ? buildPullReply({ profile }) : null));
+      setPullHandler(({ since }) => (since ? buildPullReply({ profile }) : null));
 
       await syncEngine.syncNow();
 
@@ -108,10 +108,10 @@ describe("a worker's phone", () => {
     });
 
     test("downloads the centre in full when it is assigned again", async () => {
-      answerPulls(() => buildPullReply({ profile }));
+      setPullHandler(() => buildPullReply({ profile }));
       await syncEngine.syncNow();
 
-      answerPulls(() => buildPullReply({ profile: { ...PROFILE, scopeVersion: 3 } }));
+      setPullHandler(() => buildPullReply({ profile: { ...PROFILE, scopeVersion: 3 } }));
       await syncEngine.syncNow();
 
       expect(listPullParams().at(-1)).toMatchObject({ since: null, centreIds: CENTRE_ID, recordsOnly: true });
@@ -125,7 +125,7 @@ describe("an administrator's phone", () => {
   beforeEach(async () => {
     ({ adapter, database, syncEngine } = await createSyncFixture({ profile }));
     const centres = centreIds.map((id) => buildCentre({ id }));
-    answerPulls(({ since, recordsOnly, centreIds: centreId }) => {
+    setPullHandler(({ since, recordsOnly, centreIds: centreId }) => {
       const fullChanges = recordsOnly
         ? { beneficiaries: [buildChild({ id: `child-${centreId}`, centreId })] }
         : { centres };
@@ -147,7 +147,7 @@ describe("an administrator's phone", () => {
   });
 
   test("returns false for a centre that cannot be downloaded offline", async () => {
-    answerPulls(() => null);
+    setPullHandler(() => null);
 
     expect(await syncEngine.downloadCentre(centreIds[0])).toBe(false);
   });

@@ -9,7 +9,7 @@ import IconButton from "./IconButton";
 import Text from "./Text";
 
 /** A large title on a tab; a back button and a smaller title elsewhere. */
-export default function ScreenHeader({ title, subtitle, actions }) {
+export default function TitleBar({ title, subtitle, actions }) {
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
 

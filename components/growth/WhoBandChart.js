@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { colors, getFontStyle } from "../../theme";
-import { buildGrowthChart } from "../../utils/growthChart";
 import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
+import { buildGrowthChart } from "../../utils/growthChart";
 
 const HEIGHT = 210;
 
@@ -53,7 +53,7 @@ function renderChart({ frame, bands, medianPath, linePath, points, xTicks, yTick
 }
 
 /** The non-empty `series` of listChartPoints on the bands of `indicator`. `label` describes it to screen readers. */
-export default function GrowthChart({ child, series, indicator, label }) {
+export default function WhoBandChart({ child, series, indicator, label }) {
   const [width, setWidth] = useState(0);
 
   return (

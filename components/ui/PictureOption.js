@@ -7,7 +7,7 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 
 /** A selectable picture with a label. */
-export default function ChoiceCard({ label, picture, isSelected, role = "radio", style, ...touchableProps }) {
+export default function PictureOption({ label, picture, isSelected, role = "radio", style, ...touchableProps }) {
   return (
     <Touchable
       role={role}

@@ -3,7 +3,7 @@ import { t } from "../../i18n";
 import { formatPercentage } from "../../utils/reportText";
 import StatCard from "./StatCard";
 
-export default function ScoreCard({ figures, onPress, children }) {
+export default function AverageScoreCard({ figures, onPress, children }) {
   const score = getAverageScore(figures);
 
   return (

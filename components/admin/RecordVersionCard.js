@@ -14,7 +14,7 @@ import Notice from "../ui/Notice";
 import Text from "../ui/Text";
 import RoleTile from "./RoleTile";
 
-export default function HistoryEntryCard({ entry, today }) {
+export default function RecordVersionCard({ entry, today }) {
   const { userName, userRole, updatedAt, outcome, version, previousVersion, names } = entry;
 
   function renderChange({ field, hasPreviousValue }) {

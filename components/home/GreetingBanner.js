@@ -10,7 +10,7 @@ import SyncBadge from "./SyncBadge";
 
 const FADE_COLORS = [colors.transparentBackground, colors.background];
 
-export default function HomeHeader() {
+export default function GreetingBanner() {
   const [firstName] = useProfile().name.split(" ");
 
   return (

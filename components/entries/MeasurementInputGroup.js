@@ -6,14 +6,14 @@ import Field from "../ui/Field";
 import MeasurementInput from "./MeasurementInput";
 
 // A result that followed every key press would flash a warning for the "1" of "12.5".
-export const RESULT_DELAY_MILLISECONDS = 350;
+export const RESULT_DELAY_MS = 350;
 
 /**
  * The `inputs` (props of MeasurementInput) side by side, with their errors below. The keyboard's next key moves on, and
  * so does text that matches an input's `completePattern` while the next input is empty. With `onSubmit`, that key
  * calls it from the last input and leaves the keyboard open. `ref.focus()` focuses the first input.
  */
-export default function MeasurementRow({ ref, inputs, label, error, autoFocus, onSubmit }) {
+export default function MeasurementInputGroup({ ref, inputs, label, error, autoFocus, onSubmit }) {
   const inputRefs = useRef([]);
   const errors = inputs.filter((input) => input.error).map((input) => `${input.label}: ${input.error}`);
 

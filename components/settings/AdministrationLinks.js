@@ -24,7 +24,7 @@ const LINKS = [
   },
 ];
 
-export default function AdministrationSection() {
+export default function AdministrationLinks() {
   const navigation = useNavigation();
   const profile = useProfile();
   const links = LINKS.filter(({ action }) => hasPermission(profile, action));

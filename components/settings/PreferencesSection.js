@@ -13,7 +13,7 @@ import Section from "../ui/Section";
 import SignOutRow from "./SignOutRow";
 import StorageSheet from "./StorageSheet";
 
-export default function SettingsSection() {
+export default function PreferencesSection() {
   const navigation = useNavigation();
   const { name, role } = useProfile();
   const { language, changeLanguage } = useLanguage();
