@@ -52,7 +52,7 @@ class AdministratorView(APIView):
 
     def build_code_response(self, issued_code: IssuedCode) -> Response:
         serializer = IssuedCodeSerializer(replace(issued_code, user=self.get_directory_user(issued_code.user.id)))
-        return Response(serializer.data, status.HTTP_201_CREATED, headers={"Cache-Control": "no-store"})
+        return Response(serializer.data, status.HTTP_201_CREATED)
 
 
 class UserListView(AdministratorView):

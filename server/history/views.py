@@ -25,4 +25,4 @@ class HistoryView(APIView):
         history = select_history(get_scope(request), query["collection"], query["record_id"])
         entries = list(history.filter(id__lte=query["cursor"]).order_by("-id")[: PAGE_SIZE + 1])
         page = {"entries": entries[:PAGE_SIZE], "next_cursor": entries[-1].id if len(entries) > PAGE_SIZE else None}
-        return Response(HistoryPageSerializer(page).data, headers={"Cache-Control": "no-store"})
+        return Response(HistoryPageSerializer(page).data)

@@ -49,4 +49,4 @@ class PhotoView(APIView):
         if photo is None:
             raise NotFound
         with photo.file.open("rb") as file:
-            return HttpResponse(file.read(), content_type=photo.content_type, headers={"Cache-Control": "no-store"})
+            return HttpResponse(file.read(), content_type=photo.content_type)

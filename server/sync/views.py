@@ -51,7 +51,7 @@ class PullView(APIView):
             "serverTime": format_timestamp(timezone.now()),
             "profile": ProfileSerializer(scope.user).data,
         }
-        return Response(body, headers={"Cache-Control": "no-store"})
+        return Response(body)
 
 
 class ZScoreView(APIView):

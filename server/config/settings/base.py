@@ -33,7 +33,7 @@ INSTALLED_APPS = [
     "live_updates",
 ]
 
-MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware", "core.middleware.NoStoreMiddleware"]
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"

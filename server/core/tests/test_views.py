@@ -19,3 +19,7 @@ def test_route_needs_a_token(client, method, path):
     response = getattr(client, method)(path)
 
     assert (response.status_code, response.json()) == (401, {"code": "unauthorized"})
+
+
+def test_response_forbids_caching(client):
+    assert client.post("/auth/refresh", {}, content_type="application/json")["Cache-Control"] == "no-store"
