@@ -6,7 +6,7 @@ from django.db import models
 from django.db.models.functions import Lower
 
 from core.dates import get_current_time
-from core.models import Record
+from core.models import Record, build_change_time_index
 from regions.models import Region
 
 
@@ -35,6 +35,7 @@ class User(AbstractBaseUser, Record):
     USERNAME_FIELD = "phone"
 
     class Meta:
+        indexes = [build_change_time_index("user_change_time")]
         constraints = [
             models.UniqueConstraint(Lower("email"), name="user_unique_email"),
             models.CheckConstraint(condition=models.Q(role__in=Role.values), name="user_valid_role"),

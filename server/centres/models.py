@@ -3,7 +3,7 @@ from django.db import models
 from django.db.models.functions import Lower
 
 from accounts.models import User
-from core.models import AuthoredRecord, WritableRecord
+from core.models import AuthoredRecord, WritableRecord, build_change_time_index
 from regions.models import Region
 
 FACILITIES = ["water", "toilet", "electricity", "kitchen", "playArea", "solar", "smartTv"]
@@ -44,6 +44,7 @@ class Centre(WritableRecord):
     last_sync_at = models.DateTimeField(null=True)
 
     class Meta:
+        indexes = [build_change_time_index("centre_change_time")]
         constraints = [
             models.UniqueConstraint(
                 "region", Lower("code"), condition=models.Q(deleted=False), name="centre_unique_code"

@@ -19,6 +19,11 @@ class ChangeTimeField(models.DateTimeField):
         return Now()
 
 
+def build_change_time_index(name: str) -> models.Index:
+    """Return the index from which a pull learns whether a directory table has changed at all."""
+    return models.Index(fields=["changed_at"], name=name)
+
+
 class Record(models.Model):
     """A row that devices pull."""
 

@@ -2,7 +2,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from centres.models import Centre, build_pull_index
-from core.models import AuthoredRecord, WritableRecord
+from core.models import AuthoredRecord, WritableRecord, build_change_time_index
 from regions.models import Region
 
 
@@ -16,6 +16,9 @@ class ChecklistTemplate(WritableRecord):
     # [{ version, items }], oldest first.
     earlier_versions = models.JSONField(default=list)
     is_retired = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [build_change_time_index("template_change_time")]
 
     def __str__(self) -> str:
         return self.name

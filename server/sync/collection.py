@@ -10,9 +10,11 @@ from centres.scope import Scope
 from core.serializers import RecordSerializer
 from sync.rules.base import WriteRules
 
+CHANGED_AT = F("changed_at")
+
 
 def get_changed_at(scope: Scope) -> F | Func:
-    return F("changed_at")
+    return CHANGED_AT
 
 
 @dataclass(frozen=True, eq=False)
@@ -31,9 +33,14 @@ class Collection:
     get_change_time: Callable[[Scope], F | Func] = get_changed_at
 
     @cached_property
+    def serializer(self) -> RecordSerializer:
+        """Shared by all requests, since building its fields costs more than running them. It must hold no data."""
+        return self.serializer_class()
+
+    @cached_property
     def fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
         """The serializer's bound fields by API name."""
-        return dict(self.serializer_class().fields)
+        return dict(self.serializer.fields)
 
     def build_instance(self, record: dict[str, Any]) -> Any:
         """Return an unsaved row from a trusted record of a writable collection, server-set fields included."""

@@ -4,7 +4,7 @@ from django.db import models
 
 from accounts.models import User
 from centres.models import Centre
-from core.models import Record
+from core.models import Record, build_change_time_index
 from regions.models import Region
 
 CONFLICT_RETENTION = timedelta(days=90)
@@ -22,6 +22,9 @@ class Conflict(Record):
     losing_version = models.JSONField()
     winning_user = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     losing_user = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+
+    class Meta:
+        indexes = [build_change_time_index("conflict_change_time")]
 
     def __str__(self) -> str:
         return f"{self.collection} {self.record_id}"

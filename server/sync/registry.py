@@ -18,7 +18,7 @@ from regions.serializers import RegionSerializer
 from reports.models import CentreSummary
 from reports.selectors import select_summaries
 from reports.serializers import CentreSummarySerializer
-from sync.collection import Collection
+from sync.collection import CHANGED_AT, Collection
 from sync.models import Conflict
 from sync.rules.beneficiaries import BeneficiaryRules
 from sync.rules.beneficiary_records import EntryRules, HomeVisitRules
@@ -37,11 +37,11 @@ CHANGE_OR_SYNC_TIME = Greatest("changed_at", "last_sync_at")
 
 
 def get_centre_change_time(scope: Scope) -> F | Func:
-    return F("changed_at") if scope.is_worker else CHANGE_OR_SYNC_TIME
+    return CHANGED_AT if scope.is_worker else CHANGE_OR_SYNC_TIME
 
 
 def get_user_change_time(scope: Scope) -> F | Func:
-    return CHANGE_OR_SYNC_TIME if scope.is_admin else F("changed_at")
+    return CHANGE_OR_SYNC_TIME if scope.is_admin else CHANGED_AT
 
 
 COLLECTIONS = [

@@ -5,13 +5,14 @@ from uuid import UUID
 
 import orjson
 from django.db import connection
-from django.db.models import Q, QuerySet, Value
+from django.db.models import Q, QuerySet
 
 from accounts.selectors import get_scope_version
 from centres.scope import Scope
 from core.dates import format_timestamp
 from sync.collection import Collection
 from sync.pull.cursor import Cursor, decode_cursor, encode_cursor
+from sync.pull.probe import drop_unchanged_collections
 from sync.pull.projection import read_records
 from sync.registry import COLLECTIONS
 
@@ -40,16 +41,14 @@ def pull_page(
     pulled_at = position.pulled_at if position else format_timestamp(get_oldest_transaction_start())
     centre_ids_in_scope = scope.filter_centre_ids(scope.user.assigned_centre_ids if centre_ids is None else centre_ids)
 
-    rows_by_collection = {
-        collection: _select_changed_rows(collection, scope, centre_ids_in_scope, since, position)
-        for collection in _list_remaining_collections(is_records_only, position)
-    }
+    collections = _list_remaining_collections(is_records_only, position)
     if since and not position:
-        rows_by_collection = _drop_unchanged_collections(rows_by_collection)
+        collections = drop_unchanged_collections(collections, scope, centre_ids_in_scope, since)
 
     changes = {}
     remaining_count = PAGE_SIZE
-    for collection, rows in rows_by_collection.items():
+    for collection in collections:
+        rows = _select_changed_rows(collection, scope, centre_ids_in_scope, since, position)
         records = read_records(collection, _order_rows(collection, rows), remaining_count)
         if records:
             changes[collection.name] = [orjson.Fragment(record_json) for record_json, _ in records]
@@ -102,14 +101,3 @@ def _order_rows(collection: Collection, rows: QuerySet[Any]) -> QuerySet[Any]:
     # A record never leaves its centre, so the centre can lead the keyset. Pages then follow the pull index, unsorted.
     leading_keys = [] if collection.select_directory else ["centre_id"]
     return rows.order_by(*leading_keys, "change_time", "id")
-
-
-def _drop_unchanged_collections(
-    rows_by_collection: dict[Collection, QuerySet[Any]],
-) -> dict[Collection, QuerySet[Any]]:
-    """Ask in one query which collections have rows: in a routine pull, most have none."""
-    first_probe, *other_probes = [
-        rows.values_list(Value(collection.name), flat=True)[:1] for collection, rows in rows_by_collection.items()
-    ]
-    changed_names = set(first_probe.union(*other_probes, all=True))
-    return {collection: rows for collection, rows in rows_by_collection.items() if collection.name in changed_names}

@@ -15,6 +15,8 @@ from sync.serializers import ChangeSerializer
 CLOCK_TOLERANCE = timedelta(minutes=1)
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_ECHOED_LENGTH = 100
+# Shared for the same reason as Collection.serializer.
+CHANGE_SERIALIZER = ChangeSerializer()
 
 
 @dataclass(frozen=True, eq=False)
@@ -49,13 +51,11 @@ def _echo_text(value: Any) -> str | None:
 
 
 class ChangeParser:
-    """Parses one push. It reuses its serializers, since building their fields costs more than running them."""
+    """Parses one push."""
 
     def __init__(self, sent_at: datetime | None, received_at: datetime) -> None:
         self.sent_at = sent_at
         self.received_at = received_at
-        self.change_serializer = ChangeSerializer()
-        self.payload_serializers = {name: entry.serializer_class() for name, entry in WRITABLE_COLLECTIONS.items()}
         self.seen_ids: set[UUID] = set()
 
     def parse_changes(self, raw_changes: list[Any]) -> tuple[list[Change], list[dict[str, Any]]]:
@@ -70,11 +70,11 @@ class ChangeParser:
 
     def _parse_change(self, raw_change: Any) -> Change:
         try:
-            fields = self.change_serializer.run_validation(raw_change)
+            fields = CHANGE_SERIALIZER.run_validation(raw_change)
             collection = WRITABLE_COLLECTIONS.get(fields["collection"])
             if collection is None:
                 raise InvalidError({"collection": ["invalid"]})
-            values = self.payload_serializers[collection.name].run_validation(fields["payload"])
+            values = collection.serializer.run_validation(fields["payload"])
         except ValidationError as error:
             raise InvalidError(collect_field_errors(error)) from error
         if fields["id"] in self.seen_ids:

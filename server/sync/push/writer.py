@@ -25,7 +25,6 @@ class CollectionWriter:
         self.collection = collection
         self.rules = rules
         self.state = state
-        self.serializer = collection.serializer_class()
         self.content_fields = [
             name
             for name, field in collection.fields.items()
@@ -90,8 +89,8 @@ class CollectionWriter:
 
     def _record_outcome(self, change: Change, stored: Any, outcome: ChangeOutcome) -> None:
         pushed = change.record
-        pushed_version = self.serializer.to_representation(pushed)
-        stored_version = self.serializer.to_representation(stored) if stored else {}
+        pushed_version = self.collection.serializer.to_representation(pushed)
+        stored_version = self.collection.serializer.to_representation(stored) if stored else {}
         changed_fields = [
             name for name in self.content_fields if stored and pushed_version[name] != stored_version[name]
         ]
