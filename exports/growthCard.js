@@ -6,10 +6,10 @@ import { t } from "../i18n";
 import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../theme/chartColors";
 import { colors } from "../theme/colors";
 import { formatAge } from "../utils/beneficiaryText";
-import { formatDate, formatLongDate } from "../utils/dateText";
+import { formatDate, formatDateWithYear } from "../utils/dateText";
 import { formatEnum } from "../utils/enumText";
 import { buildGrowthChart, listChartPoints } from "../utils/growthChart";
-import { formatDecimal } from "../utils/growthText";
+import { formatReading } from "../utils/growthText";
 import { html } from "./html";
 import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
 
@@ -55,7 +55,7 @@ function listEntryCells(entry, child) {
   return [
     formatDate(entry.date, "D MMM YYYY"),
     formatAge(child.dob, entry.date),
-    ...MEASUREMENT_FIELDS.map((field) => (entry.data[field] ? formatDecimal(entry.data[field]) : null)),
+    ...MEASUREMENT_FIELDS.map((field) => (entry.data[field] ? formatReading(entry.data[field]) : null)),
     ...RESULT_FIELDS.map((field) => formatStatus(assessment[field])),
   ];
 }
@@ -69,7 +69,7 @@ export function buildGrowthCard({ child, mother, centre, entries, today }) {
     details: [
       [t("exports.labels.name"), child.name],
       [t("exports.labels.sex"), formatEnum("sex", child.sex)],
-      [t(child.isDobEstimated ? "exports.labels.estimatedDob" : "exports.labels.dob"), formatLongDate(child.dob)],
+      [t(child.isDobEstimated ? "exports.labels.estimatedDob" : "exports.labels.dob"), formatDateWithYear(child.dob)],
       [t("exports.labels.guardian"), mother?.name ?? child.guardianName],
       [t("exports.labels.centre"), centre.name],
     ],

@@ -2,7 +2,7 @@ import { toIndiaDate } from "../domain/calendar";
 import { getPreviousAnswers } from "../domain/inspections";
 import { isFailingAnswer } from "../domain/monitoringScore";
 import { t } from "../i18n";
-import { formatLongDate } from "../utils/dateText";
+import { formatDateWithYear } from "../utils/dateText";
 import { formatAnswer, formatItemLabel, formatTemplateName } from "../utils/monitoringText";
 import { formatPercentage } from "../utils/reportText";
 import { listCentreDetails } from "./centreDetails";
@@ -22,7 +22,7 @@ export function buildInspectionReport({ inspection, previousInspection, centre, 
     title: formatTemplateName(template),
     details: [
       ...listCentreDetails(centre),
-      [t("exports.labels.date"), formatLongDate(toIndiaDate(inspection.date))],
+      [t("exports.labels.date"), formatDateWithYear(toIndiaDate(inspection.date))],
       [t("exports.labels.inspector"), authorName],
       [t("exports.labels.score"), formatPercentage(score)],
       [t("exports.labels.previousScore"), previousInspection && formatPercentage(previousInspection.score)],

@@ -1,9 +1,8 @@
 import { getLanguage, t } from "../i18n";
 import { colors } from "../theme/colors";
-import { formatLongDate } from "../utils/dateText";
+import { formatDateWithYear } from "../utils/dateText";
 import { NO_VALUE } from "../utils/text";
 import { html } from "./html";
-
 
 // The system's fonts are used: Android and iOS both shape Devanagari in a printed page.
 // prettier-ignore
@@ -74,7 +73,7 @@ export function buildPrintDocument({ title, details, body, signerRoles = [], tod
         ${body}
         <footer>
           ${signerRoles.length > 0 && html`<div class="signatures">${signerRoles.map(renderSignature)}</div>`}
-          <p class="note">${t("exports.madeOn", { date: formatLongDate(today) })}</p>
+          <p class="note">${t("exports.madeOn", { date: formatDateWithYear(today) })}</p>
         </footer>
       </body>
     </html>`;

@@ -2,9 +2,9 @@ import { countCentresByFacility } from "../domain/summary/facilities";
 import { AGE_BANDS, FIGURE_NAMES_BY_GROUP, GROWTH_CONDITIONS, GROWTH_RESULTS } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
 import { t } from "../i18n";
-import { formatLongDate, formatMonth } from "../utils/dateText";
+import { formatDateWithYear, formatMonth } from "../utils/dateText";
 import { formatEnum } from "../utils/enumText";
-import { formatAmount, formatAreasTitle, formatFigureName, formatPercentage } from "../utils/reportText";
+import { formatAreasTitle, formatFigureName, formatPercentage, formatStatistic } from "../utils/reportText";
 import { listReportDetails } from "./centreDetails";
 import { html } from "./html";
 import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
@@ -14,11 +14,11 @@ const SERVICE_GROUPS = ["changes", "anaemia", "visits", "days", "ration", "meals
 
 function formatMetric(metricName, figures) {
   const { getValue, isPercentage } = METRICS[metricName];
-  return isPercentage ? formatPercentage(getValue(figures)) : formatAmount(getValue(figures));
+  return isPercentage ? formatPercentage(getValue(figures)) : formatStatistic(getValue(figures));
 }
 
 function renderGroup(figures, group, names = FIGURE_NAMES_BY_GROUP[group]) {
-  const rows = names.map((name) => [formatFigureName(`${group}.${name}`), formatAmount(figures[group][name])]);
+  const rows = names.map((name) => [formatFigureName(`${group}.${name}`), formatStatistic(figures[group][name])]);
   return renderTable([t(`reports.groups.${group}`), t("exports.labels.number")], rows);
 }
 
@@ -30,8 +30,8 @@ function renderHeadlines(figures) {
 function renderAgeBands({ girls, boys }) {
   const rows = AGE_BANDS.map((band) => [
     formatFigureName(`girls.${band}`),
-    formatAmount(girls[band]),
-    formatAmount(boys[band]),
+    formatStatistic(girls[band]),
+    formatStatistic(boys[band]),
   ]);
   return renderTable([t("exports.labels.age"), t("reports.groups.girls"), t("reports.groups.boys")], rows);
 }
@@ -39,7 +39,7 @@ function renderAgeBands({ girls, boys }) {
 function renderGrowth(figures) {
   const formatResult = (indicator, result) => {
     const childCount = figures[indicator][result];
-    return emphasizeIf(result === "severe" && childCount > 0, formatAmount(childCount));
+    return emphasizeIf(result === "severe" && childCount > 0, formatStatistic(childCount));
   };
   return renderTable(
     [t("reports.groups.growth"), ...GROWTH_RESULTS.map((result) => formatFigureName(`muac.${result}`))],
@@ -51,7 +51,7 @@ function renderGrowth(figures) {
 }
 
 function renderFacilities({ centres, centre }) {
-  const formatCentreCount = (count) => (centre ? t(count ? "common.yes" : "common.no") : formatAmount(count));
+  const formatCentreCount = (count) => (centre ? t(count ? "common.yes" : "common.no") : formatStatistic(count));
   return renderTable(
     [t("exports.facilitiesToday"), t(centre ? "exports.labels.available" : "exports.labels.centreCount")],
     countCentresByFacility(centres).map(({ facility, centreCount }) => [
@@ -75,14 +75,17 @@ function renderAreas(areas) {
 export function buildProgressReport(report) {
   const { figures, unavailableCount } = report;
   const givenDoses = FIGURE_NAMES_BY_GROUP.doses.filter((dose) => figures.doses[dose] > 0);
-  const warning = t("reports.unavailable.title", { count: unavailableCount, amount: formatAmount(unavailableCount) });
+  const warning = t("reports.unavailable.title", {
+    count: unavailableCount,
+    amount: formatStatistic(unavailableCount),
+  });
 
   return buildPrintDocument({
     title: t("exports.progressReport"),
     details: [
       ...listReportDetails(report),
       [t("exports.labels.month"), formatMonth(report.month)],
-      [t("exports.labels.asOf"), formatLongDate(report.endDate)],
+      [t("exports.labels.asOf"), formatDateWithYear(report.endDate)],
     ],
     body: [
       unavailableCount > 0 && html`<p class="severe">${warning}</p>`,

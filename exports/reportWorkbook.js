@@ -8,7 +8,7 @@ import { t } from "../i18n";
 import { formatMaskedId } from "../utils/beneficiaryText";
 import { formatMonth } from "../utils/dateText";
 import { formatEnum } from "../utils/enumText";
-import { formatAmount, formatFigureName } from "../utils/reportText";
+import { formatFigureName, formatStatistic } from "../utils/reportText";
 import { listReportDetails } from "./centreDetails";
 import { toDateCell, toPercentageCell, writeWorkbook } from "./workbook";
 
@@ -33,7 +33,7 @@ function buildSummaryRows(report, heldCentreCount) {
   const rateCells = listRateCells(figures);
   const notes = [
     unavailableCount > 0 &&
-      t("reports.unavailable.title", { count: unavailableCount, amount: formatAmount(unavailableCount) }),
+      t("reports.unavailable.title", { count: unavailableCount, amount: formatStatistic(unavailableCount) }),
     heldCentreCount < report.centres.length &&
       t("exports.sheets.partialPeople", { part: heldCentreCount, total: report.centres.length }),
   ];

@@ -1,7 +1,7 @@
 import { getAge } from "../domain/age";
 import { getPregnancyWeek } from "../domain/pregnancy";
 import { t } from "../i18n";
-import { formatShortDate } from "./dateText";
+import { formatBriefDate } from "./dateText";
 import { formatEnum } from "./enumText";
 import { joinParts } from "./text";
 
@@ -31,7 +31,7 @@ export function describeBeneficiary(beneficiary, today) {
   }
   if (deliveryDate) {
     const key = pregnancyOutcome === "pregnancyLoss" ? "pregnancyEnded" : "delivered";
-    return t(`beneficiaries.description.${key}`, { date: formatShortDate(deliveryDate, today) });
+    return t(`beneficiaries.description.${key}`, { date: formatBriefDate(deliveryDate, today) });
   }
   if (status !== "active") return formatEnum("beneficiaryType", type);
   return t("beneficiaries.description.weeksPregnant", { count: getPregnancyWeek(lmpDate, today) });

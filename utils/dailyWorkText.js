@@ -2,7 +2,7 @@ import { getHalfMonth } from "../domain/rationRound";
 import { isRegisteredAfter } from "../domain/roster";
 import { t } from "../i18n";
 import { describeBeneficiary, formatAge } from "./beneficiaryText";
-import { formatDate, formatShortDate } from "./dateText";
+import { formatBriefDate, formatDate } from "./dateText";
 import { formatEntrySummary } from "./entryText";
 import { joinParts } from "./text";
 
@@ -10,7 +10,7 @@ import { joinParts } from "./text";
 export function describeRosterPerson(person, date) {
   const registrationText =
     isRegisteredAfter(person, date) &&
-    t("dailyWork.registeredLater", { date: formatShortDate(person.registrationDate, date) });
+    t("dailyWork.registeredLater", { date: formatBriefDate(person.registrationDate, date) });
   const description = person.type === "child" ? formatAge(person.dob, date) : describeBeneficiary(person, date);
   return joinParts(description, person.guardianName, registrationText);
 }
@@ -34,6 +34,6 @@ export function formatHalfMonth(date, today) {
   const { startDate, endDate } = getHalfMonth(date);
   return t("dailyWork.ration.period", {
     startDay: formatDate(startDate, "D"),
-    endDate: formatShortDate(endDate, today),
+    endDate: formatBriefDate(endDate, today),
   });
 }

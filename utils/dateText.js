@@ -11,19 +11,19 @@ export function formatDate(date, pattern) {
 }
 
 /** "4 January 2027" */
-export function formatLongDate(date) {
+export function formatDateWithYear(date) {
   return formatDate(date, "D MMMM YYYY");
 }
 
 /** "4 January", with the year when it is not that of `today`. */
-export function formatShortDate(date, today) {
-  return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, "D MMMM") : formatLongDate(date);
+export function formatBriefDate(date, today) {
+  return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, "D MMMM") : formatDateWithYear(date);
 }
 
-/** "Today", "Yesterday", "Tomorrow", else the short date. */
+/** "Today", "Yesterday", "Tomorrow", else the result of formatBriefDate. */
 export function formatRelativeDate(date, today) {
   const key = RELATIVE_DAY_KEYS[countDays(today, date)];
-  return key ? t(key) : formatShortDate(date, today);
+  return key ? t(key) : formatBriefDate(date, today);
 }
 
 /** "January 2027" */
@@ -39,5 +39,5 @@ export function formatTime(timestamp) {
 /** "9:40 am" for `today`, else "4 January, 9:40 am". */
 export function formatTimestamp(timestamp, today) {
   const date = toIndiaDate(timestamp);
-  return date === today ? formatTime(timestamp) : `${formatShortDate(date, today)}, ${formatTime(timestamp)}`;
+  return date === today ? formatTime(timestamp) : `${formatBriefDate(date, today)}, ${formatTime(timestamp)}`;
 }

@@ -4,7 +4,7 @@ import { classifyAnaemia, classifyBloodPressure } from "../domain/pregnancy";
 import { t } from "../i18n";
 import { TONE_BY_FINDING_LEVEL } from "./beneficiaryText";
 import { formatEnum } from "./enumText";
-import { formatMeasurement } from "./growthText";
+import { formatWithUnit } from "./growthText";
 import { joinParts } from "./text";
 
 export const APPEARANCE_BY_KIND = {
@@ -51,13 +51,13 @@ function formatLevels({ levels }) {
 
 const SUMMARY_FORMATTERS = {
   growth: ({ weightKg, heightCm, muacCm, hasOedema }) => [
-    weightKg && formatMeasurement(weightKg, "kg"),
-    heightCm && formatMeasurement(heightCm, "cm"),
-    muacCm && `${formatEnum("growthIndicator", "muac")} ${formatMeasurement(muacCm, "cm")}`,
+    weightKg && formatWithUnit(weightKg, "kg"),
+    heightCm && formatWithUnit(heightCm, "cm"),
+    muacCm && `${formatEnum("growthIndicator", "muac")} ${formatWithUnit(muacCm, "cm")}`,
     hasOedema && t("growth.oedema"),
   ],
   pregnancyCheck: ({ weightKg, haemoglobin, systolic, diastolic }) => [
-    weightKg && formatMeasurement(weightKg, "kg"),
+    weightKg && formatWithUnit(weightKg, "kg"),
     haemoglobin && t("entries.summary.haemoglobin", { haemoglobin }),
     systolic && t("entries.summary.bloodPressure", { systolic, diastolic }),
   ],

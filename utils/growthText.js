@@ -2,21 +2,21 @@ import round from "lodash/round";
 
 import { countCompletedMonths } from "../domain/calendar";
 import { t } from "../i18n";
-import { formatDate, formatLongDate } from "./dateText";
+import { formatDate, formatDateWithYear } from "./dateText";
 
 /** "8.0" or "3.25": at least one decimal, as in a growth register. */
-export function formatDecimal(value) {
+export function formatReading(value) {
   return Number.isInteger(value) ? value.toFixed(1) : String(round(value, 2));
 }
 
 /** "8.0 kg"; `unit` is a key of common.units. */
-export function formatMeasurement(value, unit) {
-  return `${formatDecimal(value)}\u00a0${t(`common.units.${unit}`)}`;
+export function formatWithUnit(value, unit) {
+  return `${formatReading(value)}\u00a0${t(`common.units.${unit}`)}`;
 }
 
 /** "Z-score −2.31" or "11.0 cm" for a result of listEntryResults, or null when it has no number. */
 export function formatResultValue({ zScore, muacCm }) {
-  if (muacCm) return formatMeasurement(muacCm, "cm");
+  if (muacCm) return formatWithUnit(muacCm, "cm");
   return Number.isFinite(zScore) ? t("growth.zScore", { zScore: zScore.toFixed(2).replace("-", "−") }) : null;
 }
 
@@ -30,5 +30,5 @@ export function formatAgeTick(monthCount) {
 
 /** "12 October" for the `sinceDate` of a weight trend; the year shows only when it is a year or more before `today`. */
 export function formatTrendDate({ sinceDate }, today) {
-  return countCompletedMonths(sinceDate, today) < 12 ? formatDate(sinceDate, "D MMMM") : formatLongDate(sinceDate);
+  return countCompletedMonths(sinceDate, today) < 12 ? formatDate(sinceDate, "D MMMM") : formatDateWithYear(sinceDate);
 }

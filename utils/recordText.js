@@ -8,15 +8,15 @@ import { toIndiaDate } from "../domain/calendar";
 import { hasTranslation, t } from "../i18n";
 import { formatMaskedId } from "./beneficiaryText";
 import { formatState } from "./centreText";
-import { formatLongDate, formatTime } from "./dateText";
+import { formatDateWithYear, formatTime } from "./dateText";
 import { formatEntrySummary, formatEntryTitle, formatEnumList } from "./entryText";
 import { formatEnum } from "./enumText";
-import { formatMeasurement } from "./growthText";
+import { formatWithUnit } from "./growthText";
 import { formatAnswer, formatItemLabel } from "./monitoringText";
 import { formatPhone, joinParts } from "./text";
 
 const isTimestamp = (value) => value.includes("T");
-const formatDay = (value) => formatLongDate(isTimestamp(value) ? toIndiaDate(value) : value);
+const formatDay = (value) => formatDateWithYear(isTimestamp(value) ? toIndiaDate(value) : value);
 const formatDayAndTime = (value) =>
   isTimestamp(value) ? `${formatDay(value)}, ${formatTime(value)}` : formatDay(value);
 
@@ -81,18 +81,18 @@ const FORMATTER_BY_FIELD = {
   data: (data, { record }) => joinParts(formatEntrySummary(record), data.note),
   "data.doses": createEnumListFormatter("dose"),
   "data.facility": createEnumFormatter("referralFacility"),
-  "data.haemoglobin": (value) => formatMeasurement(value, "gramsPerDecilitre"),
-  "data.heightCm": (value) => formatMeasurement(value, "cm"),
+  "data.haemoglobin": (value) => formatWithUnit(value, "gramsPerDecilitre"),
+  "data.heightCm": (value) => formatWithUnit(value, "cm"),
   "data.levels": formatMembers,
   "data.levels.*": createEnumFormatter("developmentLevel"),
   "data.meals": createEnumListFormatter("meal"),
   "data.measurementPosition": createEnumFormatter("measurementPosition"),
-  "data.muacCm": (value) => formatMeasurement(value, "cm"),
+  "data.muacCm": (value) => formatWithUnit(value, "cm"),
   "data.outcome": createEnumFormatter("referralOutcome"),
   "data.symptoms": createEnumListFormatter("symptom"),
   "data.type": (value, { record }) => formatEntryTitle(record),
   "data.unit": createEnumFormatter("rationUnit"),
-  "data.weightKg": (value) => formatMeasurement(value, "kg"),
+  "data.weightKg": (value) => formatWithUnit(value, "kg"),
   date: formatDayAndTime,
   deliveryDate: formatDay,
   dob: formatDay,

@@ -9,7 +9,7 @@ import { formatCount, joinParts, NO_VALUE } from "./text";
 const LAKH = 100_000;
 
 /** "1,240" or "12.5"; a dash for null. */
-export function formatAmount(amount) {
+export function formatStatistic(amount) {
   if (amount === null) return NO_VALUE;
   const [integerDigits, decimalDigit] = String(round(amount, 1)).split(".");
   return decimalDigit ? `${formatCount(integerDigits)}.${decimalDigit}` : formatCount(integerDigits);
@@ -25,7 +25,7 @@ export function formatPercentage(percentage) {
 /** Formats a value of METRICS[metricName], short enough to stand above a bar. */
 export function formatMetricValue(metricName, value) {
   if (METRICS[metricName].isPercentage) return formatPercentage(value);
-  return value >= LAKH ? t("reports.lakhs", { amount: round(value / LAKH, 1) }) : formatAmount(value);
+  return value >= LAKH ? t("reports.lakhs", { amount: round(value / LAKH, 1) }) : formatStatistic(value);
 }
 
 /** Names the figure at `path` within its group: "Severe" for "muac.severe". */

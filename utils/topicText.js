@@ -5,12 +5,12 @@ import { FACILITIES } from "../domain/enums";
 import { countCentresByFacility } from "../domain/summary/facilities";
 import { countAnaemic, getAverageAttendance, getMeasuringCoverage, getPercentage } from "../domain/summary/rates";
 import { t } from "../i18n";
-import { formatAmount, formatPercentage } from "./reportText";
+import { formatPercentage, formatStatistic } from "./reportText";
 
 function formatHeadline(key, values) {
   const entries = Object.entries(values).map(([name, value]) => [
     name,
-    typeof value === "number" ? formatAmount(value) : value,
+    typeof value === "number" ? formatStatistic(value) : value,
   ]);
   return t(`reports.headlines.${key}`, Object.fromEntries(entries));
 }

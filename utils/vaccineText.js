@@ -1,5 +1,5 @@
 import { t } from "../i18n";
-import { formatShortDate } from "./dateText";
+import { formatBriefDate } from "./dateText";
 
 export const TONE_BY_DOSE_STATE = {
   given: "normal",
@@ -21,9 +21,9 @@ export function formatDueAge({ days, months }, beneficiary) {
 
 /** Returns the line below a dose's name, or null when its state says it all. */
 export function formatDoseDetail({ dose, state, dueDate, givenDate, isOptional }, today) {
-  if (state === "given") return givenDate ? formatShortDate(givenDate, today) : t("vaccines.dateUnknown");
+  if (state === "given") return givenDate ? formatBriefDate(givenDate, today) : t("vaccines.dateUnknown");
   if (isOptional) return t(dose === "tdBooster" ? "vaccines.boosterHint" : "vaccines.endemicHint");
-  const date = formatShortDate(dueDate, today);
+  const date = formatBriefDate(dueDate, today);
   if (state === "upcoming") return t("vaccines.dueFrom", { date });
   return state === "due" || state === "overdue" ? t("vaccines.dueSince", { date }) : null;
 }

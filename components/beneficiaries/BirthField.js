@@ -1,10 +1,10 @@
 import { isValidDate } from "../../domain/calendar";
 import { t } from "../../i18n";
 import { formatAge } from "../../utils/beneficiaryText";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { joinParts } from "../../utils/text";
 import Columns from "../ui/Columns";
-import DateField from "../ui/DateField";
+import DatePartsField from "../ui/DatePartsField";
 import Field from "../ui/Field";
 import TextField from "../ui/TextField";
 
@@ -15,9 +15,9 @@ export default function BirthField({ form, today }) {
 
   if (!isDobEstimated) {
     return (
-      <DateField
+      <DatePartsField
         label={t("beneficiaries.fields.dob")}
-        hint={isValidDate(dob) && dob <= today && joinParts(formatLongDate(dob), formatAge(dob, today))}
+        hint={isValidDate(dob) && dob <= today && joinParts(formatDateWithYear(dob), formatAge(dob, today))}
         actionLabel={t("beneficiaries.form.enterAge")}
         onAction={toggleMode}
         maxDate={today}

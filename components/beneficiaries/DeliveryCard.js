@@ -4,7 +4,7 @@ import { hasLiveBirth } from "../../domain/pregnancy";
 import { getExitDate } from "../../domain/statusChanges";
 import { t } from "../../i18n";
 import { describeBeneficiary } from "../../utils/beneficiaryText";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { joinParts } from "../../utils/text";
 import Button from "../ui/Button";
@@ -22,7 +22,7 @@ export default function DeliveryCard({ woman, babies, today, onRegisterBaby, chi
         <Text variant="caption" color="secondaryText">
           {joinParts(
             !isLiveBirth && formatEnum("pregnancyOutcome", woman.pregnancyOutcome),
-            t("beneficiaries.delivery.enrolledUntil", { date: formatShortDate(getExitDate(woman), today) }),
+            t("beneficiaries.delivery.enrolledUntil", { date: formatBriefDate(getExitDate(woman), today) }),
           )}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import { hasManualStatus } from "../../domain/statusChanges";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { joinParts } from "../../utils/text";
 import Notice from "../ui/Notice";
@@ -22,7 +22,7 @@ export default function ExitNotice({ beneficiary, action }) {
       title={formatEnum("beneficiaryStatus", status)}
       message={joinParts(
         exitReason && status !== "deceased" && formatEnum("exitReason", exitReason),
-        exitDate && formatLongDate(exitDate),
+        exitDate && formatDateWithYear(exitDate),
       )}
       actionLabel={action?.label}
       onAction={action?.run}

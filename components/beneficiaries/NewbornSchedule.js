@@ -1,6 +1,6 @@
 import { OPEN_VISIT_STATES } from "../../domain/visits";
 import { t } from "../../i18n";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import Field from "../ui/Field";
 import NewbornStrip from "../visits/NewbornStrip";
 
@@ -18,7 +18,7 @@ export default function NewbornSchedule({ strip, today }) {
   return (
     <Field
       label={t("beneficiaries.newborn.title")}
-      hint={t("beneficiaries.newborn.next", { day: nextVisit.day, date: formatShortDate(nextVisit.dueDate, today) })}
+      hint={t("beneficiaries.newborn.next", { day: nextVisit.day, date: formatBriefDate(nextVisit.dueDate, today) })}
     >
       <NewbornStrip strip={strip} />
     </Field>

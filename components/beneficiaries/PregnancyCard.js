@@ -5,7 +5,7 @@ import { getExpectedDeliveryDate, getPregnancyWeek, PREGNANCY_DAYS } from "../..
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatFinding, TONE_BY_FINDING_LEVEL } from "../../utils/beneficiaryText";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import ProgressBar from "../ui/ProgressBar";
@@ -30,7 +30,7 @@ export default function PregnancyCard({ lmpDate, findings, today, onRecordDelive
           {weekText}
         </Text>
         <Text variant="caption" color={isLate ? "moderate" : "secondaryText"}>
-          {t(`beneficiaries.pregnancy.${isLate ? "wasDue" : "due"}`, { date: formatShortDate(expectedDate, today) })}
+          {t(`beneficiaries.pregnancy.${isLate ? "wasDue" : "due"}`, { date: formatBriefDate(expectedDate, today) })}
         </Text>
       </View>
       <ProgressBar label={weekText} value={countDays(lmpDate, today)} total={PREGNANCY_DAYS} />

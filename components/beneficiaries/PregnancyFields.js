@@ -2,10 +2,10 @@ import { isValidDate } from "../../domain/calendar";
 import { PREGNANCY_OUTCOMES } from "../../domain/enums";
 import { getExpectedDeliveryDate } from "../../domain/pregnancy";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { getEnumOptions } from "../../utils/enumText";
 import ChipField from "../ui/ChipField";
-import DateField from "../ui/DateField";
+import DatePartsField from "../ui/DatePartsField";
 
 /** The LMP date of the beneficiary `form` and, with `hasDelivery`, the date and outcome of the delivery. */
 export default function PregnancyFields({ form, hasDelivery, isNew, today }) {
@@ -17,15 +17,17 @@ export default function PregnancyFields({ form, hasDelivery, isNew, today }) {
   return (
     <>
       {(type === "pregnant" || !isNew || lmpDate !== null) && (
-        <DateField
+        <DatePartsField
           label={t("beneficiaries.fields.lmpDate")}
-          hint={expectedDate ? t("beneficiaries.form.expectedDelivery", { date: formatLongDate(expectedDate) }) : null}
+          hint={
+            expectedDate ? t("beneficiaries.form.expectedDelivery", { date: formatDateWithYear(expectedDate) }) : null
+          }
           maxDate={today}
           {...form.getFieldProps("lmpDate")}
         />
       )}
       {hasDelivery && (
-        <DateField
+        <DatePartsField
           label={t("beneficiaries.fields.deliveryDate")}
           hint={type === "pregnant" && !deliveryDate ? t("beneficiaries.form.deliveryHint") : null}
           maxDate={today}

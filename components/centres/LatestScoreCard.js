@@ -1,6 +1,6 @@
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { joinParts } from "../../utils/text";
 import ProgressRing from "../ui/ProgressRing";
 import Row from "../ui/Row";
@@ -17,7 +17,7 @@ function formatScoreChange({ latestScore, previousScore }) {
 export default function LatestScoreCard({ figures, onPress }) {
   const today = useToday();
   const subtitle = figures.latestInspectionDate
-    ? joinParts(formatShortDate(figures.latestInspectionDate, today), formatScoreChange(figures))
+    ? joinParts(formatBriefDate(figures.latestInspectionDate, today), formatScoreChange(figures))
     : t("centres.detail.notInspected");
 
   return (

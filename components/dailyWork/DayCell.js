@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
 import { colors, radii, sizes, spacing, tones } from "../../theme";
-import { formatDate, formatLongDate } from "../../utils/dateText";
+import { formatDate, formatDateWithYear } from "../../utils/dateText";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -20,7 +20,7 @@ export const APPEARANCE_BY_STATUS = {
 export default function DayCell({ date, status, isSelected, onPress }) {
   const appearance = APPEARANCE_BY_STATUS[status];
   const color = appearance?.tone ?? "secondaryText";
-  const label = formatLongDate(date);
+  const label = formatDateWithYear(date);
   const Cell = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, disabled: status === "future", hitSlop: spacing.xs / 2 };
 

@@ -8,7 +8,7 @@ import { useToast } from "../../hooks/useToast";
 import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { formatEntryTitle } from "../../utils/entryText";
 import ConfirmationSheet from "../ui/ConfirmationSheet";
 import Divider from "../ui/Divider";
@@ -21,7 +21,7 @@ export default function EntryActions({ entry, beneficiary, onClose }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
   const { showToast } = useToast();
-  const names = { title: formatEntryTitle(entry), date: formatLongDate(entry.date), name: beneficiary.name };
+  const names = { title: formatEntryTitle(entry), date: formatDateWithYear(entry.date), name: beneficiary.name };
 
   const restoration = useToastAction(async () => {
     await setEnteredInError(database, entry.id, false);

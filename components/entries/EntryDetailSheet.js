@@ -4,7 +4,7 @@ import { getEntryItem, TIMELINE_TABLES } from "../../database/timelineRepository
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useRecord } from "../../hooks/useRecord";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { formatEntrySummary, formatEntryTitle, getEntryAppearance } from "../../utils/entryText";
 import { joinParts } from "../../utils/text";
 import GrowthResult from "../growth/GrowthResult";
@@ -37,7 +37,7 @@ export default function EntryDetailSheet({ beneficiary: openedBeneficiary, entry
   const summary = entry && formatEntrySummary(entry);
   const headerProps = entry && {
     title: formatEntryTitle(entry),
-    subtitle: joinParts(formatLongDate(entry.date), beneficiary.name),
+    subtitle: joinParts(formatDateWithYear(entry.date), beneficiary.name),
     ...getEntryAppearance(entry),
   };
 

@@ -7,10 +7,10 @@ import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { BAND_OPACITY_BY_STATUS, CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { listChartPoints } from "../../utils/growthChart";
-import { formatMeasurement, formatTrendDate } from "../../utils/growthText";
+import { formatTrendDate, formatWithUnit } from "../../utils/growthText";
 import { joinParts } from "../../utils/text";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
@@ -19,21 +19,21 @@ import Text from "../ui/Text";
 import WhoBandChart from "./WhoBandChart";
 
 function formatLatestPoint({ x, y, date }, indicator, entries, today) {
-  const dateText = formatShortDate(date, today);
+  const dateText = formatBriefDate(date, today);
   if (indicator === "weightForHeight") {
-    return joinParts(formatMeasurement(y, "kg"), formatMeasurement(x, "cm"), dateText);
+    return joinParts(formatWithUnit(y, "kg"), formatWithUnit(x, "cm"), dateText);
   }
   if (indicator !== "weightForAge") {
-    return joinParts(formatMeasurement(y, "cm"), dateText);
+    return joinParts(formatWithUnit(y, "cm"), dateText);
   }
   const trend = getWeightTrend(entries);
   const trendText =
     trend &&
     t(`growth.trend.${trend.direction}`, {
-      change: formatMeasurement(Math.abs(trend.changeKg), "kg"),
+      change: formatWithUnit(Math.abs(trend.changeKg), "kg"),
       date: formatTrendDate(trend, today),
     });
-  return joinParts(formatMeasurement(y, "kg"), trendText ?? dateText);
+  return joinParts(formatWithUnit(y, "kg"), trendText ?? dateText);
 }
 
 export default function GrowthChartCard({ child, entries, indicator, today, onIndicatorChange }) {

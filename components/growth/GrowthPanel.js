@@ -11,7 +11,7 @@ import { useSheets } from "../../hooks/useSheets";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { formatResultValue } from "../../utils/growthText";
 import { joinParts } from "../../utils/text";
@@ -71,7 +71,7 @@ export default function GrowthPanel({ beneficiary }) {
             <Row
               key={result.indicator}
               title={formatEnum("growthIndicator", result.condition)}
-              subtitle={result.date && joinParts(formatResultValue(result), formatShortDate(result.date, today))}
+              subtitle={result.date && joinParts(formatResultValue(result), formatBriefDate(result.date, today))}
               trailing={renderStatusBadge(result.status)}
               onPress={() => setIndicator(result.indicator)}
             />

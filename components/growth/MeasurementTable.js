@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { sizes, spacing } from "../../theme";
-import { formatDate, formatLongDate } from "../../utils/dateText";
+import { formatDate, formatDateWithYear } from "../../utils/dateText";
 import { formatEntrySummary } from "../../utils/entryText";
-import { formatDecimal } from "../../utils/growthText";
+import { formatReading } from "../../utils/growthText";
 import EntryDetailSheet from "../entries/EntryDetailSheet";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
@@ -46,7 +46,7 @@ export default function MeasurementTable({ child, growthEntries }) {
         {visibleEntries.map((entry) => (
           <Touchable
             key={entry.id}
-            aria-label={`${formatLongDate(entry.date)}: ${formatEntrySummary(entry)}`}
+            aria-label={`${formatDateWithYear(entry.date)}: ${formatEntrySummary(entry)}`}
             onPress={() => openSheet(EntryDetailSheet, { beneficiary: child, entryId: entry.id })}
             style={styles.row}
           >
@@ -55,7 +55,7 @@ export default function MeasurementTable({ child, growthEntries }) {
             </Text>
             {COLUMNS.map(({ field }) => (
               <Text key={field} variant="label" align="right" style={styles.cell}>
-                {entry.data[field] ? formatDecimal(entry.data[field]) : "–"}
+                {entry.data[field] ? formatReading(entry.data[field]) : "–"}
               </Text>
             ))}
           </Touchable>

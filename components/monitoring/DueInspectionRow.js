@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { getToday, toIndiaDate } from "../../domain/calendar";
 import { t } from "../../i18n";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { formatPercentage } from "../../utils/reportText";
 import { joinParts } from "../../utils/text";
 import CentreRow from "../centres/CentreRow";
@@ -10,7 +10,7 @@ import Badge from "../ui/Badge";
 
 function describeLastInspection({ date, score }) {
   return joinParts(
-    t("monitoring.due.last", { date: formatShortDate(toIndiaDate(date), getToday()) }),
+    t("monitoring.due.last", { date: formatBriefDate(toIndiaDate(date), getToday()) }),
     score !== null && formatPercentage(score),
   );
 }

@@ -6,7 +6,7 @@ import { useSheets } from "../../hooks/useSheets";
 import { useToast } from "../../hooks/useToast";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import ConfirmationSheet from "../ui/ConfirmationSheet";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
@@ -22,7 +22,7 @@ export default function InspectionActions({ inspection, centre }) {
   function confirmDeletion() {
     openSheet(ConfirmationSheet, {
       title: t("monitoring.deletion.title"),
-      message: t("monitoring.deletion.message", { name: centre.name, date: formatLongDate(toIndiaDate(date)) }),
+      message: t("monitoring.deletion.message", { name: centre.name, date: formatDateWithYear(toIndiaDate(date)) }),
       confirmLabel: t("monitoring.deletion.action"),
       onConfirm: async () => {
         await updateRecord(database, "monitoringRecords", recordId, { deleted: true });

@@ -6,7 +6,7 @@ import { hasPermission } from "../../domain/permissions";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { formatTemplateName } from "../../utils/monitoringText";
 import { joinParts } from "../../utils/text";
 import Button from "../ui/Button";
@@ -27,7 +27,7 @@ export default function InspectionHistory({ centreId }) {
 
   const renderRow = ({ inspection, template, authorName }) => (
     <Row
-      title={formatLongDate(toIndiaDate(inspection.date))}
+      title={formatDateWithYear(toIndiaDate(inspection.date))}
       subtitle={joinParts(formatTemplateName(template), authorName)}
       leading={<ProgressRing percentage={inspection.score} />}
       onPress={() => navigation.navigate("MonitoringResult", { recordId: inspection.id })}

@@ -5,7 +5,7 @@ import { getScoreChange } from "../../domain/inspections";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { formatScoreChange, formatTemplateName } from "../../utils/monitoringText";
 import { formatPercentage } from "../../utils/reportText";
 import Provenance from "../entries/Provenance";
@@ -26,7 +26,7 @@ function describeComparison({ score }, previousInspection, today) {
   if (previousInspection.score === null) return t("monitoring.result.noPreviousScore");
   return t("monitoring.result.previous", {
     score: formatPercentage(previousInspection.score),
-    date: formatShortDate(toIndiaDate(previousInspection.date), today),
+    date: formatBriefDate(toIndiaDate(previousInspection.date), today),
   });
 }
 

@@ -1,6 +1,6 @@
 import { getFigure, hasPeople } from "../../domain/summary/figures";
 import { useReportNavigation } from "../../hooks/useReportNavigation";
-import { formatAmount, formatFigureName } from "../../utils/reportText";
+import { formatFigureName, formatStatistic } from "../../utils/reportText";
 import Row from "../ui/Row";
 import FigureValue from "./FigureValue";
 
@@ -16,7 +16,7 @@ export default function FigureRow({ report, path }) {
   return (
     <Row
       accessible
-      aria-label={`${title}: ${formatAmount(amount)}`}
+      aria-label={`${title}: ${formatStatistic(amount)}`}
       title={title}
       trailing={<FigureValue amount={amount} color={COLOR_BY_NAME[path.split(".")[1]]} hasChevron={canOpen} />}
       onPress={canOpen ? () => openReportRoute("ReportFigure", { path }) : undefined}

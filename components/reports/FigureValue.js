@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme";
-import { formatAmount } from "../../utils/reportText";
+import { formatStatistic } from "../../utils/reportText";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
@@ -12,7 +12,7 @@ export default function FigureValue({ amount, color, hasChevron }) {
   return (
     <View style={styles.value}>
       <Text variant="subheading" color={amount === 0 ? "secondaryText" : color}>
-        {formatAmount(amount)}
+        {formatStatistic(amount)}
       </Text>
       <View style={styles.chevron}>
         {hasChevron && <Icon name="chevron-forward" size={CHEVRON_SIZE} color="secondaryText" />}

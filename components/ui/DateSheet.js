@@ -2,9 +2,9 @@ import { addDays, isValidDate } from "../../domain/calendar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import ChipField from "./ChipField";
-import DateField from "./DateField";
+import DatePartsField from "./DatePartsField";
 import FormSheet from "./FormSheet";
 
 function validateDate(date, minDate, today) {
@@ -14,7 +14,7 @@ function validateDate(date, minDate, today) {
   if (date > today) {
     return { date: { code: "futureDate" } };
   }
-  return date < minDate ? { date: { message: t("common.earliestDate", { date: formatLongDate(minDate) }) } } : {};
+  return date < minDate ? { date: { message: t("common.earliestDate", { date: formatDateWithYear(minDate) }) } } : {};
 }
 
 /** Chooses today or an earlier day, not before `minDate`. */
@@ -41,7 +41,7 @@ export default function DateSheet({ value, minDate, onSelect, onClose }) {
   return (
     <FormSheet form={form} title={t("common.chooseDate")} submitLabel={t("common.done")} onClose={onClose}>
       <ChipField options={shortcuts} value={form.values.date} onChange={selectShortcut} />
-      <DateField label={t("common.date")} minDate={minDate} maxDate={today} {...form.getFieldProps("date")} />
+      <DatePartsField label={t("common.date")} minDate={minDate} maxDate={today} {...form.getFieldProps("date")} />
     </FormSheet>
   );
 }

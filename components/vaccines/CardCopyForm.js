@@ -15,7 +15,7 @@ import { formatDueAge } from "../../utils/vaccineText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import ChipField from "../ui/ChipField";
-import DateField from "../ui/DateField";
+import DatePartsField from "../ui/DatePartsField";
 import FormContent from "../ui/FormContent";
 import Notice from "../ui/Notice";
 
@@ -77,7 +77,7 @@ export default function CardCopyForm({ beneficiary, entries }) {
           value={doses}
         />
         {doses.length > 0 && (
-          <DateField
+          <DatePartsField
             label={t("vaccines.copy.date", { age: title })}
             hint={date ? undefined : t("vaccines.copy.dateHint")}
             minDate={beneficiary.dob}

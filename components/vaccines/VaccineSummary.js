@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { isDoseDue, needsCardCopy } from "../../domain/vaccines";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { formatDoses } from "../../utils/entryText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -26,7 +26,7 @@ function describeCard(card, today) {
   const dueDate = minBy(upcomingDoses, "dueDate")?.dueDate;
   const nextDoses = upcomingDoses.filter((cardDose) => cardDose.dueDate === dueDate);
   const message =
-    dueDate && t("vaccines.next", { doses: formatCardDoses(nextDoses), date: formatShortDate(dueDate, today) });
+    dueDate && t("vaccines.next", { doses: formatCardDoses(nextDoses), date: formatBriefDate(dueDate, today) });
   return { tint: "green", title: t("vaccines.noneDue"), message };
 }
 

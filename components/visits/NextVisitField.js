@@ -1,7 +1,7 @@
 import { addDays, addMonths } from "../../domain/calendar";
 import { t } from "../../i18n";
 import ChipField from "../ui/ChipField";
-import DateField from "../ui/DateField";
+import DatePartsField from "../ui/DatePartsField";
 
 /** The next visit's date, with shortcuts counted from `visitDate`. In pregnancy a visit is due monthly in any case. */
 export default function NextVisitField({ visitDate, isPregnant, value, onChange, error }) {
@@ -15,7 +15,7 @@ export default function NextVisitField({ visitDate, isPregnant, value, onChange,
   return (
     <>
       <ChipField label={t("visits.nextVisit")} options={shortcuts} value={value} onChange={onChange} />
-      <DateField
+      <DatePartsField
         label={t("visits.form.nextVisitDate")}
         hint={isPregnant && value === null ? t("visits.form.monthlyHint") : undefined}
         minDate={visitDate}

@@ -9,7 +9,7 @@ import { useToast } from "../../hooks/useToast";
 import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import ConfirmationSheet from "../ui/ConfirmationSheet";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
@@ -20,7 +20,7 @@ export default function VisitActions({ visit, beneficiary }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
   const { showToast } = useToast();
-  const names = { name: beneficiary.name, date: formatLongDate(toIndiaDate(visit.date)) };
+  const names = { name: beneficiary.name, date: formatDateWithYear(toIndiaDate(visit.date)) };
 
   async function updateVisit(fields, message) {
     await updateRecord(database, "homeVisits", visit.id, fields);

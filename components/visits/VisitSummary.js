@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import PhotoStrip from "../photos/PhotoStrip";
 import Badge from "../ui/Badge";
@@ -36,7 +36,7 @@ export default function VisitSummary({ visit, children }) {
       )}
       {Boolean(nextDueDate) && (
         <Field label={t("visits.nextVisit")}>
-          <Text style={textStyle}>{formatLongDate(nextDueDate)}</Text>
+          <Text style={textStyle}>{formatDateWithYear(nextDueDate)}</Text>
         </Field>
       )}
       {photoKeys.length > 0 && (

@@ -18,7 +18,7 @@ import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
-import { formatShortDate } from "../../utils/dateText";
+import { formatBriefDate } from "../../utils/dateText";
 import { getEnumOptions } from "../../utils/enumText";
 
 const MAX_BABY_COUNT = 3;
@@ -60,7 +60,7 @@ export default function BabySheet({ mother, registeredCount, onClose }) {
     <FormSheet
       form={form}
       title={t("beneficiaries.baby.title")}
-      subtitle={t("beneficiaries.baby.born", { date: formatShortDate(mother.deliveryDate, today) })}
+      subtitle={t("beneficiaries.baby.born", { date: formatBriefDate(mother.deliveryDate, today) })}
       picture="baby"
       tint="yellow"
       action={<TextLink label={t("beneficiaries.baby.later")} onPress={onClose} />}

@@ -1,5 +1,5 @@
 import ChipField from "../../components/ui/ChipField";
-import DateField from "../../components/ui/DateField";
+import DatePartsField from "../../components/ui/DatePartsField";
 import FormSheet from "../../components/ui/FormSheet";
 import Notice from "../../components/ui/Notice";
 import { updateBeneficiary } from "../../database/beneficiaryRepository";
@@ -43,7 +43,7 @@ export default function DeliverySheet({ woman, onSaved, onClose }) {
         options={getEnumOptions("pregnancyOutcome", PREGNANCY_OUTCOMES)}
         {...form.getFieldProps("pregnancyOutcome")}
       />
-      <DateField
+      <DatePartsField
         label={pregnancyOutcome === "pregnancyLoss" ? t("common.date") : t("beneficiaries.fields.deliveryDate")}
         minDate={woman.lmpDate}
         maxDate={today}

@@ -1,5 +1,5 @@
 import ChipField from "../../components/ui/ChipField";
-import DateField from "../../components/ui/DateField";
+import DatePartsField from "../../components/ui/DatePartsField";
 import FormSheet from "../../components/ui/FormSheet";
 import Notice from "../../components/ui/Notice";
 import SegmentedField from "../../components/ui/SegmentedField";
@@ -59,7 +59,7 @@ export default function ExitSheet({ beneficiary, isDeath, onClose }) {
           />
         </>
       )}
-      <DateField
+      <DatePartsField
         label={t("common.date")}
         minDate={beneficiary.dob}
         maxDate={today}

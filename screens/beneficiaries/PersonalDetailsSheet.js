@@ -4,23 +4,23 @@ import Row from "../../components/ui/Row";
 import Sheet from "../../components/ui/Sheet";
 import { t } from "../../i18n";
 import { formatMaskedId } from "../../utils/beneficiaryText";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { formatPhone, joinParts } from "../../utils/text";
 
 function formatDetails(beneficiary, centre) {
   const { dob, isDobEstimated, phone, idType, idNumber, lmpDate, deliveryDate, socialCategory } = beneficiary;
   return {
-    dob: joinParts(formatLongDate(dob), isDobEstimated && t("beneficiaries.detail.estimated")),
-    lmpDate: lmpDate && formatLongDate(lmpDate),
-    deliveryDate: deliveryDate && formatLongDate(deliveryDate),
+    dob: joinParts(formatDateWithYear(dob), isDobEstimated && t("beneficiaries.detail.estimated")),
+    lmpDate: lmpDate && formatDateWithYear(lmpDate),
+    deliveryDate: deliveryDate && formatDateWithYear(deliveryDate),
     guardianName: beneficiary.guardianName,
     phone: phone && formatPhone(phone),
     idNumber: idNumber && joinParts(idType && formatEnum("idType", idType), formatMaskedId(idNumber)),
     socialCategory: socialCategory && formatEnum("socialCategory", socialCategory),
     hasDisability: beneficiary.hasDisability && t("common.yes"),
     centre: centre?.name,
-    registrationDate: formatLongDate(beneficiary.registrationDate),
+    registrationDate: formatDateWithYear(beneficiary.registrationDate),
   };
 }
 

@@ -5,7 +5,7 @@ import { getInspectionResult, INSPECTION_TABLES } from "../../database/inspectio
 import { toIndiaDate } from "../../domain/calendar";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import { joinParts } from "../../utils/text";
 
 export default function MonitoringResultScreen({ route }) {
@@ -15,7 +15,7 @@ export default function MonitoringResultScreen({ route }) {
   return (
     <Screen
       title={t("monitoring.result.title")}
-      subtitle={result && joinParts(result.centre.name, formatLongDate(toIndiaDate(result.inspection.date)))}
+      subtitle={result && joinParts(result.centre.name, formatDateWithYear(toIndiaDate(result.inspection.date)))}
     >
       <QueryResult query={query}>{() => <InspectionResult result={result} />}</QueryResult>
     </Screen>

@@ -9,7 +9,7 @@ import StatusState from "../../components/ui/StatusState";
 import { getFigure } from "../../domain/summary/figures";
 import { useReport } from "../../hooks/useReport";
 import { t } from "../../i18n";
-import { describeReport, formatAmount, formatFigureName } from "../../utils/reportText";
+import { describeReport, formatFigureName, formatStatistic } from "../../utils/reportText";
 
 /** What lies behind one number: the areas of a region, or the people of a centre. */
 export default function ReportFigureScreen({ route }) {
@@ -23,7 +23,7 @@ export default function ReportFigureScreen({ route }) {
     const header = (
       <>
         <UnavailableNotice report={report} />
-        <Section title={formatFigureName(path)} note={formatAmount(getFigure(report.figures, path))} />
+        <Section title={formatFigureName(path)} note={formatStatistic(getFigure(report.figures, path))} />
       </>
     );
     if (!report.centre) {

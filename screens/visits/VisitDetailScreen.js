@@ -12,13 +12,16 @@ import { getVisitDetail, VISIT_TABLES } from "../../database/visitRepository";
 import { toIndiaDate } from "../../domain/calendar";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 
 export default function VisitDetailScreen({ route }) {
   const query = useLiveQuery(getVisitDetail, { visitId: route.params.visitId }, VISIT_TABLES);
 
   return (
-    <Screen title={t("visits.homeVisit")} subtitle={query.data && formatLongDate(toIndiaDate(query.data.visit.date))}>
+    <Screen
+      title={t("visits.homeVisit")}
+      subtitle={query.data && formatDateWithYear(toIndiaDate(query.data.visit.date))}
+    >
       <QueryResult query={query}>
         {({ visit, beneficiary, authorName, syncStatus }) => (
           <ScrollContent canPullToSync>

@@ -1,4 +1,4 @@
-import { formatAmount, formatMetricValue, formatPercentage } from "../../utils/reportText";
+import { formatMetricValue, formatPercentage, formatStatistic } from "../../utils/reportText";
 
 test.each([
   [null, "–"],
@@ -11,7 +11,7 @@ test.each([
 });
 
 test("groups the digits of an amount and keeps one decimal", () => {
-  expect(formatAmount(123456.78)).toBe("1,23,456.8");
+  expect(formatStatistic(123456.78)).toBe("1,23,456.8");
 });
 
 test("shortens a count of a lakh or more for a chart", () => {

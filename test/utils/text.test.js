@@ -1,6 +1,6 @@
 import { setLanguage } from "../../i18n";
 import { joinDateParts } from "../../utils/dateParts";
-import { formatLongDate, formatShortDate, formatTimestamp } from "../../utils/dateText";
+import { formatBriefDate, formatDateWithYear, formatTimestamp } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { formatExpectedFailure, formatFieldError } from "../../utils/errorText";
 import { formatCount } from "../../utils/text";
@@ -10,11 +10,11 @@ beforeEach(() => setLanguage("en"));
 test("writes a Hindi date with the digits 0-9", () => {
   setLanguage("hi");
 
-  expect(formatLongDate("2027-01-04")).toBe("4 जनवरी 2027");
+  expect(formatDateWithYear("2027-01-04")).toBe("4 जनवरी 2027");
 });
 
 test("adds the year to a short date of another year", () => {
-  expect(formatShortDate("2026-12-31", "2027-01-10")).toBe("31 December 2026");
+  expect(formatBriefDate("2026-12-31", "2027-01-10")).toBe("31 December 2026");
 });
 
 test("shows a timestamp in India's time zone", () => {

@@ -7,7 +7,7 @@ import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { sizes, spacing } from "../../theme";
 import { joinDateParts, splitDate } from "../../utils/dateParts";
-import { formatLongDate } from "../../utils/dateText";
+import { formatDateWithYear } from "../../utils/dateText";
 import Field from "./Field";
 import IconButton from "./IconButton";
 import InputFrame from "./InputFrame";
@@ -24,7 +24,7 @@ const PARTS = [
  * A date typed as day, month and year, or chosen in the phone's calendar between `minDate` and `maxDate`.
  * `onChange` receives "YYYY-MM-DD", null when empty, or an incomplete string that fails validation.
  */
-export default function DateField({ value = null, onChange, minDate, maxDate, hint, ...fieldProps }) {
+export default function DatePartsField({ value = null, onChange, minDate, maxDate, hint, ...fieldProps }) {
   const { datePicker } = useServices();
   const today = useToday();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -48,7 +48,7 @@ export default function DateField({ value = null, onChange, minDate, maxDate, hi
   }
 
   return (
-    <Field hint={hint ?? (isValidDate(value) && formatLongDate(value))} {...fieldProps}>
+    <Field hint={hint ?? (isValidDate(value) && formatDateWithYear(value))} {...fieldProps}>
       <InputFrame isFocused={isFocused} isInvalid={Boolean(fieldProps.error)} style={styles.frame}>
         {PARTS.map((part, index) => (
           <Fragment key={part.name}>
