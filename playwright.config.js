@@ -18,7 +18,11 @@ module.exports = defineConfig({
   expect: { timeout: 30_000 },
   use: {
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium(), args: ["--disable-gpu"] },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Font hinting rounds glyph advances, which gives text other widths than it has on a phone.
+      args: ["--disable-gpu", "--font-render-hinting=none"],
+    },
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },

@@ -1,4 +1,5 @@
-import { test } from "../e2e/support/fixtures";
+import { t } from "../../i18n";
+import { expect, test } from "../e2e/support/fixtures";
 
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "en,hi").split(",");
 const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? "320,412").split(",").map(Number);
@@ -7,6 +8,7 @@ const HEIGHT_TO_WIDTH_RATIO = 2.1;
 const ANIMATION_WAIT_MS = 500;
 
 async function captureAtEveryWidth({ page }, filePrefix, height) {
+  await expect(page.getByRole("progressbar", { name: t("common.loading"), exact: true })).toHaveCount(0);
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: height ?? Math.round(width * HEIGHT_TO_WIDTH_RATIO) });
     await page.waitForTimeout(ANIMATION_WAIT_MS);
