@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "../../i18n";
 import { colors, radii, spacing } from "../../theme";
 import { formatDate } from "../../utils/dateText";
+import { preventPartWrapping } from "../../utils/text";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import PictureTile from "../ui/PictureTile";
@@ -47,7 +48,7 @@ export default function TimelineRow({
           </Text>
           {Boolean(summary) && (
             <Text variant="caption" color="secondaryText" numberOfLines={3} style={struckStyle}>
-              {summary}
+              {preventPartWrapping(summary)}
             </Text>
           )}
           {(isStruck ? [{ label: t("entries.enteredInError"), tone: "neutral" }] : badges).map((badge) => (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
-import { radii, tones } from "../../theme";
+import { radii, spacing, tones } from "../../theme";
 import Button from "./Button";
 import Icon from "./Icon";
 import Notice from "./Notice";
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
+    marginTop: spacing.sm,
     borderRadius: radii.pill,
   },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "../../theme";
+import { preventPartWrapping } from "../../utils/text";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -22,7 +23,7 @@ export default function Row({ title, subtitle, value, icon, leading, trailing, a
           </Text>
           {Boolean(subtitle) && (
             <Text variant="caption" color="secondaryText" numberOfLines={3}>
-              {subtitle}
+              {typeof subtitle === "string" ? preventPartWrapping(subtitle) : subtitle}
             </Text>
           )}
         </View>

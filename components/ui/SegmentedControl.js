@@ -1,10 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, radii, shadows, spacing } from "../../theme";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
 export default function SegmentedControl({ label, options, value, onChange, style }) {
+  // With enlarged text, equal widths would wrap the longest label inside a word.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? "auto" : 0;
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -16,7 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             <Text
               variant="label"
@@ -41,7 +44,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryTint,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 40,
     alignItems: "center",
     justifyContent: "center",

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import BeneficiaryHeader from "../../components/beneficiaries/BeneficiaryHeader";
 import Timeline from "../../components/entries/Timeline";
@@ -57,11 +58,13 @@ export default function BeneficiaryProfile({ profile, today }) {
               icon="walk-outline"
               label={t("beneficiaries.detail.visit")}
               onPress={() => navigation.navigate("VisitForm", { beneficiaryId: beneficiary.id })}
+              style={styles.button}
             />
             <Button
               icon="add"
               label={t("beneficiaries.detail.addEntry")}
               onPress={() => openSheet(AddEntrySheet, { beneficiary })}
+              style={styles.button}
             />
           </Columns>
         </Footer>
@@ -69,3 +72,7 @@ export default function BeneficiaryProfile({ profile, today }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -50,7 +50,7 @@ export function useBeneficiaryActions({ beneficiary, centre, family }, today) {
     openSheet(ConfirmationSheet, {
       title: t("beneficiaries.deletion.title", { name }),
       message: t("beneficiaries.deletion.message"),
-      confirmLabel: t("common.delete"),
+      confirmLabel: t("beneficiaries.deletion.confirm"),
       onConfirm: async () => {
         await updateBeneficiary(database, beneficiary, { deleted: true }, today);
         showToast(t("beneficiaries.deletion.done"));

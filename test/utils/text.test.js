@@ -3,7 +3,7 @@ import { joinDateParts } from "../../utils/dateParts";
 import { formatBriefDate, formatDateWithYear, formatTimestamp } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
 import { formatExpectedFailure, formatFieldError } from "../../utils/errorText";
-import { formatCount } from "../../utils/text";
+import { formatCount, preventPartWrapping } from "../../utils/text";
 
 beforeEach(() => setLanguage("en"));
 
@@ -39,4 +39,10 @@ test("names the range in a range error", () => {
 
 test("explains a full disk", () => {
   expect(formatExpectedFailure(new Error("Error code 13: database or disk is full"))).toMatch(/storage is full/);
+});
+
+test("replaces the spaces of short parts only with no-break spaces", () => {
+  expect(preventPartWrapping("Nutrition rehabilitation centre · Rampur 2")).toBe(
+    "Nutrition rehabilitation centre · Rampur\u00A02",
+  );
 });
