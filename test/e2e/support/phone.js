@@ -8,6 +8,10 @@ const LOCALE_BY_LANGUAGE = { en: "en-IN", hi: "hi-IN" };
 function installPreviewSettings(apiUrl) {
   window.previewApiUrl = apiUrl;
   Object.defineProperty(navigator, "onLine", { get: () => localStorage.getItem("isOffline") !== "true" });
+  // Without a GPU, drawing a spinner takes as much CPU time as the work that it waits for.
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync("[role=progressbar] * { animation: none !important }");
+  document.adoptedStyleSheets = [styleSheet];
 }
 
 /** The app in its own browser context, with its own storage, database and network state. */
