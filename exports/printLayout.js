@@ -23,19 +23,20 @@ const renderStyle = (isLandscape) => html`<style>
   tr, figure, .columns table, footer { break-inside: avoid; }
   th, td { padding: 2pt 5pt; border: 0.5pt solid ${colors.inputBorder}; text-align: center; }
   th { background: ${colors.primaryTint}; }
-  th:first-child, td:first-child { text-align: left; overflow-wrap: anywhere; }
+  th:first-child, td:first-child { text-align: left; }
+  td:first-child { overflow-wrap: anywhere; }
   figure { margin: 0; }
   .columns { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content: space-between; }
   .columns > * { width: 49%; }
   .columns th + th { width: 26%; }
-  .grid { table-layout: fixed; font-size: 7.5pt; }
-  .grid th, .grid td { padding: 2pt 1pt; }
+  .grid { table-layout: fixed; font-size: 7.5pt; line-height: 1.3; }
+  .grid th, .grid td { padding: 0.8pt 1pt; }
   .grid th:first-child { width: 15%; }
   .grid th:last-child { width: 4%; }
   .note { color: ${colors.secondaryText}; font-size: 8pt; }
   .preformatted { white-space: pre-wrap; }
   .severe { color: ${colors.severe}; font-weight: bold; }
-  .signatures { display: flex; justify-content: space-between; margin: 34pt 0 8pt; }
+  .signatures { display: flex; justify-content: space-between; margin: 26pt 0 4pt; }
   .signatures div { width: 42%; padding-top: 2pt; border-top: 0.5pt solid ${colors.text}; }
 </style>`;
 

@@ -44,7 +44,7 @@ for (const language of ["en", "hi"]) {
       );
       const phone = await openPhone(accounts.worker);
       await phone.getRow(child.name).first().click();
-      await phone.getRadio(t("beneficiaries.tabs.growth")).click();
+      await phone.getRadio(t("beneficiaries.detail.tabs.growth")).click();
 
       const pdf = await printSharedDocument(
         phone,
