@@ -14,6 +14,7 @@ import TextField from "../ui/TextField";
 /** The fields of the beneficiary `form` that most registrations skip. An error among them keeps them open. */
 export default function OptionalFields({ form }) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isChild = form.values.type === "child";
   const isAadhaar = form.values.idType === "aadhaar";
 
   if (!isExpanded && (form.getError("guardianName") || form.getError("idNumber"))) {
@@ -34,7 +35,7 @@ export default function OptionalFields({ form }) {
       {isExpanded && (
         <>
           <TextField
-            label={t("beneficiaries.fields.guardianName")}
+            label={t(isChild ? "beneficiaries.form.childGuardian" : "beneficiaries.fields.guardianName")}
             icon="people-outline"
             autoCapitalize="words"
             autoCorrect={false}

@@ -22,7 +22,7 @@ export default function WeighingChildCard({ child, date, status, onPress }) {
           {child.name}
         </Text>
         <View style={styles.statusLine}>
-          {status && <Badge tone={status} label={formatEnum("nutritionStatus", status)} />}
+          {status && <Badge tone={status} label={formatEnum("nutritionStatus", status)} style={styles.badge} />}
           <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.fill}>
             {describeRosterPerson(child, date)}
           </Text>
@@ -36,5 +36,6 @@ export default function WeighingChildCard({ child, date, status, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   statusLine: { minHeight: STATUS_LINE_HEIGHT, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  badge: { alignSelf: "center" },
   fill: { flex: 1 },
 });

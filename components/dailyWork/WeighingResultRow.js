@@ -32,7 +32,7 @@ export default function WeighingResultRow({ row: { child, entry, status, flags, 
     <BeneficiaryRow
       beneficiary={child}
       subtitle={joinParts(...flags.map(formatFinding))}
-      trailing={isReferred && <Badge tone="information" icon="checkmark" label={t("dailyWork.weighing.referred")} />}
+      trailing={isReferred && <Badge tone="information" label={t("dailyWork.weighing.referred")} />}
       action={
         !isReferred && (
           <Button

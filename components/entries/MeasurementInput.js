@@ -20,7 +20,7 @@ export default function MeasurementInput({ ref, label, unit, previousValue, erro
       onPress={focusInput}
       style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}
     >
-      <Text variant="caption" color="secondaryText" align="center" aria-hidden>
+      <Text variant="caption" color="secondaryText" align="center" maxFontSizeMultiplier={1.1} aria-hidden>
         {label}
       </Text>
       <TextInput
@@ -49,7 +49,6 @@ export default function MeasurementInput({ ref, label, unit, previousValue, erro
 const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
-    justifyContent: "space-between",
     paddingVertical: spacing.sm,
     paddingHorizontal: 2,
     borderWidth: 2,

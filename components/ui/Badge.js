@@ -11,7 +11,7 @@ export default function Badge({ label, tone = "neutral", icon = tone === "severe
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <Text variant="small" weight="bold" color={color} style={styles.label}>
+      <Text variant="small" weight="bold" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs + 2,
     paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,

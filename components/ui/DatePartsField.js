@@ -65,6 +65,8 @@ export default function DatePartsField({ value = null, onChange, minDate, maxDat
               onBlur={() => setIsFocused(false)}
               inputMode="numeric"
               maxLength={part.digitCount}
+              variant={parts[part.name] ? "subheading" : "body"}
+              maxFontSizeMultiplier={1.15}
               selectTextOnFocus
               style={styles.input}
             />

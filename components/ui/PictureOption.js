@@ -16,7 +16,7 @@ export default function PictureOption({ label, picture, isSelected, role = "radi
       {...touchableProps}
     >
       <Picture name={picture} />
-      <Text variant="caption" weight="bold" align="center">
+      <Text variant="caption" weight="bold" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
       {isSelected && (

@@ -7,6 +7,7 @@ import Touchable from "./Touchable";
 export default function SegmentedControl({ label, options, value, onChange, style }) {
   // With enlarged text, equal widths would wrap the longest label inside a word.
   const flexBasis = useWindowDimensions().fontScale > 1 ? "auto" : 0;
+  const hasSelection = options.some((option) => option.value === value);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -19,7 +20,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected, !hasSelection && styles.outlined]}
           >
             <Text
               variant="label"
@@ -52,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.small,
   },
+  outlined: { marginHorizontal: 2, paddingHorizontal: 0, borderWidth: 1, borderColor: colors.inputBorder },
   selected: { backgroundColor: colors.card, boxShadow: shadows.card },
 });

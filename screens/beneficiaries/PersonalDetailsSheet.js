@@ -24,6 +24,11 @@ function formatDetails(beneficiary, centre) {
   };
 }
 
+function formatLabel(field, { type }) {
+  const isChildGuardian = field === "guardianName" && type === "child";
+  return t(isChildGuardian ? "beneficiaries.form.childGuardian" : `beneficiaries.fields.${field}`);
+}
+
 export default function PersonalDetailsSheet({ beneficiary, centre }) {
   const details = Object.entries(formatDetails(beneficiary, centre)).filter(([, text]) => text);
 
@@ -31,7 +36,7 @@ export default function PersonalDetailsSheet({ beneficiary, centre }) {
     <Sheet title={t("beneficiaries.actions.details")} subtitle={beneficiary.name}>
       <View>
         {details.map(([field, text]) => (
-          <Row key={field} title={t(`beneficiaries.fields.${field}`)} value={text} />
+          <Row key={field} title={formatLabel(field, beneficiary)} value={text} />
         ))}
       </View>
     </Sheet>

@@ -75,6 +75,7 @@ defineScreenshots("beneficiaries", "form", async ({ openPhone, server, capture }
   await capture(phone, "formErrors");
   await phone.getRadio(t("enums.beneficiaryType.child")).click();
   await fillChildForm(phone, { name: "Lakshmi", dob: child.dob });
+  await phone.getRadio(t("enums.sex.female")).click();
   await phone.getRow(t("beneficiaries.form.chooseMother")).click();
   await capture(phone, "motherPicker");
   await phone.page.getByRole("radio", { name: "Sunita Devi" }).click();
