@@ -48,12 +48,17 @@ def read_csv_candidates(content: bytes) -> list[list[Row]]:
     except UnicodeDecodeError as error:
         raise FileError("notUtf8") from error
     try:
-        return [
-            _collect_rows(csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True))
-            for delimiter in CSV_DELIMITERS
-        ]
+        return [_read_csv(text, delimiter) for delimiter in CSV_DELIMITERS]
     except csv.Error as error:
         raise FileError("unreadable") from error
+
+
+def _read_csv(text: str, delimiter: str) -> list[Row]:
+    cell_lists = list(csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True))
+    # A quote that is never closed makes one cell of all the lines after it.
+    if text.count('"') % 2 and any("\n" in cell for cells in cell_lists for cell in cells):
+        raise FileError("unclosedQuote")
+    return _collect_rows(cell_lists)
 
 
 def read_workbook_sheets(content: bytes) -> list[list[Row]]:

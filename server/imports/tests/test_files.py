@@ -77,6 +77,7 @@ REFUSED_FILES = {
     "oldWorkbook": b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1",
     "unreadable": build_workbook([HEADINGS])[:200],
     "noRows": b"",
+    "unclosedQuote": 'Code,Name,Note\n1,Rampur,"new\n2,Devipur,old\n',
     "severalSheets": build_workbook([HEADINGS, *CLEAN_ROWS], [HEADINGS, *CLEAN_ROWS]),
     "tooManyRows": "Code,Name\n" + "1,Rampur\n" * 20_001,
     "tooLarge": b"x" * (5 * 1024 * 1024 + 1),
