@@ -30,5 +30,7 @@ export function formatAgeTick(monthCount) {
 
 /** "12 October" for the `sinceDate` of a weight trend; the year shows only when it is a year or more before `today`. */
 export function formatTrendDate({ sinceDate }, today) {
-  return countCompletedMonths(sinceDate, today) < 12 ? formatDate(sinceDate, "D MMMM") : formatDateWithYear(sinceDate);
+  return countCompletedMonths(sinceDate, today) < 12
+    ? formatDate(sinceDate, "D\u00A0MMMM")
+    : formatDateWithYear(sinceDate);
 }

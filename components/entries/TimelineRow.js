@@ -41,7 +41,7 @@ export default function TimelineRow({
         <View style={[styles.dot, isStruck && styles.struckDot]} />
       </View>
       <Card onPress={onPress} style={styles.card}>
-        <PictureTile size={44} {...appearance} />
+        <PictureTile size={40} {...appearance} />
         <View style={styles.text}>
           <Text variant="label" weight="bold" color={isStruck ? "secondaryText" : "text"} style={struckStyle}>
             {title}
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   struckDot: { backgroundColor: colors.inputBorder },
-  card: { flex: 1, flexDirection: "row", gap: spacing.sm + 2, marginBottom: spacing.sm, padding: spacing.md },
+  card: { flex: 1, flexDirection: "row", gap: spacing.sm, marginBottom: spacing.sm, padding: spacing.md },
   text: { flex: 1, justifyContent: "center" },
   struck: { textDecorationLine: "line-through" },
   badge: { marginVertical: 2 },
