@@ -10,7 +10,19 @@ import Touchable from "./Touchable";
  * One line of a list. `leading` and `trailing` are decorative elements; `action` is a separate control beside the row.
  * A pressable row without `trailing` or `action` shows a chevron.
  */
-export default function Row({ title, subtitle, value, icon, leading, trailing, action, color, onPress, ...props }) {
+export default function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  action,
+  color,
+  canTruncateSubtitle = true,
+  onPress,
+  ...props
+}) {
   const Container = onPress ? Touchable : View;
 
   return (
@@ -22,7 +34,7 @@ export default function Row({ title, subtitle, value, icon, leading, trailing, a
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="secondaryText" numberOfLines={3}>
+            <Text variant="caption" color="secondaryText" numberOfLines={canTruncateSubtitle ? 3 : undefined}>
               {typeof subtitle === "string" ? preventPartWrapping(subtitle) : subtitle}
             </Text>
           )}

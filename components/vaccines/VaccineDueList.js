@@ -31,6 +31,7 @@ export default function VaccineDueList({ centreId }) {
       <BeneficiaryRow
         beneficiary={beneficiary}
         subtitle={`${describeBeneficiary(beneficiary, today)}\n${formatDoses(doses.map(({ dose }) => dose))}`}
+        canTruncateSubtitle={false}
         action={beneficiary.phone && <CallButton beneficiary={beneficiary} />}
         onPress={() => openSheet(EntrySheet, { beneficiary, kind: "health", initialData: { type: "immunization" } })}
       />
