@@ -1,5 +1,8 @@
 // Triggers delete a centre's cache rows whenever the centre or one of its records is written or removed.
 
+// A lost cache row is computed again, so a query need not wait for the disk.
+const CACHE_WRITE_OPTIONS = { isDurable: false };
+
 async function readCachedValues(database, { centreIds, name, cacheKey }) {
   const rows = await database.query(
     `SELECT centre_id AS centreId, value FROM centre_cache
@@ -16,6 +19,7 @@ async function computeMissingValues(database, { centreIds, name, cacheKey }, com
   await database.run(
     "REPLACE INTO centre_cache (centre_id, name, cache_key, computation_id) SELECT value, ?, ?, ? FROM json_each(?)",
     [name, cacheKey, computationId, JSON.stringify(centreIds)],
+    CACHE_WRITE_OPTIONS,
   );
   const jsonByCentreId = new Map();
   for (const centreId of centreIds)
@@ -24,6 +28,7 @@ async function computeMissingValues(database, { centreIds, name, cacheKey }, com
     `UPDATE centre_cache SET value = computed.value FROM json_each(?) AS computed
      WHERE centre_id = computed.key AND name = ? AND computation_id = ?`,
     [JSON.stringify(Object.fromEntries(jsonByCentreId)), name, computationId],
+    CACHE_WRITE_OPTIONS,
   );
   return jsonByCentreId;
 }

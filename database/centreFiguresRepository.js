@@ -1,3 +1,5 @@
+import groupBy from "lodash/groupBy";
+
 import { toIndiaDate } from "../domain/calendar";
 import { BENEFICIARY_TYPES } from "../domain/enums";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
@@ -15,20 +17,20 @@ export const FIGURE_TABLES = ["beneficiaries", "monitoringRecords", "centreSumma
 
 async function getHeldFigures(database, { centreIds, today }) {
   const countsById = await getCentreCounts(database, { centreIds, today });
-  // With max(), SQLite takes the other columns from the row that has the maximum.
+  // An inspection's JSON is large, so only each centre's last two scored ones are read.
   const inspections = await database.query(
-    `SELECT centreId, max(date) AS date, score, previousScore FROM (
-       SELECT centre_id AS centreId, date, body ->> 'score' AS score,
-              lag(body ->> 'score') OVER (PARTITION BY centre_id ORDER BY date) AS previousScore
-       FROM monitoring_records
-       WHERE centre_id IN (SELECT value FROM json_each(?)) AND deleted = 0 AND body ->> 'score' IS NOT NULL
-     ) GROUP BY centreId`,
+    `SELECT centre_id AS centreId, date, body ->> 'score' AS score
+     FROM json_each(?) AS centre CROSS JOIN monitoring_records
+     WHERE monitoring_records.rowid IN (
+       SELECT rowid FROM monitoring_records
+       WHERE centre_id = centre.value AND deleted = 0 AND body ->> 'score' IS NOT NULL ORDER BY date DESC LIMIT 2
+     ) ORDER BY date DESC`,
     [JSON.stringify(centreIds)],
   );
-  const inspectionsById = new Map(inspections.map((inspection) => [inspection.centreId, inspection]));
+  const inspectionsById = groupBy(inspections, "centreId");
 
   return centreIds.map((centreId) => {
-    const { score = null, previousScore = null, date } = inspectionsById.get(centreId) ?? {};
+    const [{ score = null, date } = {}, { score: previousScore = null } = {}] = inspectionsById[centreId] ?? [];
     const { countsByType } = countsById.get(centreId);
     return [
       centreId,

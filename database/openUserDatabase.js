@@ -5,16 +5,16 @@ import { applyMigrations } from "./applyMigrations";
 import { MIGRATIONS } from "./migrations";
 import { runInTransaction } from "./runInTransaction";
 
-// synchronous: a commit undone by a power cut would reuse a sequence number, which the server ignores as a repeat.
 // cache_size: 16 MB, because SQLCipher decrypts a page at every cache miss.
-const CONNECTION_SETTINGS = "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000";
+// temp_store: a statement that stores a pulled page would otherwise write its rollback journal to a file.
+const CONNECTION_SETTINGS = "PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY";
 const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s+(\w+)/i;
 
 /**
  * @typedef {object} Database
  * @property {(sql: string, params?: unknown[]) => Promise<object[]>} query Reads rows.
- * @property {(sql: string, params?: unknown[]) => Promise<number>} run Runs one INSERT, UPDATE or DELETE and returns
- *   the number of changed rows.
+ * @property {(sql: string, params?: unknown[], options?: { isDurable?: boolean }) => Promise<number>} run Runs one
+ *   INSERT, UPDATE or DELETE and returns the number of changed rows. `options` are those of runInTransaction.
  * @property {<T>(callback: (tx: Database) => Promise<T>) => Promise<T>} transaction Inside `callback` use only `tx`:
  *   the outer database waits for the transaction to end. `tx.transaction` joins the open transaction.
  * @property {(tables: string[], listener: () => void) => () => void} subscribe Calls `listener` once after each commit
@@ -68,10 +68,10 @@ export async function openUserDatabase({ sqlite, name, key, userId, createUuid, 
     return tx;
   }
 
-  async function transaction(callback) {
+  async function transaction(callback, options) {
     const changedTables = new Set();
     const tx = createTransactionHandle(changedTables);
-    const result = await mutex.runExclusive(() => runInTransaction(driver, () => callback(tx)));
+    const result = await mutex.runExclusive(() => runInTransaction(driver, () => callback(tx), options));
     notifySubscribers(changedTables);
     return result;
   }
@@ -79,7 +79,7 @@ export async function openUserDatabase({ sqlite, name, key, userId, createUuid, 
   return {
     ...sharedMembers,
     query: (sql, params = []) => mutex.runExclusive(() => driver.getAllAsync(sql, params)),
-    run: (sql, params) => transaction((tx) => tx.run(sql, params)),
+    run: (sql, params, options) => transaction((tx) => tx.run(sql, params), options),
     transaction,
     close: () => mutex.runExclusive(() => driver.closeAsync()),
   };

@@ -141,6 +141,7 @@ export function needsCardCopy(card) {
 }
 
 export function listPeopleWithUncopiedCard(beneficiaries, entries, today) {
-  const cards = listActiveCards(beneficiaries, entries, today).filter(({ card }) => needsCardCopy(card));
+  const candidates = beneficiaries.filter(({ isVaccineCardCopied }) => !isVaccineCardCopied);
+  const cards = listActiveCards(candidates, entries, today).filter(({ card }) => needsCardCopy(card));
   return sortBy(cards, "beneficiary.name").map(({ beneficiary }) => beneficiary);
 }

@@ -56,3 +56,12 @@ test("keeps a draft after reopening", async () => {
 
   expect(await getDraft(await openTestDatabase({ sqlite }), "form")).toEqual({ name: "Asha" });
 });
+
+test("commits durably after a write that opted out of durability", async () => {
+  const SYNCHRONOUS_FULL = 2;
+  await database.run("DELETE FROM centre_cache", [], { isDurable: false });
+
+  const rows = await database.transaction((tx) => tx.query("PRAGMA synchronous"));
+
+  expect(rows).toEqual([{ synchronous: SYNCHRONOUS_FULL }]);
+});
