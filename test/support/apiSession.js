@@ -7,7 +7,7 @@ export function createHttpClient(server, accessToken) {
     baseURL: server.url,
     proxy: false,
     validateStatus: null,
-    headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+    headers: { ...server.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
   });
 }
 

@@ -6,9 +6,10 @@ import { loadRecordSets, runDjangoCommand, spawnAsgiServer } from "../../dev/dja
 import { createHttpClient } from "./apiSession";
 import { getDatabaseUrl, withConnection } from "./postgres";
 import { createDjangoDatabase, dropDjangoDatabase } from "./djangoDatabase";
+import { waitUntil } from "./waitUntil";
 
 /** Resolves once uvicorn listens on `port` of the loopback interface; port 0 selects a free one. */
-async function startAsgiProcess({ port, environment, uvicornArgs, appendLog, getLog }) {
+export async function startAsgiProcess({ port, environment, uvicornArgs, appendLog, getLog }) {
   const args = [
     "--host",
     "127.0.0.1",
@@ -44,8 +45,12 @@ async function startAsgiProcess({ port, environment, uvicornArgs, appendLog, get
     await closed;
   }
 
+  // With several workers, uvicorn prints its address before any of them listens.
+  const requestHealth = () => createHttpClient({ url }).get("/health");
+  await waitUntil(() => requestHealth().then(Boolean, (error) => error.code !== "ECONNREFUSED"));
+
   // Django imports its views on the first request, so an import error shows only now.
-  const { status } = await createHttpClient({ url }).get("/health");
+  const { status } = await requestHealth();
   if (status !== 200) {
     await kill("SIGTERM");
     throw new Error(`GET /health returned status ${status}:\n${getLog()}`);
