@@ -13,7 +13,8 @@ export const LANGUAGES = [
 const i18n = new I18n(translations, { defaultLocale: "en" });
 
 // moment's Hindi locale writes Devanagari digits; the app shows 0-9 in both languages.
-moment.updateLocale("hi", { postformat: (text) => text });
+// It also spells a month differently inside a date than alone; months() returns the standalone spelling, used for both.
+moment.updateLocale("hi", { postformat: (text) => text, months: moment.localeData("hi").months() });
 moment.locale("en");
 
 /** Returns the text for `key` in the current language. `values.count` selects the plural form. */

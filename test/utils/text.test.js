@@ -13,6 +13,12 @@ test("writes a Hindi date with the digits 0-9", () => {
   expect(formatDateWithYear("2027-01-04")).toBe("4 जनवरी 2027");
 });
 
+test("spells a Hindi month in a date as in a month heading", () => {
+  setLanguage("hi");
+
+  expect(formatDateWithYear("2026-12-10")).toBe("10 दिसंबर 2026");
+});
+
 test("adds the year to a short date of another year", () => {
   expect(formatBriefDate("2026-12-31", "2027-01-10")).toBe("31 December 2026");
 });
