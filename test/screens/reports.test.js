@@ -100,7 +100,7 @@ describe("an administrator", () => {
   test("sees on Home why a centre needs attention", async () => {
     await openAsAdmin();
 
-    expect(await screen.findByText("2 severe children")).toBeOnTheScreen();
+    expect(await screen.findByText("2 severely malnourished")).toBeOnTheScreen();
   });
 
   test("narrows the report to a centre", async () => {
