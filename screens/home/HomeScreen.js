@@ -19,21 +19,13 @@ export default function HomeScreen() {
         <GreetingBanner />
         <InterruptedCaptureNotice />
         <SyncNotices />
-
         <BeneficiarySearchButton />
-
         <RegionOverview />
-
         <NeedsAttentionSection />
-
-        <DueVisitsSection />
-
-        <TodaySection />
-
         <DueInspectionsSection />
-
+        <DueVisitsSection />
+        <TodaySection />
         <CentresSection />
-
         <AdministrationSection />
       </ScrollContent>
     </Screen>
