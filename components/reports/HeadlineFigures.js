@@ -33,9 +33,6 @@ export default function HeadlineFigures({ report }) {
           color={severe > 0 ? "severe" : "text"}
           onPress={() => openReportRoute("ReportFigure", { path: "growth.severe" })}
         />
-        <AverageScoreCard figures={figures} onPress={() => openReportRoute("ReportTopic", { topic: "monitoring" })} />
-      </Columns>
-      <Columns>
         <StatCard
           label={t("reports.overview.measured")}
           value={measured > 0 && formatPercentage(getMeasuringCoverage(figures))}
@@ -44,7 +41,10 @@ export default function HeadlineFigures({ report }) {
         >
           <ProgressBar label={t("reports.overview.measured")} value={measured} total={measured + notMeasured} />
         </StatCard>
+      </Columns>
+      <Columns>
         <VisitsCard visits={figures.visits} onPress={() => openReportRoute("ReportTopic", { topic: "visits" })} />
+        <AverageScoreCard figures={figures} onPress={() => openReportRoute("ReportTopic", { topic: "monitoring" })} />
       </Columns>
     </>
   );

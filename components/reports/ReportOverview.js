@@ -28,7 +28,8 @@ export default function ReportOverview({ report }) {
   const navigation = useNavigation();
   const openReportRoute = useReportNavigation(report);
   const { role } = useProfile();
-  const scoreTrend = useTrends(report, ["score"]).data?.score ?? [];
+  const trendQuery = useTrends(report, ["score"]);
+  const scoreTrend = trendQuery.data?.score ?? [];
   const { figures, centre } = report;
   const openTopic = (topic) => openReportRoute("ReportTopic", { topic });
 
@@ -44,7 +45,7 @@ export default function ReportOverview({ report }) {
       <Columns>
         <VisitsCard visits={figures.visits} onPress={() => openTopic("visits")} />
         <AverageScoreCard figures={figures} onPress={() => openTopic("monitoring")}>
-          <MiniBars percentages={scoreTrend.map(({ value }) => value)} />
+          <MiniBars percentages={scoreTrend.map(({ value }) => value)} isLoading={trendQuery.isLoading} />
         </AverageScoreCard>
       </Columns>
       {!centre && role !== "worker" && <AttentionSection report={report} />}
