@@ -28,3 +28,8 @@ export function formatPhone(phone) {
 export function formatCount(count) {
   return String(count).replace(/(\d)(?=(\d\d)+\d$)/g, "$1,");
 }
+
+/** Joins the truthy `lines` with line breaks. */
+export function joinLines(...lines) {
+  return lines.filter(Boolean).join("\n");
+}

@@ -2,7 +2,7 @@ import sum from "lodash/sum";
 import { View } from "react-native";
 
 import { t } from "../../i18n";
-import { joinParts } from "../../utils/text";
+import { joinLines, joinParts } from "../../utils/text";
 import Badge from "../ui/Badge";
 import ProgressRing from "../ui/ProgressRing";
 import CentreRow from "./CentreRow";
@@ -27,7 +27,7 @@ export default function CentreListRow({ centre, figures, isRefused, onPress }) {
   return (
     <CentreRow
       centre={centre}
-      subtitle={[joinParts(centre.code, centre.village), countText].filter(Boolean).join("\n")}
+      subtitle={joinLines(countText, joinParts(centre.code, centre.village))}
       trailing={renderStatus(figures?.latestScore, isRefused)}
       onPress={onPress}
     />

@@ -4,15 +4,14 @@ import { getToday, toIndiaDate } from "../../domain/calendar";
 import { t } from "../../i18n";
 import { formatBriefDate } from "../../utils/dateText";
 import { formatPercentage } from "../../utils/reportText";
-import { joinParts } from "../../utils/text";
 import CentreRow from "../centres/CentreRow";
 import Badge from "../ui/Badge";
 
 function describeLastInspection({ date, score }) {
-  return joinParts(
-    t("monitoring.due.last", { date: formatBriefDate(toIndiaDate(date), getToday()) }),
-    score !== null && formatPercentage(score),
-  );
+  return t(score === null ? "monitoring.due.last" : "monitoring.result.previous", {
+    date: formatBriefDate(toIndiaDate(date), getToday()),
+    score: formatPercentage(score),
+  });
 }
 
 /** A row of getDueInspections, which starts or continues the inspection when tapped. */

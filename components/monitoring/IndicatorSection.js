@@ -26,15 +26,17 @@ export default function IndicatorSection({ centreId }) {
   const query = useLiveQuery(listSummaries, { centreIds: [centreId], months, today }, SUMMARY_TABLES);
 
   function renderRow({ metricName, picture, tint }, [previousSummary, currentSummary]) {
-    const formatValue = ({ figures }) => formatMetricValue(metricName, METRICS[metricName].getValue(figures));
+    const { getValue } = METRICS[metricName];
+    const previousValue = getValue(previousSummary.figures);
+    const previousText = previousValue === null ? t("reports.noData") : formatMetricValue(metricName, previousValue);
     return (
       <Row
         key={metricName}
         accessible
         title={t(`monitoring.indicators.${metricName}`)}
-        subtitle={`${formatDate(previousSummary.month, "MMMM")}: ${formatValue(previousSummary)}`}
+        subtitle={`${formatDate(previousSummary.month, "MMMM")}: ${previousText}`}
         leading={<PictureTile picture={picture} tint={tint} size={44} />}
-        trailing={<Text variant="heading">{formatValue(currentSummary)}</Text>}
+        trailing={<Text variant="heading">{formatMetricValue(metricName, getValue(currentSummary.figures))}</Text>}
       />
     );
   }

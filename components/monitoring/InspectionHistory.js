@@ -8,7 +8,7 @@ import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
 import { formatDateWithYear } from "../../utils/dateText";
 import { formatTemplateName } from "../../utils/monitoringText";
-import { joinParts } from "../../utils/text";
+import { joinLines } from "../../utils/text";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";
 import EmptyState from "../ui/EmptyState";
@@ -28,7 +28,7 @@ export default function InspectionHistory({ centreId }) {
   const renderRow = ({ inspection, template, authorName }) => (
     <Row
       title={formatDateWithYear(toIndiaDate(inspection.date))}
-      subtitle={joinParts(formatTemplateName(template), authorName)}
+      subtitle={joinLines(formatTemplateName(template), authorName)}
       leading={<ProgressRing percentage={inspection.score} />}
       onPress={() => navigation.navigate("MonitoringResult", { recordId: inspection.id })}
     />

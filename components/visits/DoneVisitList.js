@@ -8,7 +8,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
 import { formatRelativeDate } from "../../utils/dateText";
 import { formatEnum } from "../../utils/enumText";
-import { joinParts } from "../../utils/text";
+import { joinLines } from "../../utils/text";
 import BeneficiaryRow from "../beneficiaries/BeneficiaryRow";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";
@@ -32,9 +32,9 @@ export default function DoneVisitList({ centreIds, today, header, onStartVisit }
     <BeneficiaryRow
       beneficiary={beneficiary}
       color={visit.isEnteredInError ? "secondaryText" : undefined}
-      subtitle={joinParts(
-        centreIds.length > 1 && centreName,
+      subtitle={joinLines(
         visit.isEnteredInError ? t("entries.enteredInError") : formatEnum("visitPurpose", visit.purpose),
+        centreIds.length > 1 && centreName,
       )}
       onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
     />

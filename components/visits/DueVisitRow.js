@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatRelativeDate } from "../../utils/dateText";
-import { joinParts } from "../../utils/text";
+import { preventPartWrapping } from "../../utils/text";
 import { formatDueVisitName } from "../../utils/visitText";
 import BeneficiaryRow from "../beneficiaries/BeneficiaryRow";
 import CallButton from "../beneficiaries/CallButton";
@@ -15,10 +15,9 @@ import NewbornStrip from "./NewbornStrip";
 export default function DueVisitRow({ dueVisit, today, hasCentreName, hasStrip = true }) {
   const navigation = useNavigation();
   const { beneficiary, memberNames, centreName, contact, state, dueDate, daysLate, newbornStrip } = dueVisit;
-  const description = joinParts(hasCentreName && centreName, formatDueVisitName(dueVisit));
   const lateness = (
     <Text key="lateness" variant="caption" weight="bold" color="moderate">
-      {t("visits.daysLate", { count: daysLate })}
+      {preventPartWrapping(t("visits.daysLate", { count: daysLate }))}
     </Text>
   );
 
@@ -27,7 +26,11 @@ export default function DueVisitRow({ dueVisit, today, hasCentreName, hasStrip =
       <BeneficiaryRow
         beneficiary={beneficiary}
         title={memberNames.join(", ")}
-        subtitle={[`${description} · `, state === "overdue" ? lateness : formatRelativeDate(dueDate, today)]}
+        subtitle={[
+          `${formatDueVisitName(dueVisit)} · `,
+          state === "overdue" ? lateness : formatRelativeDate(dueDate, today),
+          hasCentreName && `\n${centreName}`,
+        ]}
         action={contact && <CallButton beneficiary={contact} />}
         accessibilityHint={t("visits.start")}
         onPress={() => navigation.navigate("VisitForm", { beneficiaryId: beneficiary.id })}

@@ -167,5 +167,5 @@ describe("the history", () => {
 test("a supervisor's Home lists a centre that was last inspected in an earlier month", async () => {
   await renderRoute(undefined, { monitoringRecords: [mayInspection] });
 
-  expect(await screen.findByText("Last on 12 May · 50%")).toBeOnTheScreen();
+  expect(await screen.findByText("Last time: 50% on 12 May")).toBeOnTheScreen();
 });
