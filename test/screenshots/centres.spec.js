@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import seedAccounts from "../../dev/accounts.json";
 import { addDays, getToday, toNoonTimestamp } from "../../domain/calendar";
 import { t } from "../../i18n";
 import { fillNewCentre, GPS_OPTIONS, openCentre, takePhoto } from "../e2e/support/centreActions";
@@ -46,8 +47,8 @@ defineScreenshots("centres", "supervisor", async ({ openPhone, server, capture }
   const sector = await createTestSector(server, { centreCount: 4 });
   await fillFirstCentre(server, sector);
   const phone = await openPhone(sector.accounts.supervisor);
-  await phone.getText(t("centres.home.weighed")).last().scrollIntoViewIfNeeded();
-  await capture(phone, "home");
+  await phone.getText(t("centres.home.weighed")).last().waitFor();
+  await capture(phone, "home", { height: 1150 });
 
   await phone.openTab("Centres");
   await phone.getRow(/\d{8}/).first().waitFor();
@@ -59,7 +60,7 @@ defineScreenshots("centres", "supervisor", async ({ openPhone, server, capture }
 
   await openCentre(phone, "Rampur 1");
   await phone.getText(t("centres.detail.latestMonitoring")).waitFor();
-  await capture(phone, "detail", { height: 1900 });
+  await capture(phone, "detail", { height: 2100 });
   await phone.getButton(t("centres.deletion.action")).click();
   await phone.getText(t("centres.deletion.blockedTitle", { name: "Rampur 1" })).waitFor();
   await capture(phone, "deletionBlocked");
@@ -110,4 +111,12 @@ defineScreenshots("centres", "administrator", async ({ openPhone, server, captur
   await phone.getButton(t("centres.deletion.action")).click();
   await phone.getText(t("centres.deletion.emptyMessage")).waitFor();
   await capture(phone, "deletion");
+});
+
+defineScreenshots("centres", "a district's counts and scores", async ({ openPhone, capture }) => {
+  const phone = await openPhone(seedAccounts.admin);
+  await phone.openTab("Centres");
+  await phone.getRow(/\d{8}/).first().waitFor();
+  await phone.getRow(/\d{8}/).getByLabel(/\d+%$/).first().waitFor();
+  await capture(phone, "districtList");
 });

@@ -19,7 +19,7 @@ defineScreenshots("monitoring", "a supervisor's visits and inspection", async ({
   const phone = await openPhone(accounts.supervisor);
   await phone.getText(t("monitoring.due.title")).waitFor();
   await phone.getText(t("visits.home.title")).waitFor();
-  await capture(phone, "home", { height: 1400 });
+  await capture(phone, "home", { height: 1600 });
   await phone.openTab("Visits");
   await phone.getText(t("visits.sections.overdue")).waitFor();
   await capture(phone, "sectorVisits");

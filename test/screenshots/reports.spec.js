@@ -1,5 +1,3 @@
-import { expect } from "@playwright/test";
-
 import accounts from "../../dev/accounts.json";
 import { getMonth, getToday, shiftMonth } from "../../domain/calendar";
 import { t } from "../../i18n";
@@ -12,14 +10,7 @@ const LISTED_TOPICS = ["beneficiaries", "growth", "changes", "anaemia", "vaccine
 const getMonthLabel = (offset) => formatMonth(shiftMonth(getMonth(getToday()), offset));
 const goBack = (phone) => phone.getButton(t("common.back")).click();
 
-/** Returns a `capture` that first waits until no skeleton shows. */
-const waitForData = (capture) => async (phone, name, options) => {
-  await expect(phone.page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0, { timeout: 60_000 });
-  await capture(phone, name, options);
-};
-
-defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture: captureNow }) => {
-  const capture = waitForData(captureNow);
+defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture }) => {
   const phone = await openPhone(accounts.worker);
   await phone.openTab("Reports");
   await phone.getButton(getMonthLabel(0)).click();
@@ -44,16 +35,14 @@ defineScreenshots("reports", "a worker's centre", async ({ openPhone, capture: c
   await capture(phone, "people");
 });
 
-defineScreenshots("reports", "an empty month", async ({ openPhone, capture: captureNow }) => {
-  const capture = waitForData(captureNow);
+defineScreenshots("reports", "an empty month", async ({ openPhone, capture }) => {
   const phone = await openPhone(accounts.newWorker);
   await phone.openTab("Reports");
   await phone.getButton(t("reports.empty.action")).waitFor();
   await capture(phone, "empty");
 });
 
-defineScreenshots("reports", "an administrator's district", async ({ openPhone, capture: captureNow }) => {
-  const capture = waitForData(captureNow);
+defineScreenshots("reports", "an administrator's district", async ({ openPhone, capture }) => {
   const phone = await openPhone(accounts.admin);
   await capture(phone, "home", TALL_VIEWPORT);
   await phone.openTab("Reports");
