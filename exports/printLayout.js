@@ -24,7 +24,8 @@ const renderStyle = (isLandscape) => html`<style>
   th, td { padding: 2pt 5pt; border: 0.5pt solid ${colors.inputBorder}; text-align: center; }
   th { background: ${colors.primaryTint}; }
   th:first-child, td:first-child { text-align: left; }
-  td:first-child { overflow-wrap: anywhere; }
+  td:first-child { min-width: 66pt; overflow-wrap: anywhere; }
+  .areas th:first-child { width: 26%; }
   figure { margin: 0; }
   .columns { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content: space-between; }
   .columns > * { width: 49%; }

@@ -68,6 +68,7 @@ function renderAreas(areas) {
       name,
       ...HEADLINE_METRICS.map((metricName) => formatMetric(metricName, figures)),
     ]),
+    "areas",
   );
 }
 
