@@ -2,7 +2,7 @@ import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import { buildRegionTree } from "../domain/regionTree";
-import { listAreas, listFilterRegions, listScopeCentres } from "../domain/summary/areas";
+import { findCommonRegion, listAreas, listFilterRegions, listScopeCentres } from "../domain/summary/areas";
 import { listFigurePeople } from "../domain/summary/centreSummary";
 import { sumFigures } from "../domain/summary/figures";
 import { getPeriod } from "../domain/summary/period";
@@ -13,6 +13,7 @@ import { listSummaries, loadCentreRecords, SUMMARY_TABLES } from "./summaryRepos
  * @typedef {object} Report
  * @property {import("../domain/summary/areas").ReportScope} scope
  * @property {?string} name The centre or region that the report covers; null for all of several centres.
+ * @property {?string} commonRegionName The deepest region that holds all of `centres`.
  * @property {object[]} centres By name.
  * @property {?object} centre Set if the report covers exactly one centre.
  * @property {string} month
@@ -50,6 +51,7 @@ export async function getReport(database, { scope, month, today }) {
   return {
     scope,
     name: (tree.regionsById[scope.regionId] ?? centre)?.name ?? null,
+    commonRegionName: findCommonRegion(centres, tree)?.name ?? null,
     centres,
     centre,
     month,

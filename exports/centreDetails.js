@@ -13,7 +13,7 @@ export function listCentreDetails(centre) {
 export function listReportDetails(report) {
   if (report.centre) return listCentreDetails(report.centre);
   return [
-    [t("exports.labels.region"), report.name ?? t("reports.allCentres")],
+    [t("exports.labels.region"), report.name ?? report.commonRegionName ?? t("reports.allCentres")],
     [t("exports.labels.centreCount"), report.centres.length],
   ];
 }

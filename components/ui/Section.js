@@ -17,7 +17,9 @@ export default function Section({ title, note, actionLabel, onAction, style, chi
             {note}
           </Text>
         )}
-        {Boolean(actionLabel) && <TextLink label={actionLabel} onPress={onAction} />}
+        {Boolean(actionLabel) && (
+          <TextLink label={actionLabel} aria-label={`${actionLabel}: ${title}`} onPress={onAction} />
+        )}
       </View>
       {children}
     </View>

@@ -18,7 +18,7 @@ export function listScopeCentres(centres, tree, { centreId, regionId }) {
 }
 
 /** Returns the deepest region that contains all of `centres`, or null if there is none. */
-function findCommonRegion(centres, tree) {
+export function findCommonRegion(centres, tree) {
   const paths = [...new Set(centres.map(({ regionId }) => regionId))].map((id) => getRegionPath(tree, id));
   const sharedRegions = (paths[0] ?? []).filter((region) => paths.every((path) => path.includes(region)));
   return sharedRegions[sharedRegions.length - 1] ?? null;

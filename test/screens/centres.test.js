@@ -41,7 +41,7 @@ describe("Home", () => {
       profile: { role: "supervisor", centreIds: centres.map(({ id }) => id) },
     });
 
-    await pressButton(user, "See all 25");
+    await pressButton(user, "See all 25: Your centres");
 
     expect(await screen.findByText("25 centres")).toBeOnTheScreen();
   });

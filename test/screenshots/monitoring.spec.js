@@ -26,7 +26,7 @@ defineScreenshots("monitoring", "a supervisor's visits and inspection", async ({
 
   await phone.openTab("Home");
   await phone
-    .getButton(t("common.seeAll", { count: 4 }))
+    .getRow(t("common.seeAll", { count: 4 }))
     .first()
     .click();
   await phone.getRow("Rampur 1").waitFor();

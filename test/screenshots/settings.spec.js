@@ -67,7 +67,7 @@ defineScreenshots("sync", "queue, refusal and conflicts", async ({ openPhone, se
   await phone.getButton(t("sync.conflicts.keep")).first().waitFor();
   await capture(phone, "tab", TALL_VIEWPORT);
 
-  await phone.getButton(t("common.seeAll", { count: 3 })).click();
+  await phone.getRow(t("common.seeAll", { count: 3 })).click();
   await phone.page.getByRole("radio").nth(1).click();
   await capture(phone, "conflicts", TALL_VIEWPORT);
   await phone.returnToTabs();
