@@ -15,9 +15,9 @@ import Touchable from "../ui/Touchable";
 
 const INITIAL_ROW_COUNT = 6;
 const COLUMNS = [
-  { field: "weightKg", unit: "kg" },
-  { field: "heightCm", unit: "cm" },
-  { field: "muacCm", unit: "cm" },
+  { field: "weightKg", unit: "kg", flex: 1 },
+  { field: "heightCm", unit: "cm", flex: 1 },
+  { field: "muacCm", unit: "cm", flex: 1.3 },
 ];
 
 /** The child's `growthEntries` (oldest first) as a register page, newest at the top. */
@@ -37,8 +37,8 @@ export default function MeasurementTable({ child, growthEntries }) {
           <Text variant="small" color="secondaryText" style={styles.date}>
             {t("common.date")}
           </Text>
-          {COLUMNS.map(({ field, unit }) => (
-            <Text key={field} variant="small" color="secondaryText" align="right" style={styles.cell}>
+          {COLUMNS.map(({ field, unit, flex }) => (
+            <Text key={field} variant="small" color="secondaryText" align="right" style={{ flex }}>
               {`${t(`entries.fields.${field}`)}\n${t(`common.units.${unit}`)}`}
             </Text>
           ))}
@@ -53,8 +53,8 @@ export default function MeasurementTable({ child, growthEntries }) {
             <Text variant="caption" style={styles.date}>
               {formatDate(entry.date, "D MMM YYYY")}
             </Text>
-            {COLUMNS.map(({ field }) => (
-              <Text key={field} variant="label" align="right" style={styles.cell}>
+            {COLUMNS.map(({ field, flex }) => (
+              <Text key={field} variant="label" align="right" style={{ flex }}>
                 {entry.data[field] ? formatReading(entry.data[field]) : "–"}
               </Text>
             ))}
@@ -67,6 +67,5 @@ export default function MeasurementTable({ child, growthEntries }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  date: { flex: 1.6 },
-  cell: { flex: 1 },
+  date: { flex: 1.8 },
 });

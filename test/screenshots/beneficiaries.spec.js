@@ -80,7 +80,7 @@ defineScreenshots("beneficiaries", "form", async ({ openPhone, server, capture }
   await capture(phone, "motherPicker");
   await phone.page.getByRole("radio", { name: "Sunita Devi" }).click();
   await phone.getRow(t("beneficiaries.form.moreDetails")).click();
-  await capture(phone, "form", { height: 1500 });
+  await capture(phone, "form", { height: 1600 });
   await pressButton(phone, "common.save");
   await capture(phone, "duplicate");
 });
