@@ -5,8 +5,10 @@ import { createSectorWithHistory } from "./sectorWithHistory";
 defineScreenshots("visits", "lists, form and detail", async ({ openPhone, server, capture }) => {
   const { accounts } = await createSectorWithHistory(server);
   const phone = await openPhone(accounts.worker);
+  await phone.getText(t("beneficiaries.attention.title")).waitFor();
   await phone.getText(t("visits.home.title")).waitFor();
-  await capture(phone, "home", { height: 1000 });
+  await phone.getText(t("dailyWork.today.title")).and(phone.page.getByRole("heading")).waitFor();
+  await capture(phone, "home", { height: 1200 });
 
   await phone.openTab("Visits");
   await phone.getText(t("visits.sections.overdue")).waitFor();
@@ -16,7 +18,7 @@ defineScreenshots("visits", "lists, form and detail", async ({ openPhone, server
   await capture(phone, "form", { height: 1650 });
   await phone.getButton(t("visits.form.save")).click();
   await phone.getRadio(t("visits.views.upcoming")).click();
-  await phone.getRow("Shabnam Bano").waitFor();
+  await phone.getText(t("visits.sections.week")).waitFor();
   await capture(phone, "upcoming");
   await phone.getRadio(t("visits.views.done")).click();
   await phone.getRow(t("enums.visitPurpose.growth")).waitFor();
