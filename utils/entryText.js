@@ -5,7 +5,7 @@ import { t } from "../i18n";
 import { TONE_BY_FINDING_LEVEL } from "./beneficiaryText";
 import { formatEnum } from "./enumText";
 import { formatWithUnit } from "./growthText";
-import { joinParts } from "./text";
+import { joinParts, NO_BREAK_SPACE } from "./text";
 
 export const APPEARANCE_BY_KIND = {
   growth: { picture: "ruler", tint: "blue" },
@@ -34,9 +34,10 @@ export function getEntryAppearance({ kind, data }) {
 
 export const formatEnumList = (name, values) => values.map((value) => formatEnum(name, value)).join(", ");
 
+/** Lists `doses` in schedule order. A dose number never wraps away from its vaccine. */
 export function formatDoses(doses) {
   const byScheduleOrder = (left, right) => DOSES.indexOf(left) - DOSES.indexOf(right);
-  return formatEnumList("dose", [...doses].sort(byScheduleOrder));
+  return formatEnumList("dose", [...doses].sort(byScheduleOrder)).replace(/ (?=\d)/g, NO_BREAK_SPACE);
 }
 
 export function formatEntryTitle({ kind, data }) {

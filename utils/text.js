@@ -2,7 +2,7 @@
 export const NO_VALUE = "–";
 
 const PART_SEPARATOR = " · ";
-const NO_BREAK_SPACE = "\u00A0";
+export const NO_BREAK_SPACE = "\u00A0";
 // A longer part can exceed the text column of a row at 320 dp, and would then wrap inside a word.
 const MAX_UNBREAKABLE_PART_LENGTH = 12;
 
