@@ -9,6 +9,8 @@ const ANIMATION_WAIT_MS = 500;
 
 async function captureAtEveryWidth({ page }, filePrefix, height) {
   await expect(page.getByRole("progressbar", { name: t("common.loading"), exact: true })).toHaveCount(0);
+  // A sheet that is still animating when the viewport is resized stops at its position for the previous size.
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: height ?? Math.round(width * HEIGHT_TO_WIDTH_RATIO) });
     await page.waitForTimeout(ANIMATION_WAIT_MS);
