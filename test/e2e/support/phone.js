@@ -7,7 +7,12 @@ const LOCALE_BY_LANGUAGE = { en: "en-IN", hi: "hi-IN" };
 // Runs in the page. The flag is kept in localStorage so that a phone stays offline across a restart.
 function installPreviewSettings(apiUrl) {
   window.previewApiUrl = apiUrl;
-  Object.defineProperty(navigator, "onLine", { get: () => localStorage.getItem("isOffline") !== "true" });
+  Object.defineProperty(navigator, "onLine", {
+    // A method, because tsx would wrap an arrow function in a helper that the page lacks.
+    get() {
+      return localStorage.getItem("isOffline") !== "true";
+    },
+  });
   // Without a GPU, drawing a spinner takes as much CPU time as the work that it waits for.
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync("[role=progressbar] * { animation: none !important }");
