@@ -103,7 +103,8 @@ def test_push_announces_its_centres_and_collections(worker, child, subscribe, dj
     with django_capture_on_commit_callbacks(execute=True):
         worker.push(build_entry(child.id))
 
-    assert announcements == [({"entries"}, {child.centre_id})]
+    # The summary job runs eagerly in tests, and announces its own write.
+    assert announcements == [({"entries"}, {child.centre_id}), ({"centreSummaries"}, {child.centre_id})]
 
 
 @pytest.mark.django_db(transaction=True)
