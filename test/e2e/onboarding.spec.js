@@ -7,7 +7,6 @@ import {
   openAdministration,
   readIssuedCode,
 } from "./support/accountActions";
-import { fillNewCentre } from "./support/centreActions";
 import { importFile, openImport } from "./support/centreImport";
 import { test as baseTest, expect } from "./support/fixtures";
 
