@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
@@ -12,15 +12,11 @@ import { useWorkspace } from "./useWorkspace";
 export function useLiveQuery(queryFunction, params, tables) {
   const { database } = useWorkspace();
   const { crashReports } = useServices();
-  const isFocused = useIsFocused();
   const [result, setResult] = useState({ data: undefined, error: null, isLoading: true });
   const [attemptCount, setAttemptCount] = useState(0);
-  const serializedInputs = JSON.stringify({ params, tables });
+  const serializedInputs = JSON.stringify({ params, tables, attemptCount });
 
-  useEffect(() => {
-    if (!isFocused) {
-      return undefined;
-    }
+  const startWatching = useCallback(() => {
     const inputs = JSON.parse(serializedInputs);
     return watchQuery(database, inputs.tables, () => queryFunction(database, inputs.params), {
       onData: (data) => setResult({ data, error: null, isLoading: false }),
@@ -29,7 +25,9 @@ export function useLiveQuery(queryFunction, params, tables) {
         setResult({ data: undefined, error, isLoading: false });
       },
     });
-  }, [attemptCount, crashReports, database, isFocused, queryFunction, serializedInputs]);
+  }, [crashReports, database, queryFunction, serializedInputs]);
+  // Unlike useIsFocused, this does not render the covered screen again while the next one opens.
+  useFocusEffect(startWatching);
 
   return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
 }
