@@ -27,6 +27,8 @@ module.exports = [
   ...expoConfig,
   prettierConfig,
   {
+    // By default resolved paths expire after 30 s, and a full run then resolves them again and again.
+    settings: { "import/cache": { lifetime: Infinity } },
     rules: {
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
