@@ -9,7 +9,6 @@ import PictureTile from "../ui/PictureTile";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-
 /** Three tiles, for use inside a Card. `counts` is `{ child, pregnant, lactating }`, or null when unknown. */
 export default function BeneficiaryCounts({ counts, onSelectType, style }) {
   const Tile = onSelectType ? Touchable : View;
