@@ -8,6 +8,10 @@ import { getDatabaseUrl, withConnection } from "./postgres";
 import { createDjangoDatabase, dropDjangoDatabase } from "./djangoDatabase";
 import { waitUntil } from "./waitUntil";
 
+// Node's HTTP agent and uvicorn both default to 5 s. The client must be the one that closes an idle connection:
+// a request sent while the server closes it fails with ECONNRESET.
+const KEEP_ALIVE_SECONDS = 600;
+
 /** Resolves once uvicorn listens on `port` of the loopback interface; port 0 selects a free one. */
 export async function startAsgiProcess({ port, environment, uvicornArgs, appendLog, getLog }) {
   const args = [
@@ -16,6 +20,8 @@ export async function startAsgiProcess({ port, environment, uvicornArgs, appendL
     "--port",
     String(port),
     "--no-access-log",
+    "--timeout-keep-alive",
+    String(KEEP_ALIVE_SECONDS),
     "--timeout-graceful-shutdown",
     "1",
     ...uvicornArgs,
