@@ -140,7 +140,7 @@ export function createSessionManager({ services, adapter, getCurrentTime = () =>
     await beginSession({ userId: profile.id, tokens, profile });
   }
 
-  /** Returns the server's session, or `{ failure }` if the server gave no verdict. */
+  /** Returns the server's session, or `{ failure }` if the server neither accepted nor rejected the credentials. */
   async function logIn({ identifier, password }) {
     try {
       return await requestLogin(httpClient, { identifier: normalizeIdentifier(identifier), password });
@@ -183,8 +183,8 @@ export function createSessionManager({ services, adapter, getCurrentTime = () =>
     const unsyncedCount = sum(Object.values(await countUnsynced(session.workspace.database)));
     if (unsyncedCount > 0) throw new SessionError("unsyncedRecords", { unsyncedCount });
 
-    await endSession();
-    await sessionItem.remove();
+    // Closing can wait for a request's timeout, and an app killed meanwhile must not restore the session.
+    await Promise.all([endSession(), sessionItem.remove()]);
     if (removeData) {
       await accounts.removeAccount(endedSession.userId);
       await userStorage.removeUserData(endedSession.userId);

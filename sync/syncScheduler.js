@@ -15,7 +15,7 @@ function getTimeUntilNextDay(currentTime) {
   return Date.parse(`${addDays(toIndiaDate(currentTime), 1)}T00:00:00+05:30`) - currentTime;
 }
 
-/** Calls `requestSync` at once and then at every trigger, until `stop`. Only a write triggers it in the background. */
+/** Calls `requestSync` at once and at every trigger, until `stop`. Periodic syncs and retries need the foreground. */
 export function startSyncScheduler({ network, appState, getCurrentTime, requestSync, onOnlineChange }) {
   let isOnline = true;
   let isForeground = true;

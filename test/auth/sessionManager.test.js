@@ -248,6 +248,22 @@ describe("while signed in", () => {
     expect(adapter.listRequests("/auth/logout")).toMatchObject([{ authorization: "Bearer access-1" }]);
   });
 
+  test("sign-out removes the stored session without waiting for a request that hangs", async () => {
+    const resolveRefresh = await new Promise((onRefreshStarted) => {
+      adapter.handlers["/sync/pull"] = () => UNAUTHORIZED;
+      adapter.handlers["/auth/refresh"] = () => new Promise(onRefreshStarted);
+      manager.getWorkspace().syncEngine.syncNow();
+    });
+
+    const signingOut = manager.signOut();
+    await waitForState(manager, { status: "signedOut" });
+    const isSessionStored = services.secureStorage.items.has("session");
+    resolveRefresh(null);
+    await signingOut;
+
+    expect(isSessionStored).toBe(false);
+  });
+
   test("sign-out with removeData leaves nothing of the user", async () => {
     const deleteDatabase = jest.spyOn(services.sqlite, "deleteDatabase");
 
