@@ -3,10 +3,10 @@ import { useLiveQuery } from "./useLiveQuery";
 import { useProfile } from "./useSession";
 import { useToday } from "./useToday";
 
-const TABLES = ["centres", "centre_downloads", "monitoring_records", "drafts"];
+export const DUE_INSPECTION_TABLES = ["centres", "centre_downloads", "monitoring_records", "drafts"];
 
 /** A live query of the user's assigned centres that have no inspection this month. */
 export function useDueInspections() {
   const { centreIds } = useProfile();
-  return useLiveQuery(getDueInspections, { centreIds, today: useToday() }, TABLES);
+  return useLiveQuery(getDueInspections, { centreIds, today: useToday() }, DUE_INSPECTION_TABLES);
 }

@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { hasPermission } from "../../domain/permissions";
-import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
 import PictureTile from "../ui/PictureTile";
 import Row from "../ui/Row";
@@ -11,9 +9,6 @@ import Section from "../ui/Section";
 export default function AdministrationSection() {
   const navigation = useNavigation();
 
-  if (!hasPermission(useProfile(), "manageUsers")) {
-    return null;
-  }
   return (
     <Section title={t("admin.home.title")}>
       <RowGroup>

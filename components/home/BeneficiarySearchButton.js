@@ -1,22 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
-import { hasAnyBeneficiary } from "../../database/beneficiaryListRepository";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
 import { colors } from "../../theme";
 import InputFrame from "../ui/InputFrame";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-/** Looks like a search field and opens the search screen. It renders nothing while there is nobody to find. */
+/** Looks like a search field and opens the search screen. */
 export default function BeneficiarySearchButton() {
   const navigation = useNavigation();
-  const { data: hasBeneficiaries } = useLiveQuery(hasAnyBeneficiary, {}, ["beneficiaries"]);
 
-  if (!hasBeneficiaries) {
-    return null;
-  }
   return (
     <Touchable onPress={() => navigation.navigate("BeneficiarySearch")}>
       <InputFrame icon="search-outline" style={styles.frame}>

@@ -1,30 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { hasPermission } from "../../domain/permissions";
-import { useDueInspections } from "../../hooks/useDueInspections";
-import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
 import DueInspectionRow from "../monitoring/DueInspectionRow";
 import InspectionProgress from "../monitoring/InspectionProgress";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
-import StatusState from "../ui/StatusState";
 
 const MAX_ROW_COUNT = 3;
 
 /** A supervisor's centres that have no inspection this month. */
-export default function DueInspectionsSection() {
+export default function DueInspectionsSection({ rows, centreCount }) {
   const navigation = useNavigation();
-  const canInspect = hasPermission(useProfile(), "submitMonitoring");
-  const query = useDueInspections();
-  const { rows = [], centreCount } = query.data ?? {};
-
-  if (canInspect && query.error) {
-    return <StatusState status="error" onRetry={query.retry} isCompact />;
-  }
-  if (!canInspect || rows.length === 0) {
-    return null;
-  }
 
   return (
     <Section

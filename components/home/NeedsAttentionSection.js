@@ -1,30 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { listFlaggedPeople, OVERVIEW_TABLES } from "../../database/centreOverviewRepository";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useProfile } from "../../hooks/useSession";
-import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import FlaggedRow from "../beneficiaries/FlaggedRow";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
-import StatusState from "../ui/StatusState";
 
 const MAX_ROW_COUNT = 3;
 
-/** The most recently flagged people of the user's assigned centres. */
-export default function NeedsAttentionSection() {
+/** The first of the `rows` of listFlaggedPeople. */
+export default function NeedsAttentionSection({ rows, hasCentreName }) {
   const navigation = useNavigation();
-  const { centreIds } = useProfile();
-  const query = useLiveQuery(listFlaggedPeople, { centreIds, today: useToday() }, OVERVIEW_TABLES);
-  const rows = query.data ?? [];
 
-  if (query.error) {
-    return <StatusState status="error" onRetry={query.retry} isCompact />;
-  }
-  if (rows.length === 0) {
-    return null;
-  }
   return (
     <Section
       title={t("beneficiaries.attention.title")}
@@ -37,7 +23,7 @@ export default function NeedsAttentionSection() {
             key={beneficiary.id}
             beneficiary={beneficiary}
             flags={flags.slice(0, 1)}
-            centreName={centreIds.length > 1 && centre?.name}
+            centreName={hasCentreName && centre?.name}
           />
         ))}
       </RowGroup>

@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { countCentres } from "../../database/centreRepository";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
 import { formatCount } from "../../utils/text";
 import PictureTile from "../ui/PictureTile";
@@ -10,13 +8,9 @@ import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 
 /** An administrator has too many centres for Home, so it leads to the Centres tab. */
-export default function RegionCentresSection() {
+export default function RegionCentresSection({ centreCount }) {
   const navigation = useNavigation();
-  const centreCount = useLiveQuery(countCentres, null, ["centres"]).data;
 
-  if (centreCount === undefined) {
-    return null;
-  }
   return (
     <Section title={t("centres.home.regionTitle")}>
       <RowGroup>

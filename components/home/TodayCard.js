@@ -9,10 +9,10 @@ import PictureTile from "../ui/PictureTile";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-const JOBS = [
-  { name: "register", route: "DailyRegister", picture: "meal", tint: "yellow", describe: describeRegister },
-  { name: "weighing", route: "WeighingRound", picture: "scale", tint: "blue", describe: describeRound },
-  { name: "ration", route: "RationRound", picture: "ration", tint: "green", describe: describeRound },
+const TASKS = [
+  { name: "register", route: "DailyRegister", picture: "meal", tint: "yellow", describeProgress: describeRegister },
+  { name: "weighing", route: "WeighingRound", picture: "scale", tint: "blue", describeProgress: describeRound },
+  { name: "ration", route: "RationRound", picture: "ration", tint: "green", describeProgress: describeRound },
 ];
 
 function describeRegister({ status, presentCount, totalCount }) {
@@ -37,9 +37,9 @@ export default function TodayCard({ progress, hasCentreName }) {
   const navigation = useNavigation();
   const { centre, register } = progress;
 
-  function renderTile({ name, route, picture, tint, describe }, index) {
+  function renderTile({ name, route, picture, tint, describeProgress }, index) {
     const title = t(`dailyWork.${name}.title`);
-    const { text, color } = describe(progress[name]);
+    const { text, color } = describeProgress(progress[name]);
     return (
       <Touchable
         key={name}
@@ -65,7 +65,7 @@ export default function TodayCard({ progress, hasCentreName }) {
           {centre.name}
         </Text>
       )}
-      <View style={styles.tiles}>{JOBS.map(renderTile)}</View>
+      <View style={styles.tiles}>{TASKS.map(renderTile)}</View>
       {register.missingDayCount > 0 && (
         <Badge
           tone="moderate"

@@ -1,0 +1,51 @@
+import { hasAnyBeneficiary } from "../../database/beneficiaryListRepository";
+import { listFlaggedPeople, OVERVIEW_TABLES } from "../../database/centreOverviewRepository";
+import { countCentres, listFirstCentres } from "../../database/centreRepository";
+import { DAILY_WORK_TABLES, listDailyProgress } from "../../database/dailyWorkRepository";
+import { getDueInspections } from "../../database/inspectionRepository";
+import { getReport, REPORT_TABLES } from "../../database/reportRepository";
+import { listDueVisitRows, VISIT_LIST_TABLES } from "../../database/visitListRepository";
+import { getMonth } from "../../domain/calendar";
+import { hasPermission } from "../../domain/permissions";
+import { selectUrgentVisits } from "../../domain/visitSuggestions";
+import { DUE_INSPECTION_TABLES } from "../../hooks/useDueInspections";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useProfile } from "../../hooks/useSession";
+import { useToday } from "../../hooks/useToday";
+
+// Home loads all of its sections in one query, so that they appear together and none moves another under a finger.
+
+const MAX_CENTRE_ROW_COUNT = 4;
+const STAFF_TABLES = [...OVERVIEW_TABLES, ...VISIT_LIST_TABLES, ...DAILY_WORK_TABLES, ...DUE_INSPECTION_TABLES];
+const ADMIN_TABLES = [...REPORT_TABLES, "centres", "beneficiaries"];
+
+async function loadStaffOverview(database, { role, centreIds, today }) {
+  const scope = { centreIds, today };
+  return {
+    flaggedPeople: await listFlaggedPeople(database, scope),
+    dueInspections: hasPermission({ role }, "submitMonitoring") ? await getDueInspections(database, scope) : null,
+    dueVisits: selectUrgentVisits(await listDueVisitRows(database, scope)),
+    dailyProgress: role === "worker" ? await listDailyProgress(database, scope) : [],
+    centres: await listFirstCentres(database, { limit: MAX_CENTRE_ROW_COUNT, today }),
+  };
+}
+
+async function loadAdminOverview(database, { regionId, today }) {
+  return {
+    hasBeneficiaries: await hasAnyBeneficiary(database),
+    report: await getReport(database, { scope: { regionId }, month: getMonth(today), today }),
+    centreCount: await countCentres(database),
+  };
+}
+
+/** A live query of what Home shows a worker or a supervisor about her assigned centres. */
+export function useStaffOverview() {
+  const { role, centreIds } = useProfile();
+  return useLiveQuery(loadStaffOverview, { role, centreIds, today: useToday() }, STAFF_TABLES);
+}
+
+/** A live query of what Home shows an administrator about her region. */
+export function useAdminOverview() {
+  const { regionId } = useProfile();
+  return useLiveQuery(loadAdminOverview, { regionId, today: useToday() }, ADMIN_TABLES);
+}
