@@ -94,7 +94,9 @@ def _select_changed_rows(
 
 def _match_rows_after(position: Cursor) -> Q:
     is_later = Q(change_time__gt=position.change_time) | Q(change_time=position.change_time, id__gt=position.record_id)
-    return is_later | Q(centre_id__gt=position.centre_id) if position.centre_id else is_later
+    # The earlier centres are already filtered out. With `centre_id >`, PostgreSQL would discount them a second time,
+    # expect few rows, and build the JSON of every remaining row in order to sort them.
+    return is_later | ~Q(centre_id=position.centre_id) if position.centre_id else is_later
 
 
 def _order_rows(collection: Collection, rows: QuerySet[Any]) -> QuerySet[Any]:
