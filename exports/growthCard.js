@@ -13,8 +13,14 @@ import { formatReading } from "../utils/growthText";
 import { html } from "./html";
 import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
 
-const CHART_SIZE = { width: 360, height: 220 };
+const CHART_SIZE = { width: 360, height: 195 };
 const MEASUREMENT_FIELDS = ["weightKg", "heightCm", "muacCm"];
+const AXES_BY_INDICATOR = {
+  weightForAge: { y: "weightKg", x: "age" },
+  heightForAge: { y: "heightCm", x: "age" },
+  weightForHeight: { y: "weightKg", x: "heightCm" },
+  muac: { y: "muacCm", x: "age" },
+};
 const RESULT_FIELDS = ["nutritionStatus", "underweight", "stunting", "wasting"];
 
 // prettier-ignore
@@ -31,11 +37,18 @@ function renderSvg({ frame, bands, medianPath, linePath, points, xTicks, yTicks 
   </svg>`;
 }
 
+function renderAxisNames(indicator) {
+  const { x, y } = AXES_BY_INDICATOR[indicator];
+  return html`<p class="note legend">
+    <span>↑ ${t(`exports.labels.${y}`)}</span><span>→ ${t(`exports.labels.${x}`)}</span>
+  </p>`;
+}
+
 function renderChart(child, entries, indicator) {
   const series = listChartPoints(child, entries, indicator);
   const content =
     series.length > 0
-      ? renderSvg(buildGrowthChart({ child, series, indicator, ...CHART_SIZE }))
+      ? [renderAxisNames(indicator), renderSvg(buildGrowthChart({ child, series, indicator, ...CHART_SIZE }))]
       : html`<p class="note">${t(`growth.noPoints.${indicator}`)}</p>`;
   return html`<figure>
     <h2>${t(`growth.charts.${indicator}`)}</h2>
@@ -44,9 +57,9 @@ function renderChart(child, entries, indicator) {
 }
 
 function renderLegend() {
-  const renderItem = (status) =>
-    html`<span style="color: ${CHART_COLOR_BY_STATUS[status]}">■</span> ${formatEnum("nutritionStatus", status)} `;
-  return html`<p class="note">${NUTRITION_STATUSES.map(renderItem)} · ${t("exports.whoCredit")}</p>`;
+  const renderSwatch = (status) => html`<b style="color: ${CHART_COLOR_BY_STATUS[status]}">■</b>`;
+  const renderItem = (status) => html`<span>${renderSwatch(status)} ${formatEnum("nutritionStatus", status)}</span>`;
+  return html`<p class="note legend">${NUTRITION_STATUSES.map(renderItem)}${t("exports.whoCredit")}</p>`;
 }
 
 function listEntryCells(entry, child) {
@@ -81,6 +94,7 @@ export function buildGrowthCard({ child, mother, centre, entries, today }) {
       renderTable(
         headings,
         growthEntries.map((entry) => listEntryCells(entry, child)),
+        "measurements",
       ),
     ],
     today,

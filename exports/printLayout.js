@@ -8,6 +8,7 @@ import { html } from "./html";
 // prettier-ignore
 const renderStyle = (isLandscape) => html`<style>
   @page { size: A4 ${isLandscape ? "landscape" : "portrait"}; margin: 12mm; }
+  @page { @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; }
   body { margin: 0; color: ${colors.text}; font: 9pt/1.45 "Noto Sans", "Noto Sans Devanagari", sans-serif; }
   header { margin-bottom: 8pt; padding-bottom: 6pt; border-bottom: 2pt solid ${colors.primary}; }
@@ -26,7 +27,10 @@ const renderStyle = (isLandscape) => html`<style>
   th:first-child, td:first-child { text-align: left; }
   td:first-child { min-width: 66pt; overflow-wrap: anywhere; }
   .areas th:first-child { width: 26%; }
+  .measurements td { white-space: nowrap; }
   figure { margin: 0; }
+  figure h2 { margin: 4pt 0 0; }
+  footer { break-before: avoid; }
   .columns { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content: space-between; }
   .columns > * { width: 49%; }
   .columns th + th { width: 26%; }
@@ -35,6 +39,7 @@ const renderStyle = (isLandscape) => html`<style>
   .grid th:first-child { width: 15%; }
   .grid th:last-child { width: 4%; }
   .note { color: ${colors.secondaryText}; font-size: 8pt; }
+  .legend span { margin-right: 10pt; }
   .preformatted { white-space: pre-wrap; }
   .severe { color: ${colors.severe}; font-weight: bold; }
   .signatures { display: flex; justify-content: space-between; margin: 26pt 0 4pt; }

@@ -4,7 +4,7 @@ import { METRICS } from "../domain/summary/metrics";
 import { t } from "../i18n";
 import { formatDateWithYear, formatMonth } from "../utils/dateText";
 import { formatEnum } from "../utils/enumText";
-import { formatAreasTitle, formatFigureName, formatPercentage, formatStatistic } from "../utils/reportText";
+import { formatAreasTitle, formatFigureName, formatFullMetricValue, formatStatistic } from "../utils/reportText";
 import { listReportDetails } from "./centreDetails";
 import { html } from "./html";
 import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
@@ -12,19 +12,13 @@ import { buildPrintDocument, emphasizeIf, renderTable } from "./printLayout";
 const HEADLINE_METRICS = ["beneficiaries", "coverage", "severeChildren", "visits", "score", "attendance"];
 const SERVICE_GROUPS = ["changes", "anaemia", "visits", "days", "ration", "meals", "attendance", "vaccines"];
 
-function formatMetric(metricName, figures) {
-  const { getValue, isPercentage } = METRICS[metricName];
-  return isPercentage ? formatPercentage(getValue(figures)) : formatStatistic(getValue(figures));
-}
+const listHeadlineNames = () => HEADLINE_METRICS.map((name) => t(`reports.metrics.${name}`));
+const listHeadlineValues = (figures) =>
+  HEADLINE_METRICS.map((name) => formatFullMetricValue(name, METRICS[name].getValue(figures)));
 
 function renderGroup(figures, group, names = FIGURE_NAMES_BY_GROUP[group]) {
   const rows = names.map((name) => [formatFigureName(`${group}.${name}`), formatStatistic(figures[group][name])]);
   return renderTable([t(`reports.groups.${group}`), t("exports.labels.number")], rows);
-}
-
-function renderHeadlines(figures) {
-  const headings = HEADLINE_METRICS.map((name) => t(`reports.metrics.${name}`));
-  return renderTable(headings, [HEADLINE_METRICS.map((name) => formatMetric(name, figures))]);
 }
 
 function renderAgeBands({ girls, boys }) {
@@ -51,23 +45,20 @@ function renderGrowth(figures) {
 }
 
 function renderFacilities({ centres, centre }) {
-  const formatCentreCount = (count) => (centre ? t(count ? "common.yes" : "common.no") : formatStatistic(count));
+  const formatAvailability = (count) => (centre ? t(count ? "common.yes" : "common.no") : formatStatistic(count));
   return renderTable(
     [t("exports.facilitiesToday"), t(centre ? "exports.labels.available" : "exports.labels.centreCount")],
     countCentresByFacility(centres).map(({ facility, centreCount }) => [
       formatEnum("facility", facility),
-      formatCentreCount(centreCount),
+      formatAvailability(centreCount),
     ]),
   );
 }
 
 function renderAreas(areas) {
   return renderTable(
-    [formatAreasTitle(areas), ...HEADLINE_METRICS.map((name) => t(`reports.metrics.${name}`))],
-    areas.map(({ name, figures }) => [
-      name,
-      ...HEADLINE_METRICS.map((metricName) => formatMetric(metricName, figures)),
-    ]),
+    [formatAreasTitle(areas), ...listHeadlineNames()],
+    areas.map(({ name, figures }) => [name, ...listHeadlineValues(figures)]),
     "areas",
   );
 }
@@ -90,7 +81,7 @@ export function buildProgressReport(report) {
     ],
     body: [
       unavailableCount > 0 && html`<p class="severe">${warning}</p>`,
-      renderHeadlines(figures),
+      renderTable(listHeadlineNames(), [listHeadlineValues(figures)]),
       html`<div class="columns">${renderGroup(figures, "beneficiaries")}${renderAgeBands(figures)}</div>`,
       renderGrowth(figures),
       html`<div class="columns">

@@ -22,10 +22,15 @@ export function formatPercentage(percentage) {
   return `${round(percentage, isNearEnd ? 1 : 0)}%`;
 }
 
+/** Formats a value of METRICS[metricName] with all of its digits. */
+export function formatFullMetricValue(metricName, value) {
+  return METRICS[metricName].isPercentage ? formatPercentage(value) : formatStatistic(value);
+}
+
 /** Formats a value of METRICS[metricName], short enough to stand above a bar. */
 export function formatMetricValue(metricName, value) {
-  if (METRICS[metricName].isPercentage) return formatPercentage(value);
-  return value >= LAKH ? t("reports.lakhs", { amount: round(value / LAKH, 1) }) : formatStatistic(value);
+  if (value >= LAKH) return t("reports.lakhs", { amount: round(value / LAKH, 1) });
+  return formatFullMetricValue(metricName, value);
 }
 
 /** Names the figure at `path` within its group: "Severe" for "muac.severe". */
