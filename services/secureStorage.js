@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 
-// Keys stay on this phone: they are in no backup, like the database that they open.
+// The items stay on this phone, so a database in an iOS backup cannot be opened on another.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage = {
