@@ -10,7 +10,7 @@ export function createAxiosInstance({ baseURL, adapter }) {
   return axios.create({ baseURL, adapter, timeout: DEFAULT_TIMEOUT_MS });
 }
 
-/** Returns an axios instance for the routes that need no token. Its failures are ApiErrors. */
+/** Returns an axios instance for the routes that need no token. Its failures are RequestErrors. */
 export function createHttpClient({ baseURL, adapter }) {
   const client = createAxiosInstance({ baseURL, adapter });
   client.interceptors.response.use(checkResponse, convertError);

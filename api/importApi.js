@@ -1,4 +1,4 @@
-import { ApiError } from "./ApiError";
+import { RequestError } from "./RequestError";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
@@ -8,7 +8,7 @@ const IMPORT_TIMEOUT_MS = 300_000;
 
 async function postFile(apiClient, path, file, fields = {}) {
   if (file.size > MAX_FILE_BYTES) {
-    throw new ApiError(`The file has ${file.size} bytes; the limit is ${MAX_FILE_BYTES}`, { code: "tooLarge" });
+    throw new RequestError(`The file has ${file.size} bytes; the limit is ${MAX_FILE_BYTES}`, { code: "tooLarge" });
   }
   const body = new FormData();
   body.append("file", file.formDataValue);

@@ -1,6 +1,6 @@
 import { AxiosError } from "axios";
 
-import { ApiError } from "./ApiError";
+import { RequestError } from "./RequestError";
 
 // A photo of 300 kB takes about a minute on a 2G connection.
 const MEDIA_TIMEOUT_MS = 120_000;
@@ -24,7 +24,7 @@ function createUploadAdapter(apiClient, files, path, fields) {
 export async function requestPhotoUpload(apiClient, files, { key, localUri, ownerType, ownerId }, signal) {
   const adapter = createUploadAdapter(apiClient, files, localUri, { key, ownerType, ownerId });
   const { data } = await apiClient.post("/media", null, { adapter, signal });
-  if (data?.key !== key) throw new ApiError("POST /media returned a malformed body", { code: "server" });
+  if (data?.key !== key) throw new RequestError("POST /media returned a malformed body", { code: "server" });
 }
 
 /** Returns the bytes of a photo, or null if the server has none under `key` for this user. */

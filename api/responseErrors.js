@@ -1,6 +1,6 @@
 import { isAxiosError, isCancel } from "axios";
 
-import { ApiError } from "./ApiError";
+import { RequestError } from "./RequestError";
 
 const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
@@ -20,23 +20,23 @@ function classifyResponse(response) {
   return { code: data?.code ?? "server", status, body: data };
 }
 
-function createApiError(config, details) {
+function createRequestError(config, details) {
   const request = `${config.method.toUpperCase()} ${config.url}`;
-  return new ApiError(`${request} failed: code ${details.code}, status ${details.status ?? "none"}`, details);
+  return new RequestError(`${request} failed: code ${details.code}, status ${details.status ?? "none"}`, details);
 }
 
 export function checkResponse(response) {
-  if (isForeignResponse(response)) throw createApiError(response.config, { code: "offline" });
+  if (isForeignResponse(response)) throw createRequestError(response.config, { code: "offline" });
   return response;
 }
 
-/** Rethrows an axios error as an ApiError. */
+/** Rethrows an axios error as a RequestError. */
 export function convertError(error) {
-  if (isCancel(error)) throw new ApiError("The request was cancelled", { code: "cancelled" });
+  if (isCancel(error)) throw new RequestError("The request was cancelled", { code: "cancelled" });
   if (!isAxiosError(error)) throw error;
   // A connection that breaks after the headers gives an error whose response has a success status.
   const hasErrorResponse = error.response?.status >= 300;
-  throw createApiError(error.config, hasErrorResponse ? classifyResponse(error.response) : { code: "offline" });
+  throw createRequestError(error.config, hasErrorResponse ? classifyResponse(error.response) : { code: "offline" });
 }
 
 export function isTokenRejection({ response }) {

@@ -1,11 +1,11 @@
-import { ApiError } from "./ApiError";
+import { RequestError } from "./RequestError";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
 // The timeout covers the whole transfer, and a full page or batch takes about a minute on a 2G connection.
 const SYNC_TIMEOUT_MS = 120_000;
 
-const createContractError = (request) => new ApiError(`${request} returned a malformed body`, { code: "server" });
+const createContractError = (request) => new RequestError(`${request} returned a malformed body`, { code: "server" });
 
 /**
  * @param {Schemas["PushRequest"]} body

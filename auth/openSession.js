@@ -1,5 +1,5 @@
-import { createApiClient } from "../api/apiClient";
-import { requestLogout } from "../api/authApi";
+import { createApiClient } from "../api/createApiClient";
+import { requestLogout } from "../api/sessionApi";
 import { getSyncState, updateSyncState } from "../database/syncStateRepository";
 import { createSyncEngine } from "../sync/syncEngine";
 

@@ -1,9 +1,9 @@
 import { Mutex } from "async-mutex";
 import sum from "lodash/sum";
 
-import { ApiError } from "../api/ApiError";
-import { requestLogin } from "../api/authApi";
 import { createHttpClient } from "../api/httpClient";
+import { RequestError } from "../api/RequestError";
+import { requestLogin } from "../api/sessionApi";
 import { countUnsynced } from "../database/queueRepository";
 import { normalizeIdentifier } from "../domain/normalization";
 import { startLiveUpdates } from "../sync/liveUpdates";
@@ -35,7 +35,7 @@ export function createSessionManager({ services, adapter, getCurrentTime = () =>
   let unsubscribeFunctions = [];
 
   // Operations run one at a time, so a double tap or a revocation never interleaves with a sign-in or sign-out.
-  const serialize =
+  const serializeCalls =
     (operation) =>
     (...parameters) =>
       mutex.runExclusive(() => operation(...parameters));
@@ -145,7 +145,7 @@ export function createSessionManager({ services, adapter, getCurrentTime = () =>
     try {
       return await requestLogin(httpClient, { identifier: normalizeIdentifier(identifier), password });
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof RequestError)) throw error;
       if (error.code === "throttled") throw new SessionError("throttled");
       if (error.status === 401) await accounts.removeOutdatedAccount({ identifier, password });
       if (error.status === 401 || error.status === 400) throw new SessionError("wrongCredentials");
@@ -199,14 +199,14 @@ export function createSessionManager({ services, adapter, getCurrentTime = () =>
     getWorkspace: () => session?.workspace ?? null,
     /** The axios instance for routes that need no token, such as accepting an invitation. */
     httpClient,
-    restoreSession: serialize(restoreSession),
-    signIn: serialize(signIn),
+    restoreSession: serializeCalls(restoreSession),
+    signIn: serializeCalls(signIn),
     /** Obtains tokens after an offline sign-in. */
-    confirmPassword: serialize(confirmPassword),
+    confirmPassword: serializeCalls(confirmPassword),
     /** Takes over a session that the server issued for an accepted invitation or a new password. */
-    adoptSession: serialize(adoptSession),
-    signOut: serialize(signOut),
+    adoptSession: serializeCalls(adoptSession),
+    signOut: serializeCalls(signOut),
     /** Releases the database and the timers. The stored session stays, as when the app is closed. */
-    close: serialize(() => endSession()),
+    close: serializeCalls(() => endSession()),
   };
 }

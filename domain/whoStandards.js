@@ -1,6 +1,6 @@
 import memoize from "lodash/memoize";
 
-import standards from "../data/whoGrowthStandards.json";
+import standards from "../data/whoLmsTables.json";
 
 // The tables are `weightForAge` and `heightForAge`, indexed by days, and `weightForLength` and `weightForHeight`,
 // indexed by centimetres. Each column is stored as the differences between consecutive scaled values.

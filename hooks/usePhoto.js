@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { ApiError } from "../api/ApiError";
+import { RequestError } from "../api/RequestError";
 import { loadPhoto } from "../sync/photoFiles";
 import { useServices } from "./useServices";
 import { useSyncState } from "./useSyncState";
@@ -30,7 +30,7 @@ export function usePhoto(key) {
     const { signal } = controller;
 
     function handleFailure(error) {
-      if (!(error instanceof ApiError)) {
+      if (!(error instanceof RequestError)) {
         services.crashReports.report(error);
       }
       setResult({ key, uri: null, status: error.code === "offline" ? "offline" : "failed" });

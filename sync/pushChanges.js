@@ -1,4 +1,4 @@
-import { ApiError } from "../api/ApiError";
+import { RequestError } from "../api/RequestError";
 import { requestPush } from "../api/syncApi";
 import { listPendingRows, storePushOutcomes } from "../database/pushRepository";
 import { getOrCreateDeviceId } from "../database/syncStateRepository";
@@ -46,7 +46,7 @@ async function pushBatch(context, changes) {
 
   const missingCount = changes.length - outcomes.acceptedSequenceNumbers.length - outcomes.refusals.length;
   if (missingCount > 0) {
-    throw new ApiError(`POST /sync/push returned no outcome for ${missingCount} changes`, { code: "server" });
+    throw new RequestError(`POST /sync/push returned no outcome for ${missingCount} changes`, { code: "server" });
   }
 }
 

@@ -1,4 +1,4 @@
-import { ApiError } from "../api/ApiError";
+import { RequestError } from "../api/RequestError";
 import { listDownloadedCentreIds, markCentreOpened } from "../database/centreDownloadRepository";
 import { getLastSequenceNumber } from "../database/pushRepository";
 import { getSyncState, updateSyncState } from "../database/syncStateRepository";
@@ -15,7 +15,7 @@ import { BACKGROUND_TASKS, DERIVATIONS } from "./syncSteps";
 const EXPECTED_FAILURES = ["offline", "throttled", "unauthenticated"];
 
 function getFailure(error) {
-  if (!(error instanceof ApiError)) return "unexpected";
+  if (!(error instanceof RequestError)) return "unexpected";
   return EXPECTED_FAILURES.includes(error.code) ? error.code : "server";
 }
 
@@ -78,7 +78,7 @@ export function createSyncEngine({
   }
 
   async function exchangeRecords(context) {
-    if (!getState().isOnline) throw new ApiError("The device has no connection", { code: "offline" });
+    if (!getState().isOnline) throw new RequestError("The device has no connection", { code: "offline" });
     setState({ isSyncing: true, downloadedRecordCount: 0 });
     await pushChanges(context);
     const lastServerTime = await pullChanges({ ...context, onRecordsStored: countStoredRecords });

@@ -1,5 +1,5 @@
-import { maintainSummaries } from "./maintainSummaries";
 import { deriveStatusChanges } from "../database/beneficiaryRepository";
+import { maintainSummaries } from "./maintainSummaries";
 import { removeUnusedPhotos } from "./photoFiles";
 import { repairZScores } from "./repairZScores";
 import { uploadPhotos } from "./uploadPhotos";

@@ -1,4 +1,4 @@
-import * as userApi from "../api/userApi";
+import * as administrationApi from "../api/administrationApi";
 import { storePulledRecords } from "../database/pulledRecordRepository";
 
 /**
@@ -25,17 +25,17 @@ export function createUserActions({ apiClient, database, syncEngine }) {
   return {
     async inviteUser(details) {
       await pushPendingRecords();
-      return storeRecipient(await userApi.requestInvitation(apiClient, details));
+      return storeRecipient(await administrationApi.requestInvitation(apiClient, details));
     },
     async updateUser(userId, details) {
       await pushPendingRecords();
-      await storeUser(await userApi.requestUserUpdate(apiClient, userId, details));
+      await storeUser(await administrationApi.requestUserUpdate(apiClient, userId, details));
     },
-    deactivateUser: (userId) => userApi.requestDeactivation(apiClient, userId).then(storeUser),
-    reactivateUser: (userId) => userApi.requestReactivation(apiClient, userId).then(storeUser),
-    resendInvitation: (userId) => userApi.requestNewInvitation(apiClient, userId).then(storeRecipient),
-    revokeInvitation: (userId) => userApi.requestInvitationRevocation(apiClient, userId).then(storeUser),
-    issueResetCode: (userId) => userApi.requestResetCode(apiClient, userId).then(storeRecipient),
-    signOutUser: (userId) => userApi.requestRemoteSignOut(apiClient, userId),
+    deactivateUser: (userId) => administrationApi.requestDeactivation(apiClient, userId).then(storeUser),
+    reactivateUser: (userId) => administrationApi.requestReactivation(apiClient, userId).then(storeUser),
+    resendInvitation: (userId) => administrationApi.requestNewInvitation(apiClient, userId).then(storeRecipient),
+    revokeInvitation: (userId) => administrationApi.requestInvitationRevocation(apiClient, userId).then(storeUser),
+    issueResetCode: (userId) => administrationApi.requestResetCode(apiClient, userId).then(storeRecipient),
+    signOutUser: (userId) => administrationApi.requestRemoteSignOut(apiClient, userId),
   };
 }

@@ -52,7 +52,7 @@ export function addFieldMessages(errors) {
   });
 }
 
-/** Converts the `fieldErrors` of an ApiError for `getSubmitErrors` of useValidatedForm. */
+/** Converts the `fieldErrors` of a RequestError for `getSubmitErrors` of useValidatedForm. */
 export function getServerFieldErrors({ fieldErrors }) {
   return addFieldMessages(mapValues(fieldErrors, ([code]) => ({ code })));
 }

@@ -10,7 +10,7 @@ import { createAuthRoutes } from "./authRoutes";
 import { createMediaRoutes } from "./mediaRoutes";
 import { pullChanges } from "./pull";
 import { pushChanges } from "./push";
-import { createStore } from "./store";
+import { createMemoryStore } from "./memoryStore";
 import { updateZScores } from "./zScores";
 
 const MAX_CHANGE_COUNT = 500;
@@ -44,7 +44,7 @@ function createApp(store, mediaDirectory) {
 
 /** Starts an in-memory server that holds only the built-in checklist template. Port 0 selects a free port. */
 export async function startStandInServer({ host = "127.0.0.1", port = 0 } = {}) {
-  const store = createStore();
+  const store = createMemoryStore();
   const template = createRecord("checklistTemplates", { updatedAt: new Date(0).toISOString(), ...builtInTemplate });
   store.loadRecords({ checklistTemplates: [template] });
 

@@ -2,7 +2,7 @@ import configureApp from "../../app.config";
 import { expo } from "../../app.json";
 import { build } from "../../eas.json";
 
-const API_URL = "https://bagiya.example.org";
+const SERVER_URL = "https://bagiya.example.org";
 const FIREBASE_PLUGINS = ["@react-native-firebase/app", "@react-native-firebase/crashlytics"];
 
 function getConfig(environment) {
@@ -20,7 +20,7 @@ test.each([undefined, "", "http://bagiya.example.org", "bagiya.example.org"])(
 );
 
 test("a release build embeds an HTTPS server address", () => {
-  expect(getConfig({ BAGIYA_API_URL: API_URL }).extra.apiUrl).toBe(API_URL);
+  expect(getConfig({ BAGIYA_API_URL: SERVER_URL }).extra.apiUrl).toBe(SERVER_URL);
 });
 
 test("the development profile builds without a server address from the operator", () => {
@@ -28,11 +28,11 @@ test("the development profile builds without a server address from the operator"
 });
 
 test("a build without Firebase files has no Firebase plugin", () => {
-  expect(getConfig({ BAGIYA_API_URL: API_URL }).plugins).toEqual(expect.not.arrayContaining(FIREBASE_PLUGINS));
+  expect(getConfig({ BAGIYA_API_URL: SERVER_URL }).plugins).toEqual(expect.not.arrayContaining(FIREBASE_PLUGINS));
 });
 
 test("a build with a Firebase file has the Firebase plugins", () => {
-  const { plugins } = getConfig({ BAGIYA_API_URL: API_URL, GOOGLE_SERVICES_JSON: "./google-services.json" });
+  const { plugins } = getConfig({ BAGIYA_API_URL: SERVER_URL, GOOGLE_SERVICES_JSON: "./google-services.json" });
 
   expect(plugins).toEqual(expect.arrayContaining(FIREBASE_PLUGINS));
 });

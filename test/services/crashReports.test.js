@@ -1,7 +1,7 @@
 // Runs the library's own JavaScript over a fake of its native module, which is where reports leave the app.
 import { waitFor } from "@testing-library/react-native";
 
-import { ApiError } from "../../api/ApiError";
+import { RequestError } from "../../api/RequestError";
 
 const PERSONAL_DATA = ["Kavita Yadav", "कविता", "9876500001", "RCH-120034", "mango-tree-42", "eyJhbGciOi.payload"];
 const PERSONAL_TEXT = PERSONAL_DATA.join(" ");
@@ -85,13 +85,13 @@ test("passes React Native, whose native crash is also reported, the redacted err
 
 test("keeps the type, code, status and stack frames", async () => {
   function pushQueue() {
-    return new ApiError("POST /sync/push failed", { code: "server", status: 502 });
+    return new RequestError("POST /sync/push failed", { code: "server", status: 502 });
   }
 
   startCrashReports().report(pushQueue());
 
   const { message, frames } = await waitForReport();
-  expect(message).toBe("ApiError server 502");
+  expect(message).toBe("RequestError server 502");
   expect(frames.map(({ fn }) => fn)).toContain("pushQueue");
 });
 

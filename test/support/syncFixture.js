@@ -1,4 +1,4 @@
-import { createApiClient } from "../../api/apiClient";
+import { createApiClient } from "../../api/createApiClient";
 import { updateSyncState } from "../../database/syncStateRepository";
 import { createSyncEngine } from "../../sync/syncEngine";
 import { createFakeAdapter } from "./fakeAdapter";

@@ -1,4 +1,4 @@
-import { createApiClient } from "../../api/apiClient";
+import { createApiClient } from "../../api/createApiClient";
 import { createCentreImport } from "../../sync/centreImport";
 import { buildCentre } from "../support/factories";
 import { createFakeAdapter } from "../support/fakeAdapter";

@@ -1,4 +1,4 @@
-import { createApiClient } from "../../api/apiClient";
+import { createApiClient } from "../../api/createApiClient";
 import { saveDraft } from "../../database/draftRepository";
 import { discardRefusedPhoto, listUnuploadedPhotos, retryRefusedPhoto } from "../../database/mediaRepository";
 import { storePulledRecords } from "../../database/pulledRecordRepository";

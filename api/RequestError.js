@@ -8,10 +8,10 @@
  * - `unauthenticated`: the session has no tokens, or the server ended it
  * - `cancelled`: the request's AbortSignal fired
  */
-export class ApiError extends Error {
+export class RequestError extends Error {
   constructor(message, { code, status = null, body = null }) {
     super(message);
-    this.name = "ApiError";
+    this.name = "RequestError";
     this.code = code;
     this.status = status;
     this.fieldErrors = body?.fieldErrors ?? {};

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from "../../database/collections";
 
 /** Returns the in-memory data of one stand-in server. A row is `{ record, changedAt, deviceId }`. */
-export function createStore() {
+export function createMemoryStore() {
   const rowsByCollection = new Map(COLLECTIONS.map(({ name }) => [name, new Map()]));
   const passwordsByUserId = new Map();
   let lastChangeTime = 0;

@@ -1,13 +1,13 @@
-import { ApiError } from "./ApiError";
-import { requestRefresh } from "./authApi";
 import { createAxiosInstance, createHttpClient } from "./httpClient";
+import { RequestError } from "./RequestError";
 import { checkResponse, convertError, isTokenRejection } from "./responseErrors";
+import { requestRefresh } from "./sessionApi";
 
-const createUnauthenticatedError = (message) => new ApiError(message, { code: "unauthenticated", status: 401 });
+const createUnauthenticatedError = (message) => new RequestError(message, { code: "unauthenticated", status: 401 });
 
 /**
  * Returns an axios instance that sends the access token, and after a 401 refreshes it and repeats the request once.
- * Its failures are ApiErrors. `client.getAccessToken()` serves transports other than axios.
+ * Its failures are RequestErrors. `client.getAccessToken()` serves transports other than axios.
  *
  * @param {object} options
  * @param {string} options.baseURL

@@ -1,6 +1,6 @@
 import { inspect } from "node:util";
 
-import { createApiClient } from "../../api/apiClient";
+import { createApiClient } from "../../api/createApiClient";
 import { CAPTIVE_PORTAL_PAGE, createFakeAdapter } from "../support/fakeAdapter";
 import { buildSessionReply, createAcceptingHandlers } from "../support/syncReplies";
 
