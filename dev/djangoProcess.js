@@ -6,7 +6,7 @@ import { text } from "node:stream/consumers";
 
 export const PROJECT_DIRECTORY = path.join(__dirname, "..");
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, "server");
-export const DEVTOOLS_DIRECTORY = path.join(__dirname, "django");
+const DEVTOOLS_DIRECTORY = path.join(__dirname, "django");
 
 // server/poetry.toml puts Poetry's environment here. Going through `poetry run` would add seconds to every command.
 export const PYTHON_PATH = path.join(

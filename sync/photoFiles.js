@@ -5,8 +5,8 @@ import { requestPhoto } from "../api/mediaApi";
 import { addDownloadedPhoto, addUnattachedPhoto, removeUnusedPhotoRows } from "../database/mediaRepository";
 import { MILLISECONDS_PER_DAY } from "../domain/calendar";
 
-// A photo's row is written before its file, and the clean-up lists files before it reads rows. So it never takes a
-// file that is being added for an orphan.
+// A photo's row is written before its file, and the clean-up lists files before it reads rows. So it never deletes a
+// file that is being added.
 
 // Covers a form that is open and has not saved its draft yet.
 const UNATTACHED_GRACE_PERIOD_MS = MILLISECONDS_PER_DAY;

@@ -11,7 +11,7 @@ import { startSyncScheduler } from "./syncScheduler";
 import { COUNTED_TABLES, INITIAL_SYNC_STATUS, readStoredStatus } from "./syncStatus";
 import { BACKGROUND_TASKS, DERIVATIONS } from "./syncSteps";
 
-// These say nothing about a fault in the app or the server, so they are not reported.
+// These indicate no defect in the app or the server, so they are not reported.
 const EXPECTED_FAILURES = ["offline", "throttled", "unauthenticated"];
 
 function getFailure(error) {
@@ -42,7 +42,7 @@ export function createSyncEngine({
   let unsubscribeFromDatabase = null;
   let lastSequenceNumber = 0;
 
-  // Every job of the engine ends here, so a failure is recorded and never rejects into a timer or a listener.
+  // Every job of the engine runs through this, so a failure is recorded and never rejects into a timer or a listener.
   async function runJob(job) {
     const { signal } = abortController;
     if (signal.aborted) return null;
@@ -115,12 +115,11 @@ export function createSyncEngine({
     for (const runner of [syncRunner, backgroundRunner, statusRunner]) await runner.waitUntilIdle();
   }
 
-  const listHeldCentreIds = () => listDownloadedCentreIds(database);
+  const isCentreDownloaded = async (centreId) => (await listDownloadedCentreIds(database)).includes(centreId);
 
   return {
     getState,
     subscribe,
-    listHeldCentreIds,
 
     /** Resolves when a sync that began after the call has ended. It never rejects: read `failure` in the state. */
     syncNow: syncRunner.run,
@@ -131,8 +130,8 @@ export function createSyncEngine({
     /** Marks the centre as recently opened, downloads its records if needed, and returns whether the phone has them. */
     async downloadCentre(centreId) {
       await markCentreOpened(database, centreId);
-      if (!(await listHeldCentreIds()).includes(centreId)) await syncRunner.run();
-      return (await listHeldCentreIds()).includes(centreId);
+      if (!(await isCentreDownloaded(centreId))) await syncRunner.run();
+      return isCentreDownloaded(centreId);
     },
 
     /** Resolves once the state is loaded from the database; the first sync continues after that. */

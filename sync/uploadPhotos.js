@@ -1,7 +1,7 @@
 import { requestPhotoUpload } from "../api/mediaApi";
 import { getNextUpload, markPhotoRefused, markPhotoUploaded } from "../database/mediaRepository";
 
-// Sending the same photo again cannot change these answers, so the user decides what happens to it.
+// A repeated upload would get the same code, so the user decides whether to retry or discard the photo.
 const REFUSAL_CODES = ["forbidden", "invalid", "tooLarge", "missingParent"];
 
 async function uploadPhoto({ database, apiClient, services: { files }, signal }, photo) {

@@ -1,3 +1,4 @@
+import { listDownloadedCentreIds } from "../../database/centreDownloadRepository";
 import { storePulledRecords } from "../../database/pulledRecordRepository";
 import { getRecord, listRecords, saveRecord } from "../../database/recordRepository";
 import { buildCentre, buildChild, CENTRE_ID, createTestId } from "../support/factories";
@@ -55,7 +56,7 @@ describe("a worker's phone", () => {
     });
 
     test("does not count the centre as held", async () => {
-      expect(await syncEngine.listHeldCentreIds()).toEqual([]);
+      expect(await listDownloadedCentreIds(database)).toEqual([]);
       expect(syncEngine.getState().hasCompletedFirstSync).toBe(false);
     });
 
@@ -76,7 +77,7 @@ describe("a worker's phone", () => {
       await syncEngine.syncNow();
 
       expect(listPullParams().at(-1)).toMatchObject({ since: null, recordsOnly: true });
-      expect(await syncEngine.listHeldCentreIds()).toEqual([CENTRE_ID]);
+      expect(await listDownloadedCentreIds(database)).toEqual([CENTRE_ID]);
     });
   });
 
@@ -155,7 +156,7 @@ describe("an administrator's phone", () => {
   test("keeps the 50 most recently opened centres", async () => {
     await openCentres([...centreIds.slice(0, 50), centreIds[0], centreIds[50]]);
 
-    expect(await syncEngine.listHeldCentreIds()).toHaveLength(50);
+    expect(await listDownloadedCentreIds(database)).toHaveLength(50);
     expect(await getRecord(database, "beneficiaries", `child-${centreIds[0]}`)).not.toBeNull();
     expect(await getRecord(database, "beneficiaries", `child-${centreIds[1]}`)).toBeNull();
   });
@@ -167,6 +168,6 @@ describe("an administrator's phone", () => {
 
     await openCentres(centreIds.slice(1));
 
-    expect(await syncEngine.listHeldCentreIds()).toHaveLength(51);
+    expect(await listDownloadedCentreIds(database)).toHaveLength(51);
   });
 });
