@@ -6,11 +6,11 @@ import uniq from "lodash/uniq";
 import { buildSearchKeys, searchRows } from "../domain/beneficiarySearch";
 import { applyStatusChanges } from "../domain/statusChanges";
 import { listCentreBeneficiaries } from "./beneficiaryRepository";
-import { getCachedCentreValues } from "./centreCache";
+import { getDailyCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { getRiskStatuses } from "./centreOverviewRepository";
 import { getSyncStatuses } from "./queueRepository";
-import { listRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 export const LIST_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries", "sync_queue"];
 const MAX_SEARCH_RESULT_COUNT = 50;
@@ -35,7 +35,7 @@ export async function getBeneficiaryList(database, { centreId, today }) {
   return rows.map((row, index) => ({ ...row, ...searchKeys[index] }));
 }
 
-async function buildSearchIndex(database, centreId, today) {
+async function buildSearchIndex(database, { centreId, today }) {
   const beneficiaries = await listCentreBeneficiaries(database, { centreId, today });
   return buildSearchKeys(beneficiaries).map((searchKeys, index) => ({
     ...searchKeys,
@@ -44,30 +44,36 @@ async function buildSearchIndex(database, centreId, today) {
   }));
 }
 
+const SEARCH_INDEX = { name: "searchIndex", tables: ["beneficiaries"], computeValue: buildSearchIndex };
+
+/** Returns the search keys, `id` and `isActive` of every beneficiary of `centreIds`. */
+export async function getSearchIndex(database, { centreIds, today }) {
+  return [...(await getDailyCentreValues(database, SEARCH_INDEX, { centreIds, today })).values()].flat();
+}
+
 /**
  * Searches every centre that the phone holds. Returns `matchCount`, the best matches as `rows` with their `centre`,
  * and the `centreCount` searched. A blank `searchText` matches nobody, but still fills the index.
  */
 export async function searchBeneficiaries(database, { searchText, today }) {
   const centreIds = await listDownloadedCentreIds(database);
-  const indexByCentreId = await getCachedCentreValues(
-    database,
-    { centreIds, name: "searchIndex", cacheKey: today },
-    (centreId) => buildSearchIndex(database, centreId, today),
-  );
+  const searchIndex = await getSearchIndex(database, { centreIds, today });
   const isSearchBlank = searchText.trim() === "";
-  const matches = isSearchBlank ? [] : searchRows([...indexByCentreId.values()].flat(), searchText);
+  const matches = isSearchBlank ? [] : searchRows(searchIndex, searchText);
   const bestIds = partition(matches, "isActive")
     .flat()
     .slice(0, MAX_SEARCH_RESULT_COUNT)
     .map(({ id }) => id);
 
-  const records = await listRecords(database, "beneficiaries", { id: bestIds });
+  const { records, centres } = await queryRecordSets(database, {
+    records: selectRecords("beneficiaries", { id: bestIds }),
+    centres: selectRecords("centres", { id: centreIds }),
+  });
   const beneficiaries = sortBy(records, ({ id }) => bestIds.indexOf(id)).map((record) =>
     applyStatusChanges(record, today),
   );
   const rows = await buildRows(database, beneficiaries, today);
-  const centresById = keyBy(await listRecords(database, "centres", { id: centreIds }), "id");
+  const centresById = keyBy(centres, "id");
   return {
     rows: rows.map((row) => ({ ...row, centre: centresById[row.beneficiary.centreId] })),
     isSearchBlank,

@@ -1,6 +1,6 @@
 import { getFamily } from "../domain/family";
 import { createRecord } from "../domain/recordDefaults";
-import { assessRisk } from "../domain/risk";
+import { assessRisk, RISK_ENTRY_KINDS } from "../domain/risk";
 import { applyStatusChanges } from "../domain/statusChanges";
 import { getNewbornStrip } from "../domain/visits";
 import { getSyncStatuses } from "./queueRepository";
@@ -71,7 +71,7 @@ export async function getBeneficiaryProfile(database, { beneficiaryId, today }) 
 
   const beneficiary = applyStatusChanges(storedRecord, today);
   const beneficiaries = await listCentreBeneficiaries(database, { centreId: beneficiary.centreId, today });
-  const entries = await listRecords(database, "entries", { beneficiaryId, kind: ["growth", "pregnancyCheck"] });
+  const entries = await listRecords(database, "entries", { beneficiaryId, kind: RISK_ENTRY_KINDS });
   return {
     beneficiary,
     centre: await getRecord(database, "centres", beneficiary.centreId),

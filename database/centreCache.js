@@ -1,9 +1,25 @@
-// Triggers delete a centre's cache rows whenever the centre or one of its records is written or removed.
+import snakeCase from "lodash/snakeCase";
+
+import { getWeekdayIndex } from "../domain/calendar";
+
+// When a centre or one of its records is written or removed, triggers delete the cache rows that depend on it.
+
+const SOURCE_TABLES = ["centres", "beneficiaries", "entries", "home_visits", "monitoring_records", "daily_registers"];
 
 // A lost cache row is computed again, so a query need not wait for the disk.
 const CACHE_WRITE_OPTIONS = { isDurable: false };
 
+/**
+ * @typedef {object} CacheRequest
+ * @property {string[]} centreIds
+ * @property {string} name A centre has one value per name, such as `summary:2027-01`.
+ * @property {string} [cacheKey] Holds every input besides the centre's records. A different key recomputes.
+ * @property {string[]} [tables] The tables that the value depends on; by default all of SOURCE_TABLES.
+ * @property {?string} [lastDate] Set if no entry, visit, inspection or register of a later date affects the value.
+ */
+
 async function readCachedValues(database, { centreIds, name, cacheKey }) {
+  if (centreIds.length === 0) return new Map();
   const rows = await database.query(
     `SELECT centre_id AS centreId, value FROM centre_cache
      WHERE centre_id IN (SELECT value FROM json_each(?)) AND name = ? AND cache_key = ? AND value IS NOT NULL`,
@@ -14,16 +30,19 @@ async function readCachedValues(database, { centreIds, name, cacheKey }) {
 
 // A placeholder row precedes the computation. A write during the computation deletes the placeholder, so the
 // outdated result finds no row to fill.
-async function computeMissingValues(database, { centreIds, name, cacheKey }, computeValue) {
+async function computeMissingValues(database, request, computeValue) {
+  const { centreIds, name, cacheKey, tables = SOURCE_TABLES, lastDate = null } = request;
   const computationId = database.createUuid();
   await database.run(
-    "REPLACE INTO centre_cache (centre_id, name, cache_key, computation_id) SELECT value, ?, ?, ? FROM json_each(?)",
-    [name, cacheKey, computationId, JSON.stringify(centreIds)],
+    `REPLACE INTO centre_cache (centre_id, name, cache_key, source_tables, last_date, computation_id)
+     SELECT value, ?, ?, ?, ?, ? FROM json_each(?)`,
+    [name, cacheKey, JSON.stringify(tables.map(snakeCase)), lastDate, computationId, JSON.stringify(centreIds)],
     CACHE_WRITE_OPTIONS,
   );
   const jsonByCentreId = new Map();
-  for (const centreId of centreIds)
+  for (const centreId of centreIds) {
     jsonByCentreId.set(centreId, JSON.stringify((await computeValue(centreId)) ?? null));
+  }
   await database.run(
     `UPDATE centre_cache SET value = computed.value FROM json_each(?) AS computed
      WHERE centre_id = computed.key AND name = ? AND computation_id = ?`,
@@ -35,17 +54,27 @@ async function computeMissingValues(database, { centreIds, name, cacheKey }, com
 
 /**
  * Returns a Map from each of `centreIds` to its derived value, calling `computeValue(centreId)` only on a cache miss.
- * A centre has one value per `name` (for example `summary:2027-01`). `cacheKey` is a string that holds every input
- * besides the centre's records (for example today's date); a different key recomputes. Values are stored as JSON.
+ * Values are stored as JSON.
+ *
+ * @param {CacheRequest} request
  */
-export async function getCachedCentreValues(database, { centreIds, name, cacheKey = "" }, computeValue) {
-  const cachedValues = await readCachedValues(database, { centreIds, name, cacheKey });
+export async function getCachedCentreValues(database, { centreIds, cacheKey = "", ...request }, computeValue) {
+  const cachedValues = await readCachedValues(database, { ...request, centreIds, cacheKey });
   const missingIds = centreIds.filter((centreId) => !cachedValues.has(centreId));
   const computedValues =
     missingIds.length > 0
-      ? await computeMissingValues(database, { centreIds: missingIds, name, cacheKey }, computeValue)
+      ? await computeMissingValues(database, { ...request, centreIds: missingIds, cacheKey }, computeValue)
       : new Map();
   return new Map(centreIds.map((id) => [id, JSON.parse(cachedValues.get(id) ?? computedValues.get(id))]));
+}
+
+/**
+ * Like getCachedCentreValues, for the result of `computeValue(database, { centreId, today })`. Each weekday has its own
+ * row, so a value that is computed in advance does not replace today's.
+ */
+export function getDailyCentreValues(database, { name, tables, computeValue }, { centreIds, today }) {
+  const request = { centreIds, name: `${name}:${getWeekdayIndex(today)}`, cacheKey: today, tables };
+  return getCachedCentreValues(database, request, (centreId) => computeValue(database, { centreId, today }));
 }
 
 export async function clearCentreCache(database) {

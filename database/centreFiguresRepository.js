@@ -17,13 +17,12 @@ export const FIGURE_TABLES = ["beneficiaries", "monitoringRecords", "centreSumma
 
 async function getHeldFigures(database, { centreIds, today }) {
   const countsById = await getCentreCounts(database, { centreIds, today });
-  // An inspection's JSON is large, so only each centre's last two scored ones are read.
   const inspections = await database.query(
-    `SELECT centre_id AS centreId, date, body ->> 'score' AS score
+    `SELECT centre_id AS centreId, date, score
      FROM json_each(?) AS centre CROSS JOIN monitoring_records
      WHERE monitoring_records.rowid IN (
        SELECT rowid FROM monitoring_records
-       WHERE centre_id = centre.value AND deleted = 0 AND body ->> 'score' IS NOT NULL ORDER BY date DESC LIMIT 2
+       WHERE centre_id = centre.value AND deleted = 0 AND score IS NOT NULL ORDER BY date DESC LIMIT 2
      ) ORDER BY date DESC`,
     [JSON.stringify(centreIds)],
   );

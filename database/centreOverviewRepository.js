@@ -4,11 +4,12 @@ import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import { addDays, getMonth, getMonthStart } from "../domain/calendar";
-import { assessRisks, needsOlderEntries } from "../domain/risk";
+import { assessRisks, needsOlderEntries, RISK_ENTRY_KINDS } from "../domain/risk";
 import { isActive } from "../domain/statusChanges";
-import { getCachedCentreValues } from "./centreCache";
+import { getDailyCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { listRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 // Every exported query takes `{ centreIds, today }`, where `centreIds` defaults to the centres that the phone holds.
 // Its values are cached per centre and day, and hold ids instead of records to stay small.
@@ -16,46 +17,41 @@ import { listRecords } from "./recordRepository";
 /** The tables that a live query of this module subscribes to. */
 export const OVERVIEW_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries", "home_visits"];
 
-const RISK_ENTRY_KINDS = ["growth", "pregnancyCheck"];
 // Children are measured monthly, so this period holds the latest result of nearly everyone.
 const RECENT_ENTRY_DAYS = 45;
 
-async function getDailyValues(database, name, { centreIds, today }, computeValue) {
-  const scope = { name, cacheKey: today, centreIds: centreIds ?? (await listDownloadedCentreIds(database)) };
-  return getCachedCentreValues(database, scope, (centreId) => computeValue(database, centreId, today));
+async function getDailyValues(database, { name, computeValue }, { centreIds, today }) {
+  const params = { centreIds: centreIds ?? (await listDownloadedCentreIds(database)), today };
+  return getDailyCentreValues(database, { name, tables: ["beneficiaries", "entries"], computeValue }, params);
 }
 
-async function listActiveBeneficiaries(database, centreId, today) {
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
-  return beneficiaries.filter((beneficiary) => isActive(beneficiary, today));
-}
-
-async function getRecordsById(database, collection, ids) {
-  return keyBy(await listRecords(database, collection, { id: ids }), "id");
-}
-
-async function computeCounts(database, centreId, today) {
-  const beneficiaries = await listActiveBeneficiaries(database, centreId, today);
-  const weighedRows = await database.query(
-    `SELECT DISTINCT beneficiary_id AS id FROM entries
-     WHERE centre_id = ? AND kind = 'growth' AND date BETWEEN ? AND ? AND deleted = 0
-       AND body ->> '$.data.weightKg' IS NOT NULL AND body ->> 'isEnteredInError' IS NOT 1`,
-    [centreId, getMonthStart(getMonth(today)), today],
-  );
-  const weighedIds = new Set(weighedRows.map(({ id }) => id));
+async function computeCounts(database, { centreId, today }) {
+  const { beneficiaries, measurements } = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    measurements: {
+      sql: `
+        SELECT DISTINCT json_object('beneficiaryId', beneficiary_id) AS body FROM entries
+        WHERE centre_id = ? AND kind = 'growth' AND date BETWEEN ? AND ? AND deleted = 0
+          AND entries.body ->> 'isEnteredInError' IS NOT 1`,
+      params: [centreId, getMonthStart(getMonth(today)), today],
+    },
+  });
+  const activePeople = beneficiaries.filter((beneficiary) => isActive(beneficiary, today));
+  const measuredIds = new Set(measurements.map(({ beneficiaryId }) => beneficiaryId));
   return {
-    countsByType: { child: 0, pregnant: 0, lactating: 0, ...countBy(beneficiaries, "type") },
-    activeCount: beneficiaries.length,
-    weighedChildCount: beneficiaries.filter(({ id, type }) => type === "child" && weighedIds.has(id)).length,
+    countsByType: { child: 0, pregnant: 0, lactating: 0, ...countBy(activePeople, "type") },
+    activeCount: activePeople.length,
+    measuredChildCount: activePeople.filter(({ id, type }) => type === "child" && measuredIds.has(id)).length,
   };
 }
 
 /**
- * Returns `{ countsByType: { child, pregnant, lactating }, activeCount, weighedChildCount }` of the active
- * beneficiaries as a Map by centre id. `weighedChildCount` counts the children weighed in the month of `today`.
+ * Returns `{ countsByType: { child, pregnant, lactating }, activeCount, measuredChildCount }` of the active
+ * beneficiaries as a Map by centre id. `measuredChildCount` counts the children with any growth entry in the month of
+ * `today`, as the weighing round and the reports do.
  */
 export function getCentreCounts(database, params) {
-  return getDailyValues(database, "counts", params, computeCounts);
+  return getDailyValues(database, { name: "counts", computeValue: computeCounts }, params);
 }
 
 /** Returns the entries up to `today` that decide the result of assessRisk for `beneficiaries`. */
@@ -77,8 +73,8 @@ export async function listRiskEntries(database, { centreId, beneficiaries, today
   return [...recentEntries, ...olderEntries];
 }
 
-async function computeRisks(database, centreId, today) {
-  const beneficiaries = await listActiveBeneficiaries(database, centreId, today);
+async function computeRisks(database, { centreId, today }) {
+  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
   const entries = await listRiskEntries(database, { centreId, beneficiaries, today });
   const risks = Object.entries(assessRisks(beneficiaries, entries, today)).filter(([, { status }]) => status !== null);
   // Lists instead of objects keyed by id: parsing thousands of distinct keys is several times slower.
@@ -88,21 +84,25 @@ async function computeRisks(database, centreId, today) {
   };
 }
 
-async function listCentreRisks(database, params) {
-  return [...(await getDailyValues(database, "risks", params, computeRisks)).values()];
+function getCentreRisks(database, params) {
+  return getDailyValues(database, { name: "risks", computeValue: computeRisks }, params);
 }
 
 /** Returns the `status` of assessRisk as a Map by beneficiary id. A beneficiary without a status has no key. */
 export async function getRiskStatuses(database, params) {
-  return new Map((await listCentreRisks(database, params)).flatMap(({ statuses }) => statuses));
+  const risksByCentreId = await getCentreRisks(database, params);
+  return new Map([...risksByCentreId.values()].flatMap(({ statuses }) => statuses));
 }
 
 /** Returns `[{ beneficiary, centre, flags }]` for everyone who needs attention, the most recently flagged first. */
 export async function listFlaggedPeople(database, params) {
-  const flagsById = new Map((await listCentreRisks(database, params)).flatMap(({ flagLists }) => flagLists));
-  const beneficiaries = await listRecords(database, "beneficiaries", { id: [...flagsById.keys()] });
-  const centreIds = beneficiaries.map(({ centreId }) => centreId);
-  const centresById = await getRecordsById(database, "centres", centreIds);
+  const risksByCentreId = await getCentreRisks(database, params);
+  const flagsById = new Map([...risksByCentreId.values()].flatMap(({ flagLists }) => flagLists));
+  const { beneficiaries, centres } = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { id: [...flagsById.keys()] }),
+    centres: selectRecords("centres", { id: [...risksByCentreId.keys()] }),
+  });
+  const centresById = keyBy(centres, "id");
   const rows = beneficiaries.map((beneficiary) => ({
     beneficiary,
     centre: centresById[beneficiary.centreId],

@@ -2,38 +2,43 @@ import snakeCase from "lodash/snakeCase";
 
 // isWritable:    the phone may push records of the collection.
 // isDirectory:   pulled for the user's whole scope; the other collections are pulled per centre.
-// filterFields:  record fields that have a column of the same name in snake_case.
+// columnFields:  record fields that have a column of the same name in snake_case.
 // centreSource:  the parent record that supplies `centreId`.
 // Parents precede their children, because this is also the push order.
 const DECLARATIONS = [
-  { name: "regions", isWritable: true, isDirectory: true, filterFields: ["parentId", "name"] },
-  { name: "centres", isWritable: true, isDirectory: true, filterFields: ["regionId", "code", "name"] },
-  { name: "checklistTemplates", isWritable: true, isDirectory: true, filterFields: ["regionId"] },
+  { name: "regions", isWritable: true, isDirectory: true, columnFields: ["parentId", "name"] },
+  { name: "centres", isWritable: true, isDirectory: true, columnFields: ["regionId", "code", "name"] },
+  { name: "checklistTemplates", isWritable: true, isDirectory: true, columnFields: ["regionId"] },
   {
     name: "beneficiaries",
     isWritable: true,
     isDirectory: false,
-    filterFields: ["centreId", "type", "status", "name", "dob", "motherId", "previousRecordId"],
+    columnFields: ["centreId", "type", "status", "name", "dob", "motherId", "previousRecordId"],
   },
   {
     name: "entries",
     isWritable: true,
     isDirectory: false,
-    filterFields: ["centreId", "beneficiaryId", "kind", "date"],
+    columnFields: ["centreId", "beneficiaryId", "kind", "date"],
     centreSource: { collection: "beneficiaries", idField: "beneficiaryId" },
   },
   {
     name: "homeVisits",
     isWritable: true,
     isDirectory: false,
-    filterFields: ["centreId", "beneficiaryId", "date"],
+    columnFields: ["centreId", "beneficiaryId", "date", "nextDueDate", "isEnteredInError", "updatedAt"],
     centreSource: { collection: "beneficiaries", idField: "beneficiaryId" },
   },
-  { name: "monitoringRecords", isWritable: true, isDirectory: false, filterFields: ["centreId", "date"] },
-  { name: "dailyRegisters", isWritable: true, isDirectory: false, filterFields: ["centreId", "date"] },
-  { name: "users", isWritable: false, isDirectory: true, filterFields: ["regionId", "role", "name"] },
-  { name: "conflicts", isWritable: false, isDirectory: true, filterFields: ["recordId"] },
-  { name: "centreSummaries", isWritable: false, isDirectory: true, filterFields: ["centreId", "month"] },
+  {
+    name: "monitoringRecords",
+    isWritable: true,
+    isDirectory: false,
+    columnFields: ["centreId", "date", "score", "updatedAt"],
+  },
+  { name: "dailyRegisters", isWritable: true, isDirectory: false, columnFields: ["centreId", "date"] },
+  { name: "users", isWritable: false, isDirectory: true, columnFields: ["regionId", "role", "name"] },
+  { name: "conflicts", isWritable: false, isDirectory: true, columnFields: ["recordId"] },
+  { name: "centreSummaries", isWritable: false, isDirectory: true, columnFields: ["centreId", "month"] },
 ];
 
 export const COLLECTIONS = DECLARATIONS.map((declaration) => ({ ...declaration, table: snakeCase(declaration.name) }));

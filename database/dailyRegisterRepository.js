@@ -1,37 +1,46 @@
-import { buildAttendance, listAttendanceMonths } from "../domain/attendance";
+import { buildAttendance } from "../domain/attendance";
 import { getMonth, getMonthEnd, getMonthStart } from "../domain/calendar";
 import { listRegisterChildren } from "../domain/dailyRegister";
 import { getDailyRegisterId } from "../domain/dailyRegisterId";
 import { countDaysWithStatus, listCalendarDays } from "../domain/registerCalendar";
-import { getRecord, listRecords, queryRecords, saveRecord } from "./recordRepository";
+import { getRecord, saveRecord } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 /** @typedef {import("../api/schema").components["schemas"]["DailyRegister"]} DailyRegister */
 
 // The base of an edit that began before the day had a register. It matches no stored version.
 const NO_VERSION_TIMESTAMP = new Date(0).toISOString();
 
-async function getFirstRegisterDate(database, centreId) {
-  const sql = "SELECT min(date) AS date FROM daily_registers WHERE centre_id = ? AND deleted = 0";
-  const [{ date }] = await database.query(sql, [centreId]);
-  return date;
+function selectMonthRegisters(centreId, month) {
+  return {
+    registers: selectRecords("dailyRegisters", {
+      centreId,
+      date: { from: getMonthStart(month), to: getMonthEnd(month) },
+    }),
+    firstRegisters: {
+      sql: "SELECT body FROM daily_registers WHERE centre_id = ? AND deleted = 0 ORDER BY date LIMIT 1",
+      params: [centreId],
+    },
+  };
 }
 
-async function getPreviousOpenRegister(database, { centreId, date }) {
-  const [register] = await queryRecords(
-    database,
-    `SELECT body FROM daily_registers
-     WHERE centre_id = ? AND date < ? AND deleted = 0 AND body ->> 'isOpen' ORDER BY date DESC LIMIT 1`,
-    [centreId, date],
-  );
-  return register ?? null;
+function selectPreviousOpenRegister(centreId, date) {
+  return {
+    sql: `
+      SELECT body FROM daily_registers
+      WHERE centre_id = ? AND date < ? AND deleted = 0 AND body ->> 'isOpen' ORDER BY date DESC LIMIT 1`,
+    params: [centreId, date],
+  };
+}
+
+function listMonthDays({ registers, firstRegisters }, month, today) {
+  return listCalendarDays({ month, registers, firstRegisterDate: firstRegisters[0]?.date ?? null, today });
 }
 
 /** Returns `{ month, days }`, with the days of listCalendarDays. */
 export async function getRegisterCalendar(database, { centreId, month, today }) {
-  const date = { from: getMonthStart(month), to: getMonthEnd(month) };
-  const registers = await listRecords(database, "dailyRegisters", { centreId, date });
-  const firstRegisterDate = await getFirstRegisterDate(database, centreId);
-  return { month, days: listCalendarDays({ month, registers, firstRegisterDate, today }) };
+  const monthRegisters = await queryRecordSets(database, selectMonthRegisters(centreId, month));
+  return { month, days: listMonthDays(monthRegisters, month, today) };
 }
 
 /**
@@ -39,16 +48,20 @@ export async function getRegisterCalendar(database, { centreId, month, today }) 
  * children whom an individual entry marks as present. `missingDayCount` covers the month of `date`.
  */
 export async function getRegisterDay(database, { centreId, date, today }) {
-  const [register = null] = await listRecords(database, "dailyRegisters", { centreId, date });
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId, type: "child" });
-  const entries = await listRecords(database, "entries", { centreId, kind: "education", date });
+  const { beneficiaries, entries, previousOpenRegisters, ...monthRegisters } = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId, type: "child" }),
+    entries: selectRecords("entries", { centreId, kind: "education", date }),
+    previousOpenRegisters: selectPreviousOpenRegister(centreId, date),
+    ...selectMonthRegisters(centreId, getMonth(date)),
+  });
+  const register = monthRegisters.registers.find((candidate) => candidate.date === date) ?? null;
   const { presentDatesById } = buildAttendance({ beneficiaries, entries, dailyRegisters: [] });
   const presentByEntryIds = [...presentDatesById.keys()];
-  const { days } = await getRegisterCalendar(database, { centreId, month: getMonth(date), today });
+  const days = listMonthDays(monthRegisters, getMonth(date), today);
   return {
     date,
     register,
-    previousOpenRegister: await getPreviousOpenRegister(database, { centreId, date }),
+    previousOpenRegister: previousOpenRegisters[0] ?? null,
     children: listRegisterChildren(beneficiaries, date, [...(register?.presentChildIds ?? []), ...presentByEntryIds]),
     presentByEntryIds,
     status: days.find((day) => day.date === date).status,
@@ -69,34 +82,4 @@ export function saveRegister(database, { centreId, date, fields, originalRegiste
     const updatedAt = originalRegister?.updatedAt ?? (isStored ? NO_VERSION_TIMESTAMP : null);
     return saveRecord(tx, "dailyRegisters", { ...fields, id, centreId, date, deleted: false, updatedAt });
   });
-}
-
-// SQLite reduces each roster to the one child, so that years of attendance lists do not cross to JavaScript.
-function listRegistersOfChild(database, { id, centreId, dob }) {
-  return queryRecords(
-    database,
-    `SELECT json_set(body, '$.presentChildIds',
-       json(iif(instr(body ->> 'presentChildIds', ?), json_array(?), '[]'))) AS body
-     FROM daily_registers WHERE centre_id = ? AND date >= ? AND deleted = 0`,
-    [id, id, centreId, dob],
-  );
-}
-
-/** Returns the result of listAttendanceMonths, which is empty for anyone but a child. */
-export async function listChildAttendance(database, { beneficiaryId }) {
-  const child = await getRecord(database, "beneficiaries", beneficiaryId);
-  if (child?.type !== "child") return [];
-
-  // Other people's entries matter too: they show that the centre was open on a day without a register.
-  const entries = await queryRecords(
-    database,
-    `SELECT body FROM entries
-     WHERE centre_id = ? AND kind IN ('education', 'nutrition') AND date >= ? AND deleted = 0
-       AND body ->> '$.data.type' IN ('attendance', 'meal')`,
-    [child.centreId, child.dob],
-  );
-  const beneficiaryIds = [child.id, ...entries.map((entry) => entry.beneficiaryId)];
-  const beneficiaries = await listRecords(database, "beneficiaries", { id: beneficiaryIds });
-  const dailyRegisters = await listRegistersOfChild(database, child);
-  return listAttendanceMonths(child, buildAttendance({ beneficiaries, entries, dailyRegisters }));
 }

@@ -1,9 +1,9 @@
 import isEqual from "lodash/isEqual";
-import snakeCase from "lodash/snakeCase";
 
 import { getCollection } from "./collections";
 import { updatePhotoAttachments } from "./photoAttachment";
 import { enqueueRecord, isRecordQueued } from "./queueRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 /** Runs a SELECT that returns the `body` column and parses each row into a record. */
 export async function queryRecords(database, sql, params) {
@@ -18,34 +18,11 @@ export async function getRecord(database, collection, id) {
   return record ?? null;
 }
 
-function buildCondition(column, value) {
-  if (Array.isArray(value)) {
-    return { sql: `${column} IN (SELECT value FROM json_each(?))`, params: [JSON.stringify(value)] };
-  }
-  if (value?.from && value?.to) return { sql: `${column} BETWEEN ? AND ?`, params: [value.from, value.to] };
-  if (value?.from) return { sql: `${column} >= ?`, params: [value.from] };
-  if (value?.to) return { sql: `${column} <= ?`, params: [value.to] };
-  return { sql: `${column} IS ?`, params: [value] };
-}
-
-/**
- * Returns the non-deleted records that match every filter, in no particular order.
- * A key of `filters` is `id` or one of the collection's `filterFields`. Its value is a scalar or null (equal), an
- * array (any of), `{ from, to }` (inclusive; one bound may be omitted) or undefined (no filter).
- */
+/** Returns the non-deleted records that match `filters` (see selectRecords), in no particular order. */
 export async function listRecords(database, collection, filters = {}) {
-  const { table, filterFields } = getCollection(collection);
-  const conditions = Object.entries(filters)
-    .filter(([, value]) => value !== undefined)
-    .map(([field, value]) => {
-      if (field !== "id" && !filterFields.includes(field)) {
-        throw new Error(`Collection "${collection}" has no filter field "${field}"`);
-      }
-      return buildCondition(snakeCase(field), value);
-    });
-  const whereClause = ["deleted = 0", ...conditions.map(({ sql }) => sql)].join(" AND ");
-  const params = conditions.flatMap((condition) => condition.params);
-  return queryRecords(database, `SELECT body FROM ${table} WHERE ${whereClause}`, params);
+  const selection = selectRecords(collection, filters);
+  const hasEmptyFilter = Object.values(filters).some((value) => isEqual(value, []));
+  return hasEmptyFilter ? [] : (await queryRecordSets(database, { records: selection })).records;
 }
 
 async function getInheritedFields(tx, { centreSource }, record) {

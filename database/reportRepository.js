@@ -6,7 +6,7 @@ import { findCommonRegion, listAreas, listFilterRegions, listScopeCentres } from
 import { listFigurePeople } from "../domain/summary/centreSummary";
 import { sumFigures } from "../domain/summary/figures";
 import { getPeriod } from "../domain/summary/period";
-import { listRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 import { listSummaries, loadCentreRecords, SUMMARY_TABLES } from "./summaryRepository";
 
 /**
@@ -31,8 +31,11 @@ const sortByName = (records) => sortBy(records, ({ name }) => name.toLowerCase()
 
 /** Returns the `centres` of `scope`, by name, and the region `tree`. */
 export async function loadScopeCentres(database, scope) {
-  const tree = buildRegionTree(await listRecords(database, "regions"));
-  const centres = await listRecords(database, "centres", { id: scope.centreId });
+  const { regions, centres } = await queryRecordSets(database, {
+    regions: selectRecords("regions"),
+    centres: selectRecords("centres", { id: scope.centreId }),
+  });
+  const tree = buildRegionTree(regions);
   return { tree, centres: sortByName(listScopeCentres(centres, tree, scope)) };
 }
 

@@ -5,36 +5,42 @@ import { listRoster } from "../domain/roster";
 import { listWeighingRows } from "../domain/weighingRound";
 import { listRiskEntries } from "./centreOverviewRepository";
 import { getDraft, saveDraft } from "./draftRepository";
-import { listRecords, saveRecords } from "./recordRepository";
+import { saveRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 // The quantities of the last round stay on the phone as the draft of the next one.
 const getRationsKey = (centreId) => `rations:${centreId}`;
 
 /** Returns `{ date, rows }`, with the rows of listWeighingRows. */
 export async function getWeighingRound(database, { centreId, date }) {
-  const children = await listRecords(database, "beneficiaries", { centreId, type: "child" });
-  const entries = await listRecords(database, "entries", {
-    centreId,
-    kind: ["growth", "health"],
-    date: { from: getMonthStart(getMonth(date)) },
+  const { children, entries } = await queryRecordSets(database, {
+    children: selectRecords("beneficiaries", { centreId, type: "child" }),
+    entries: selectRecords("entries", {
+      centreId,
+      kind: ["growth", "health"],
+      date: { from: getMonthStart(getMonth(date)) },
+    }),
   });
   return { date, rows: listWeighingRows(children, entries, date) };
 }
 
-/** Returns `{ date, rows, rations }`: the rows of listRationRows, and the `{ quantity, unit }` to offer by group. */
-export async function getRationRound(database, { centreId, date }) {
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
+/** Returns the rows of listRationRows. */
+export async function loadRationRows(database, { centreId, date }) {
+  const { startDate, endDate } = getHalfMonth(date);
+  const { beneficiaries, nutritionEntries } = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    nutritionEntries: selectRecords("entries", { centreId, kind: "nutrition", date: { from: startDate, to: endDate } }),
+  });
   const children = listRoster(beneficiaries, date).filter(({ type }) => type === "child");
   const growthEntries = await listRiskEntries(database, { centreId, beneficiaries: children, today: date });
-  const { startDate, endDate } = getHalfMonth(date);
-  const nutritionEntries = await listRecords(database, "entries", {
-    centreId,
-    kind: "nutrition",
-    date: { from: startDate, to: endDate },
-  });
+  return listRationRows(beneficiaries, [...growthEntries, ...nutritionEntries], date);
+}
+
+/** Returns `{ date, rows, rations }`: the rows of listRationRows, and the `{ quantity, unit }` to offer by group. */
+export async function getRationRound(database, { centreId, date }) {
   return {
     date,
-    rows: listRationRows(beneficiaries, [...growthEntries, ...nutritionEntries], date),
+    rows: await loadRationRows(database, { centreId, date }),
     rations: (await getDraft(database, getRationsKey(centreId))) ?? DEFAULT_RATIONS,
   };
 }
@@ -42,7 +48,7 @@ export async function getRationRound(database, { centreId, date }) {
 /** Saves a ration entry for everyone in `selectedIds` who is still owed one, or for nobody, and returns the entries. */
 export function saveRationRound(database, { centreId, date, selectedIds, rations }) {
   return database.transaction(async (tx) => {
-    const { rows } = await getRationRound(tx, { centreId, date });
+    const rows = await loadRationRows(tx, { centreId, date });
     const changes = buildRationEntries(rows, { date, selectedIds, rations }).map((entry) => ({
       collection: "entries",
       record: createRecord("entries", { ...entry, centreId }),

@@ -1,11 +1,14 @@
-import { shiftMonth } from "../domain/calendar";
+import { addDays, shiftMonth } from "../domain/calendar";
 import { ENTRY_KINDS } from "../domain/enums";
 import { buildCentreSummary } from "../domain/summary/centreSummary";
 import { fillFigures } from "../domain/summary/figures";
 import { REPORT_MONTH_COUNT, getPeriod } from "../domain/summary/period";
+import { SCHEDULE_FIELDS } from "../domain/visits";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
+import { CENTRE_COLLECTIONS } from "./collections";
 import { listRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 /**
  * @typedef {object} Summary
@@ -17,31 +20,30 @@ import { listRecords } from "./recordRepository";
  * @property {boolean} isAvailable False, with zero figures, if the server's summary has not reached the phone.
  */
 
+const RECORD_TABLES = CENTRE_COLLECTIONS.map(({ table }) => table);
+
 /** The tables that a live query of summaries subscribes to. */
-export const SUMMARY_TABLES = [
-  "centres",
-  "beneficiaries",
-  "entries",
-  "homeVisits",
-  "monitoringRecords",
-  "dailyRegisters",
-  "centreSummaries",
-  "centre_downloads",
-];
+export const SUMMARY_TABLES = [...RECORD_TABLES, "centres", "centre_summaries", "centre_downloads"];
+
+/** Selects the fields of the inspections that a summary reads. The checklist, which is large, is left out. */
+export function selectInspectionScores(filters) {
+  return selectRecords("monitoringRecords", filters, { fields: ["id", "date", "score", "updatedAt"] });
+}
 
 /** Returns the CentreRecords that the figures of `month` depend on. */
-export async function loadCentreRecords(database, { centreId, month, today }) {
+export function loadCentreRecords(database, { centreId, month, today }) {
   const { startDate, endDate } = getPeriod(month, today);
   const date = { from: startDate, to: endDate };
-  const [beneficiaries, entries, homeVisits, monitoringRecords, dailyRegisters] = await Promise.all([
-    listRecords(database, "beneficiaries", { centreId }),
+  // A timestamp sorts after its own date.
+  const pastRecordFilters = { centreId, date: { to: addDays(endDate, 1) } };
+  return queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
     // Naming every kind lets SQLite use the date column of the (centre, kind, date) index.
-    listRecords(database, "entries", { centreId, kind: ENTRY_KINDS, date }),
-    listRecords(database, "homeVisits", { centreId }),
-    listRecords(database, "monitoringRecords", { centreId }),
-    listRecords(database, "dailyRegisters", { centreId, date }),
-  ]);
-  return { beneficiaries, entries, homeVisits, monitoringRecords, dailyRegisters };
+    entries: selectRecords("entries", { centreId, kind: ENTRY_KINDS, date }),
+    homeVisits: selectRecords("homeVisits", pastRecordFilters, { fields: SCHEDULE_FIELDS }),
+    monitoringRecords: selectInspectionScores(pastRecordFilters),
+    dailyRegisters: selectRecords("dailyRegisters", { centreId, date }),
+  });
 }
 
 /** Splits `centreIds` into the centres whose records the phone holds and those that the server summarizes. */
@@ -55,14 +57,14 @@ export async function partitionCentreIds(database, centreIds) {
 
 /** Returns a Map from each held centre's id to the result of buildCentreSummary. */
 export function getLocalSummaries(database, { centreIds, month, today }) {
-  const cacheEntry = { centreIds, name: `summary:${month}`, cacheKey: getPeriod(month, today).endDate };
-  return getCachedCentreValues(database, cacheEntry, async (centreId) =>
+  const { endDate } = getPeriod(month, today);
+  const request = { centreIds, name: `summary:${month}`, cacheKey: endDate, tables: RECORD_TABLES, lastDate: endDate };
+  return getCachedCentreValues(database, request, async (centreId) =>
     buildCentreSummary(await loadCentreRecords(database, { centreId, month, today }), month, today),
   );
 }
 
 async function getServerSummaries(database, { centreIds, month }) {
-  if (centreIds.length === 0) return new Map();
   const summaries = await listRecords(database, "centreSummaries", { month, centreId: centreIds });
   return new Map(summaries.map((summary) => [summary.centreId, summary]));
 }

@@ -2,9 +2,10 @@ import orderBy from "lodash/orderBy";
 import uniq from "lodash/uniq";
 
 import { toIndiaDate } from "../domain/calendar";
-import { listChildAttendance } from "./dailyRegisterRepository";
+import { listChildAttendance } from "./attendanceRepository";
 import { getSyncStatuses } from "./queueRepository";
 import { getRecord, listRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 /**
  * @typedef {object} TimelineItem
@@ -35,9 +36,12 @@ const toAttendanceItem = (record) => ({ id: record.month, kind: "attendance", da
 
 /** @returns {Promise<TimelineItem[]>} Newest first. */
 export async function listTimelineItems(database, { beneficiaryId }) {
-  const entries = await listRecords(database, "entries", { beneficiaryId });
-  const visits = await listRecords(database, "homeVisits", { beneficiaryId });
-  const attendanceMonths = await listChildAttendance(database, { beneficiaryId });
+  const { children, entries, visits } = await queryRecordSets(database, {
+    children: selectRecords("beneficiaries", { id: beneficiaryId, type: "child" }),
+    entries: selectRecords("entries", { beneficiaryId }),
+    visits: selectRecords("homeVisits", { beneficiaryId }),
+  });
+  const attendanceMonths = children.length > 0 ? await listChildAttendance(database, children[0]) : [];
   const items = [...entries.map(toEntryItem), ...visits.map(toVisitItem), ...attendanceMonths.map(toAttendanceItem)];
   return addProvenance(database, orderBy(items, ["date", "record.updatedAt", "id"], ["desc", "desc", "desc"]));
 }

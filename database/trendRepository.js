@@ -6,11 +6,11 @@ import { buildCentreSummary } from "../domain/summary/centreSummary";
 import { FIGURE_NAMES_BY_GROUP, isEmptyFigures, sumFigures } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
 import { getPeriod, listReportMonths } from "../domain/summary/period";
-import { listRecords } from "./recordRepository";
+import { queryRecordSets } from "./recordSelections";
 import { loadScopeCentres } from "./reportRepository";
-import { getLocalSummaries, partitionCentreIds } from "./summaryRepository";
+import { getLocalSummaries, partitionCentreIds, selectInspectionScores } from "./summaryRepository";
 
-const TREND_MONTH_COUNT = 6;
+export const TREND_MONTH_COUNT = 6;
 const NO_RECORDS = { beneficiaries: [], entries: [], homeVisits: [], dailyRegisters: [] };
 
 /** Sums in SQL, because parsing six months of a district's summaries in JavaScript would block the screen. */
@@ -33,8 +33,9 @@ async function listLocalFigures(database, { centreIds, month, today, groups }) {
     const { startDate, endDate } = getPeriod(month, today);
     // The filter compares UTC timestamps, so it takes a day more on each side.
     const date = { from: addDays(startDate, -1), to: addDays(endDate, 1) };
-    const monitoringRecords = await listRecords(database, "monitoringRecords", { centreId: centreIds, date });
-    return [buildCentreSummary({ ...NO_RECORDS, monitoringRecords }, month, today).figures];
+    const selections = { monitoringRecords: selectInspectionScores({ centreId: centreIds, date }) };
+    const records = { ...NO_RECORDS, ...(await queryRecordSets(database, selections)) };
+    return [buildCentreSummary(records, month, today).figures];
   }
   const summaries = await getLocalSummaries(database, { centreIds, month, today });
   return [...summaries.values()].map(({ figures }) => figures);

@@ -1,11 +1,14 @@
 import { listDueVaccines, listPeopleWithUncopiedCard } from "../domain/vaccines";
 import { saveEntry } from "./entryRepository";
-import { listRecords, updateRecord } from "./recordRepository";
+import { updateRecord } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 /** Returns the centre's `dueRows` (see listDueVaccines) and the `uncopiedPeople` whose earlier doses are unknown. */
 export async function getCentreVaccines(database, { centreId, today }) {
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
-  const entries = await listRecords(database, "entries", { centreId, kind: "health" });
+  const { beneficiaries, entries } = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    entries: selectRecords("entries", { centreId, kind: "health" }),
+  });
   return {
     dueRows: listDueVaccines(beneficiaries, entries, today),
     uncopiedPeople: listPeopleWithUncopiedCard(beneficiaries, entries, today),

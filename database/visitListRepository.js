@@ -4,10 +4,11 @@ import sortBy from "lodash/sortBy";
 
 import { addDays } from "../domain/calendar";
 import { NEWBORN_PERIOD_DAYS } from "../domain/newbornVisits";
-import { listDueVisits } from "../domain/visits";
-import { getCachedCentreValues } from "./centreCache";
+import { listDueVisits, SCHEDULE_FIELDS } from "../domain/visits";
+import { getDailyCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
-import { getRecord, listRecords, queryRecords } from "./recordRepository";
+import { listRecords } from "./recordRepository";
+import { buildProjection, queryRecordSets, selectRecords } from "./recordSelections";
 
 export const VISIT_LIST_TABLES = ["centres", "centre_downloads", "beneficiaries", "home_visits"];
 
@@ -16,31 +17,34 @@ const ROW_FIELDS = ["beneficiaryId", "purpose", "newbornDay", "dueDate", "state"
 const BENEFICIARY_FIELDS = ["id", "type", "sex", "dob", "photoKey", "lmpDate", "deliveryDate", "pregnancyOutcome"];
 
 /** An open visit depends only on each person's latest counted visit and on the visits of the newborn period. */
-function listSchedulingVisits(database, centreId, today) {
+function selectSchedulingVisits(centreId, today) {
   // The extra day covers the offset between a UTC timestamp and India's date.
   const firstRecentDate = addDays(today, -NEWBORN_PERIOD_DAYS - 1);
-  return queryRecords(
-    database,
-    `WITH latest AS (
-       SELECT beneficiary_id, max(date) AS date FROM home_visits
-       WHERE centre_id = ? AND deleted = 0 AND body ->> 'isEnteredInError' IS NOT 1 GROUP BY beneficiary_id
-     )
-     SELECT body FROM latest CROSS JOIN home_visits AS visit USING (beneficiary_id)
-     WHERE visit.deleted = 0 AND visit.date >= min(latest.date, ?)`,
-    [centreId, firstRecentDate],
-  );
+  return {
+    sql: `
+      WITH latest (visited_id, latest_date) AS (
+        SELECT beneficiary_id, max(date) FROM home_visits
+        WHERE centre_id = ? AND deleted = 0 AND is_entered_in_error IS NOT 1 GROUP BY beneficiary_id
+      )
+      SELECT ${buildProjection("homeVisits", SCHEDULE_FIELDS)} AS body
+      FROM latest CROSS JOIN home_visits ON beneficiary_id = visited_id
+      WHERE deleted = 0 AND date >= min(latest_date, ?)`,
+    params: [centreId, firstRecentDate],
+  };
 }
 
-/** Returns the centre's `beneficiaries` and, as `dueVisits`, the result of listDueVisits. */
-export async function loadDueVisits(database, centreId, today) {
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
-  const visits = await listSchedulingVisits(database, centreId, today);
-  return { beneficiaries, dueVisits: listDueVisits(beneficiaries, visits, today) };
+/** Returns the `centre`, its `beneficiaries` and, as `dueVisits`, the result of listDueVisits. */
+export async function loadDueVisits(database, { centreId, today }) {
+  const { centres, beneficiaries, visits } = await queryRecordSets(database, {
+    centres: selectRecords("centres", { id: centreId }),
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    visits: selectSchedulingVisits(centreId, today),
+  });
+  return { centre: centres[0], beneficiaries, dueVisits: listDueVisits(beneficiaries, visits, today) };
 }
 
-async function computeDueVisitRows(database, centreId, today) {
-  const centre = await getRecord(database, "centres", centreId);
-  const { beneficiaries, dueVisits } = await loadDueVisits(database, centreId, today);
+async function computeDueVisitRows(database, params) {
+  const { centre, beneficiaries, dueVisits } = await loadDueVisits(database, params);
   const beneficiariesById = keyBy(beneficiaries, "id");
 
   return dueVisits.map((dueVisit) => {
@@ -56,16 +60,18 @@ async function computeDueVisitRows(database, centreId, today) {
   });
 }
 
+const DUE_VISIT_ROWS = {
+  name: "dueVisitRows",
+  tables: ["centres", "beneficiaries", "home_visits"],
+  computeValue: computeDueVisitRows,
+};
+
 /**
  * Returns the open visits of `centreIds` by due date, cached per centre and day. `contact` is whom to call: the first
  * member with a phone number, else the child's mother, else null.
  */
 export async function listDueVisitRows(database, { centreIds, today }) {
-  const rowsByCentreId = await getCachedCentreValues(
-    database,
-    { centreIds, name: "dueVisitRows", cacheKey: today },
-    (centreId) => computeDueVisitRows(database, centreId, today),
-  );
+  const rowsByCentreId = await getDailyCentreValues(database, DUE_VISIT_ROWS, { centreIds, today });
   return sortBy([...rowsByCentreId.values()].flat(), "dueDate");
 }
 

@@ -2,16 +2,16 @@ import uniqBy from "lodash/uniqBy";
 
 import { createRecord } from "../domain/recordDefaults";
 import { compareByDate, isCounted } from "../domain/records";
-import { listFlaggedBeneficiaries } from "../domain/risk";
+import { listFlaggedBeneficiaries, RISK_ENTRY_KINDS } from "../domain/risk";
 import { applyStatusChanges } from "../domain/statusChanges";
 import { getProvenance } from "./provenanceRepository";
 import { getRecord, listRecords, saveRecord, updateRecord } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 import { loadDueVisits } from "./visitListRepository";
 
 export const VISIT_TABLES = ["centres", "beneficiaries", "entries", "home_visits", "users", "sync_queue"];
 
-async function findLastVisit(database, beneficiaryIds, storedVisit) {
-  const visits = await listRecords(database, "homeVisits", { beneficiaryId: beneficiaryIds });
+function findLastVisit(visits, storedVisit) {
   const earlierVisits = visits.filter((visit) => !storedVisit || compareByDate(visit, storedVisit) < 0);
   return earlierVisits.filter(isCounted).sort(compareByDate).at(-1) ?? null;
 }
@@ -27,13 +27,13 @@ export async function getVisitFormData(database, { beneficiaryId, visitId, today
   if (!storedBeneficiary || (visitId && !storedVisit)) return null;
 
   const beneficiary = applyStatusChanges(storedBeneficiary, today);
-  const { dueVisits } = await loadDueVisits(database, beneficiary.centreId, today);
+  const { dueVisits } = await loadDueVisits(database, { centreId: beneficiary.centreId, today });
   const dueVisit = dueVisits.find(({ memberIds }) => memberIds.includes(beneficiaryId)) ?? null;
   const members = uniqBy([beneficiary, ...(dueVisit?.members ?? [])], "id");
   const memberIds = members.map(({ id }) => id);
-  const entries = await listRecords(database, "entries", {
-    beneficiaryId: memberIds,
-    kind: ["growth", "pregnancyCheck"],
+  const { entries, visits } = await queryRecordSets(database, {
+    entries: selectRecords("entries", { beneficiaryId: memberIds, kind: RISK_ENTRY_KINDS }),
+    visits: selectRecords("homeVisits", { beneficiaryId: memberIds }),
   });
   const familyRisks = listFlaggedBeneficiaries(members, entries, today);
 
@@ -41,7 +41,7 @@ export async function getVisitFormData(database, { beneficiaryId, visitId, today
     beneficiary,
     storedVisit,
     dueVisit,
-    lastVisit: await findLastVisit(database, memberIds, storedVisit),
+    lastVisit: findLastVisit(visits, storedVisit),
     isFlagged: familyRisks.some((risk) => risk.beneficiary.id === beneficiaryId),
     familyRisks,
   };

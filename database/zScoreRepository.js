@@ -3,11 +3,14 @@ import keyBy from "lodash/keyBy";
 import { assessGrowthEntry } from "../domain/growth";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
-import { listRecords } from "./recordRepository";
+import { queryRecordSets, selectRecords } from "./recordSelections";
 
 async function listCentreUpdates(database, centreId) {
-  const beneficiariesById = keyBy(await listRecords(database, "beneficiaries", { centreId }), "id");
-  const entries = await listRecords(database, "entries", { centreId, kind: "growth" });
+  const { beneficiaries, entries } = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    entries: selectRecords("entries", { centreId, kind: "growth" }),
+  });
+  const beneficiariesById = keyBy(beneficiaries, "id");
   return entries.flatMap((entry) => {
     const beneficiary = beneficiariesById[entry.beneficiaryId];
     if (!beneficiary) return [];
@@ -23,8 +26,9 @@ async function listCentreUpdates(database, centreId) {
  * @returns {Promise<import("../api/schema").components["schemas"]["ZScoreUpdate"][]>}
  */
 export async function listZScoreUpdates(database) {
-  const cacheSlot = { centreIds: await listDownloadedCentreIds(database), name: "zScoreUpdates" };
-  const updatesByCentreId = await getCachedCentreValues(database, cacheSlot, (centreId) =>
+  const centreIds = await listDownloadedCentreIds(database);
+  const request = { centreIds, name: "zScoreUpdates", tables: ["beneficiaries", "entries"] };
+  const updatesByCentreId = await getCachedCentreValues(database, request, (centreId) =>
     listCentreUpdates(database, centreId),
   );
   return [...updatesByCentreId.values()].flat();

@@ -17,27 +17,27 @@ import { isEnrolledOn } from "./statusChanges";
  * @property {{ snack: Map<string, Set<string>>, hotMeal: Map<string, Set<string>> }} mealDatesById
  */
 
-function listRegisterMarks({ date, presentChildIds, hasSnack, hasHotMeal }) {
+// A mark is `{ date, ids, isPresent, meals }`: what one register or entry says about the people `ids` on one day.
+
+function toRegisterMark({ date, presentChildIds, hasSnack, hasHotMeal }) {
   const meals = [...(hasSnack ? ["snack"] : []), ...(hasHotMeal ? ["hotMeal"] : [])];
-  return presentChildIds.map((beneficiaryId) => ({ beneficiaryId, date, isPresent: true, meals }));
+  return { date, ids: presentChildIds, isPresent: true, meals };
 }
 
-function listEntryMarks(entries) {
-  return entries
-    .filter(({ data }) => data.type === "meal" || (data.type === "attendance" && data.isPresent))
-    .map(({ beneficiaryId, date, data }) => ({
-      beneficiaryId,
-      date,
-      isPresent: data.type === "attendance",
-      meals: data.meals ?? [],
-    }));
+function toEntryMark({ beneficiaryId, date, data }) {
+  return { date, ids: [beneficiaryId], isPresent: data.type === "attendance", meals: data.meals ?? [] };
 }
+
+const isMarkingEntry = ({ data }) => data.type === "meal" || (data.type === "attendance" && data.isPresent);
 
 function groupDatesByPerson(marks) {
   const datesById = new Map();
-  for (const { beneficiaryId, date } of marks) {
-    if (!datesById.has(beneficiaryId)) datesById.set(beneficiaryId, new Set());
-    datesById.get(beneficiaryId).add(date);
+  for (const { date, ids } of marks) {
+    for (const id of ids) {
+      const dates = datesById.get(id);
+      if (dates) dates.add(date);
+      else datesById.set(id, new Set([date]));
+    }
   }
   return datesById;
 }
@@ -55,9 +55,12 @@ export function buildAttendance({ beneficiaries, entries, dailyRegisters }) {
   const registers = dailyRegisters.filter(isCounted);
   const openRegisters = registers.filter(({ isOpen }) => isOpen);
   const feedingRegisters = openRegisters.filter(({ hasSnack, hasHotMeal }) => hasSnack || hasHotMeal);
-  const marks = [...openRegisters.flatMap(listRegisterMarks), ...listEntryMarks(entries.filter(isCounted))].filter(
-    ({ beneficiaryId }) => beneficiaryIds.has(beneficiaryId),
-  );
+  const marks = [
+    ...openRegisters.map(toRegisterMark),
+    ...entries.filter(isCounted).filter(isMarkingEntry).map(toEntryMark),
+  ]
+    .map((mark) => ({ ...mark, ids: mark.ids.filter((id) => beneficiaryIds.has(id)) }))
+    .filter(({ ids }) => ids.length > 0);
   const mealMarks = marks.filter(({ meals }) => meals.length > 0);
   const groupMealDates = (meal) => groupDatesByPerson(mealMarks.filter(({ meals }) => meals.includes(meal)));
   const openDates = collectDates(openRegisters, marks);

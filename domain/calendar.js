@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import moment from "moment";
 
 // A date is a "YYYY-MM-DD" string and a month a "YYYY-MM" string; both compare correctly with < and >.
@@ -21,10 +22,13 @@ function countMonthDays(year, monthIndex) {
 
 const padNumber = (number, digitCount) => String(number).padStart(digitCount, "0");
 
+// toISOString is slow, and a sector's records and schedules share a few thousand days.
+const formatEpochDay = memoize((epochDay) => new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10));
+const toUtcDate = (time) => formatEpochDay(Math.floor(time / MILLISECONDS_PER_DAY));
+
 /** Returns the calendar day in India of `timestamp` (an ISO string, a Date or epoch milliseconds). */
 export function toIndiaDate(timestamp) {
-  const shiftedTime = new Date(timestamp).getTime() + INDIA_UTC_OFFSET_MINUTES * MILLISECONDS_PER_MINUTE;
-  return new Date(shiftedTime).toISOString().slice(0, 10);
+  return toUtcDate(new Date(timestamp).getTime() + INDIA_UTC_OFFSET_MINUTES * MILLISECONDS_PER_MINUTE);
 }
 
 export function getCurrentTimestamp() {
@@ -45,7 +49,7 @@ export function isValidDate(text) {
 }
 
 export function addDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return toUtcDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
 }
 
 /** Clamps to the last day of a shorter month: 31 January plus one month is 28 February. */

@@ -1,8 +1,15 @@
 import chunk from "lodash/chunk";
 
-import { getMonthStart, getWeekdayIndex, listMonthDates } from "./calendar";
+import { addDays, getMonthStart, getWeekdayIndex, listMonthDates } from "./calendar";
 
 const WEEK_DAY_COUNT = 7;
+
+const isSunday = (date) => getWeekdayIndex(date) === 0;
+
+export function getNextWorkingDay(date) {
+  const nextDate = addDays(date, 1);
+  return isSunday(nextDate) ? addDays(nextDate, 1) : nextDate;
+}
 
 /** Returns the weeks of `month`, each as seven dates from Sunday, with null for a day of another month. */
 export function listMonthWeeks(month) {
@@ -20,7 +27,7 @@ export function listMonthWeeks(month) {
 export function getDayStatus({ date, register, firstRegisterDate, today }) {
   if (register) return register.isOpen ? "open" : "closed";
   if (date > today) return "future";
-  if (getWeekdayIndex(date) === 0) return "sunday";
+  if (isSunday(date)) return "sunday";
   if (date === today) return "pending";
   return firstRegisterDate !== null && date > firstRegisterDate ? "missing" : "beforeFirst";
 }

@@ -17,6 +17,8 @@ import { isActive } from "./statusChanges";
  * @property {string} entryId
  */
 
+export const RISK_ENTRY_KINDS = ["growth", "pregnancyCheck"];
+
 const POSTNATAL_RISK_DAYS = 42;
 const LEVELS_BY_PRESSURE = { normal: "normal", high: "severe" };
 
@@ -109,7 +111,7 @@ export function assessRisk(beneficiary, entries, today) {
   return { status: getOverallStatus(findings, flags), flags, findings };
 }
 
-/** Returns the result of assessRisk by beneficiary id. Only growth and pregnancy check `entries` are needed. */
+/** Returns the result of assessRisk by beneficiary id. Only `entries` of RISK_ENTRY_KINDS are needed. */
 export function assessRisks(beneficiaries, entries, today) {
   const entriesByBeneficiaryId = groupBy(entries, "beneficiaryId");
   return Object.fromEntries(

@@ -25,6 +25,9 @@ import { isActive } from "./statusChanges";
  * @property {?string} missedDate The day after a newborn window.
  */
 
+/** The fields of a home visit that the schedule reads. */
+export const SCHEDULE_FIELDS = ["id", "beneficiaryId", "date", "nextDueDate", "isEnteredInError", "updatedAt"];
+
 export const OPEN_VISIT_STATES = ["overdue", "today", "upcoming"];
 
 /**

@@ -21,6 +21,11 @@ export function getTableRange(tableName) {
   return { min: firstIndex, max: firstIndex + (female.m.length - 1) / rowsPerUnit };
 }
 
+function interpolateColumn(column, position) {
+  const lowerRow = Math.floor(position);
+  return column[lowerRow] + (position - lowerRow) * (column[Math.ceil(position)] - column[lowerRow]);
+}
+
 /** Returns `{ l, m, s }` at `index`, interpolated between rows, or null outside the table. */
 export function getLmsParameters(tableName, sex, index) {
   const table = standards.tables[tableName];
@@ -29,10 +34,7 @@ export function getLmsParameters(tableName, sex, index) {
   const position = Math.round((index - table.firstIndex) * table.rowsPerUnit * 1e6) / 1e6;
   if (!(position >= 0 && position <= m.length - 1)) return null;
 
-  const lowerRow = Math.floor(position);
-  const upperRow = Math.ceil(position);
-  const interpolate = (column) => column[lowerRow] + (position - lowerRow) * (column[upperRow] - column[lowerRow]);
-  return { l: interpolate(l), m: interpolate(m), s: interpolate(s) };
+  return { l: interpolateColumn(l, position), m: interpolateColumn(m, position), s: interpolateColumn(s, position) };
 }
 
 export function calculateLmsScore({ l, m, s }, measurement) {

@@ -6,13 +6,13 @@ import CentreRow from "../centres/CentreRow";
 import ProgressBar from "../ui/ProgressBar";
 import Text from "../ui/Text";
 
-/** A centre with the share of its children weighed this month. */
+/** A centre with the share of its children measured this month. */
 export default function AssignedCentreRow({
   centre,
-  counts: { activeCount, countsByType, weighedChildCount },
+  counts: { activeCount, countsByType, measuredChildCount },
   onPress,
 }) {
-  const label = t("centres.home.weighed");
+  const label = t("centres.home.measured");
 
   return (
     <View>
@@ -23,9 +23,9 @@ export default function AssignedCentreRow({
             <Text variant="caption" color="secondaryText" style={styles.label}>
               {label}
             </Text>
-            <Text variant="caption" weight="bold">{`${weighedChildCount} / ${countsByType.child}`}</Text>
+            <Text variant="caption" weight="bold">{`${measuredChildCount} / ${countsByType.child}`}</Text>
           </View>
-          <ProgressBar label={label} value={weighedChildCount} total={countsByType.child} />
+          <ProgressBar label={label} value={measuredChildCount} total={countsByType.child} />
         </View>
       )}
     </View>

@@ -1,7 +1,9 @@
+const TYPES_BY_COLUMN = { is_entered_in_error: "INTEGER", score: "REAL" };
+
 // `body` is the record's JSON. `base_updated_at` is the `updatedAt` of the server version that `body` derives from.
 function createRecordTable(table, fieldsByColumn) {
   const generatedColumns = Object.entries(fieldsByColumn).map(
-    ([column, field]) => `${column} TEXT AS (body ->> '${field}') STORED`,
+    ([column, field]) => `${column} ${TYPES_BY_COLUMN[column] ?? "TEXT"} AS (body ->> '${field}') STORED`,
   );
   return `
     CREATE TABLE ${table} (
@@ -13,12 +15,19 @@ function createRecordTable(table, fieldsByColumn) {
     );`;
 }
 
-function createCacheTriggers(table, centreColumn) {
-  const createTrigger = (event, row) => `
+// A record dated after a cache row's last_date leaves that row valid. A timestamp counts by its UTC date, which is
+// never later than its date in India.
+function createCacheTriggers(table, { centreColumn = "centre_id", hasDate = false } = {}) {
+  const isAfterLastDate = (row) => (hasDate ? `substr(${row}.date, 1, 10) > last_date` : "FALSE");
+  const deleteCacheRows = (row) => `
+    DELETE FROM centre_cache
+    WHERE centre_id = ${row}.${centreColumn} AND instr(source_tables, '"${table}"')
+      AND (${isAfterLastDate(row)}) IS NOT TRUE;`;
+  const createTrigger = (event, rows) => `
     CREATE TRIGGER ${table}_${event.toLowerCase()}_invalidates_cache AFTER ${event} ON ${table} BEGIN
-      DELETE FROM centre_cache WHERE centre_id = ${row}.${centreColumn};
+      ${rows.map(deleteCacheRows).join("")}
     END;`;
-  return createTrigger("INSERT", "new") + createTrigger("UPDATE", "new") + createTrigger("DELETE", "old");
+  return createTrigger("INSERT", ["new"]) + createTrigger("UPDATE", ["old", "new"]) + createTrigger("DELETE", ["old"]);
 }
 
 export default `
@@ -44,12 +53,26 @@ export default `
   ${createRecordTable("entries", { centre_id: "centreId", beneficiary_id: "beneficiaryId", kind: "kind", date: "date" })}
   CREATE INDEX entries_by_centre ON entries (centre_id, kind, date);
   CREATE INDEX entries_by_beneficiary ON entries (beneficiary_id);
+  CREATE INDEX attendance_entries_by_centre ON entries (centre_id, date)
+    WHERE body ->> '$.data.type' IN ('attendance', 'meal');
 
-  ${createRecordTable("home_visits", { centre_id: "centreId", beneficiary_id: "beneficiaryId", date: "date" })}
+  ${createRecordTable("home_visits", {
+    centre_id: "centreId",
+    beneficiary_id: "beneficiaryId",
+    date: "date",
+    next_due_date: "nextDueDate",
+    is_entered_in_error: "isEnteredInError",
+    updated_at: "updatedAt",
+  })}
   CREATE INDEX home_visits_by_centre ON home_visits (centre_id, date);
   CREATE INDEX home_visits_by_beneficiary ON home_visits (beneficiary_id);
 
-  ${createRecordTable("monitoring_records", { centre_id: "centreId", date: "date" })}
+  ${createRecordTable("monitoring_records", {
+    centre_id: "centreId",
+    date: "date",
+    score: "score",
+    updated_at: "updatedAt",
+  })}
   CREATE INDEX monitoring_records_by_centre ON monitoring_records (centre_id, date);
 
   ${createRecordTable("daily_registers", { centre_id: "centreId", date: "date" })}
@@ -109,19 +132,21 @@ export default `
 
   CREATE TABLE drafts (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL);
 
-  -- value is NULL while the computation identified by computation_id runs.
+  -- source_tables is a JSON array. value is NULL while the computation identified by computation_id runs.
   CREATE TABLE centre_cache (
     centre_id TEXT NOT NULL,
     name TEXT NOT NULL,
     cache_key TEXT NOT NULL,
+    source_tables TEXT NOT NULL,
+    last_date TEXT,
     computation_id TEXT NOT NULL,
     value TEXT,
     PRIMARY KEY (centre_id, name)
   );
-  ${createCacheTriggers("centres", "id")}
-  ${createCacheTriggers("beneficiaries", "centre_id")}
-  ${createCacheTriggers("entries", "centre_id")}
-  ${createCacheTriggers("home_visits", "centre_id")}
-  ${createCacheTriggers("monitoring_records", "centre_id")}
-  ${createCacheTriggers("daily_registers", "centre_id")}
+  ${createCacheTriggers("centres", { centreColumn: "id" })}
+  ${createCacheTriggers("beneficiaries")}
+  ${createCacheTriggers("entries", { hasDate: true })}
+  ${createCacheTriggers("home_visits", { hasDate: true })}
+  ${createCacheTriggers("monitoring_records", { hasDate: true })}
+  ${createCacheTriggers("daily_registers", { hasDate: true })}
 `;

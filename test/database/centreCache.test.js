@@ -12,8 +12,8 @@ beforeEach(async () => {
   countBeneficiaries = jest.fn(async (centreId) => (await listRecords(database, "beneficiaries", { centreId })).length);
 });
 
-async function getCounts({ cacheKey = "day-1", computeValue = countBeneficiaries } = {}) {
-  const request = { centreIds: ["a", "b"], name: "count", cacheKey };
+async function getCounts({ computeValue = countBeneficiaries, ...options } = {}) {
+  const request = { centreIds: ["a", "b"], name: "count", cacheKey: "day-1", ...options };
   return Object.fromEntries(await getCachedCentreValues(database, request, computeValue));
 }
 
@@ -46,6 +46,30 @@ test.each([
 
   expect(await getCounts()).toEqual({ a: expectedCount, b: 0 });
   expect(countBeneficiaries.mock.calls).toEqual([["a"]]);
+});
+
+test("keeps a value after a write to a table that it does not depend on", async () => {
+  await getCounts({ tables: ["beneficiaries"] });
+
+  await saveRecord(database, "homeVisits", { centreId: "a" });
+
+  await getCounts({ tables: ["beneficiaries"] });
+  expect(countBeneficiaries).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ["2026-05-31", 1],
+  ["2026-05-31T18:00:00.000Z", 1],
+  ["2026-06-01", 0],
+  [undefined, 1],
+])("with lastDate 31 May, a record dated %s invalidates %i centres", async (date, expectedCount) => {
+  await getCounts({ lastDate: "2026-05-31" });
+  countBeneficiaries.mockClear();
+
+  await saveRecord(database, "homeVisits", { centreId: "a", date });
+
+  await getCounts({ lastDate: "2026-05-31" });
+  expect(countBeneficiaries).toHaveBeenCalledTimes(expectedCount);
 });
 
 test("does not cache a value whose records changed during the computation", async () => {

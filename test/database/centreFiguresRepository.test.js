@@ -1,8 +1,6 @@
-import { replaceCentreDownloads, setCentresPulledAt } from "../../database/centreDownloadRepository";
 import { getCentreFigures } from "../../database/centreFiguresRepository";
-import { storePulledRecords } from "../../database/pulledRecordRepository";
-import { buildCentre, buildChild, buildMonitoringRecord, CENTRE_ID, createTestId, TODAY } from "../support/factories";
-import { openTestDatabase } from "../support/testDatabase";
+import { buildChild, buildMonitoringRecord, CENTRE_ID, createTestId, TODAY } from "../support/factories";
+import { openCentreDatabase } from "./openCentreDatabase";
 
 const buildSummary = (month, beneficiaries, fields) => ({
   id: createTestId(),
@@ -13,12 +11,7 @@ const buildSummary = (month, beneficiaries, fields) => ({
 });
 
 async function loadFigures(records, { isHeld }) {
-  const database = await openTestDatabase();
-  await storePulledRecords(database, { centres: [buildCentre({ id: CENTRE_ID })], ...records });
-  if (isHeld) {
-    await replaceCentreDownloads(database, [CENTRE_ID]);
-    await setCentresPulledAt(database, [CENTRE_ID], "2026-06-15T00:00:00Z");
-  }
+  const database = await openCentreDatabase(records, isHeld ? [CENTRE_ID] : []);
   return (await getCentreFigures(database, { today: TODAY })).get(CENTRE_ID);
 }
 

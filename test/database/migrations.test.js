@@ -32,9 +32,9 @@ describe("applyMigrations", () => {
 });
 
 describe("the migrated schema", () => {
-  test.each(COLLECTIONS)("has a column for each filter field of $name", async ({ name, table, filterFields }) => {
+  test.each(COLLECTIONS)("has a column for each column field of $name", async ({ name, table, columnFields }) => {
     const database = await openTestDatabase();
-    const filters = Object.fromEntries(filterFields.map((field) => [field, field]));
+    const filters = Object.fromEntries(columnFields.map((field) => [field, field]));
     await database.run(`INSERT INTO ${table} (id, body) VALUES ('id', ?)`, [JSON.stringify(filters)]);
 
     expect(await listRecords(database, name, filters)).toEqual([filters]);

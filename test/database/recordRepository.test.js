@@ -144,7 +144,7 @@ describe("listRecords", () => {
   });
 
   test("rejects a field without a column", async () => {
-    await expect(listRecords(database, "beneficiaries", { phone: "1" })).rejects.toThrow('no filter field "phone"');
+    await expect(listRecords(database, "beneficiaries", { phone: "1" })).rejects.toThrow('no column for field "phone"');
   });
 });
 

@@ -1,4 +1,3 @@
-import { replaceCentreDownloads, setCentresPulledAt } from "../../database/centreDownloadRepository";
 import { storePulledRecords } from "../../database/pulledRecordRepository";
 import { listRecords, saveRecord, updateRecord } from "../../database/recordRepository";
 import { getReport, listReportScopes } from "../../database/reportRepository";
@@ -7,7 +6,7 @@ import { getTrends } from "../../database/trendRepository";
 import dataset from "../cases/centreSummary.json";
 import { TODAY, buildCentre, buildServerSummary, buildGrowthEntry, buildRegion } from "../support/factories";
 import { buildDatasetRecords } from "../support/summaryDataset";
-import { openTestDatabase } from "../support/testDatabase";
+import { openCentreDatabase } from "./openCentreDatabase";
 
 const district = buildRegion({ name: "Sitapur" });
 const project = buildRegion({ name: "Khairabad", parentId: district.id });
@@ -28,8 +27,7 @@ async function listTrendValues(metricName, { scope = {}, month = "2026-06" } = {
 }
 
 beforeEach(async () => {
-  database = await openTestDatabase();
-  await storePulledRecords(database, {
+  const records = {
     regions: [district, project, rampur, sonari],
     centres: [heldCentre, remoteCentre],
     centreSummaries: [
@@ -37,9 +35,8 @@ beforeEach(async () => {
       buildServerSummary({ centreId: heldCentre.id, month: "2026-05", figures: { beneficiaries: { child: 999 } } }),
     ],
     ...buildDatasetRecords(heldCentre.id),
-  });
-  await replaceCentreDownloads(database, [heldCentre.id]);
-  await setCentresPulledAt(database, [heldCentre.id], "2026-06-15T06:30:00.000Z");
+  };
+  database = await openCentreDatabase(records, [heldCentre.id]);
 });
 afterEach(() => database.close());
 

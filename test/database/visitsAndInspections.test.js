@@ -1,11 +1,8 @@
-import { replaceCentreDownloads, setCentresPulledAt } from "../../database/centreDownloadRepository";
 import { getDueInspections } from "../../database/inspectionRepository";
-import { storePulledRecords } from "../../database/pulledRecordRepository";
 import { updateTemplate } from "../../database/templateRepository";
 import { getVisitOverview, listDoneVisitRows } from "../../database/visitListRepository";
 import { reviseTemplate } from "../../domain/checklistTemplates";
 import {
-  buildCentre,
   buildChecklistItem,
   buildChild,
   buildMonitoringRecord,
@@ -15,20 +12,12 @@ import {
   CENTRE_ID,
   TODAY,
 } from "../support/factories";
-import { openTestDatabase } from "../support/testDatabase";
+import { openCentreDatabase } from "./openCentreDatabase";
 
 const centreIds = [CENTRE_ID];
 const child = buildChild();
 const buildVisitOn = (day, fields) =>
   buildVisit({ beneficiaryId: child.id, date: `2026-06-${day}T06:30:00.000Z`, ...fields });
-
-async function openCentreDatabase(records) {
-  const database = await openTestDatabase();
-  await replaceCentreDownloads(database, centreIds);
-  await setCentresPulledAt(database, centreIds, "2026-06-15T06:30:00.000Z");
-  await storePulledRecords(database, { centres: [buildCentre({ id: CENTRE_ID })], ...records });
-  return database;
-}
 
 describe("visit lists", () => {
   test("a child without a phone number is called on her mother's", async () => {

@@ -47,7 +47,7 @@ defineScreenshots("centres", "supervisor", async ({ openPhone, server, capture }
   const sector = await createTestSector(server, { centreCount: 4 });
   await fillFirstCentre(server, sector);
   const phone = await openPhone(sector.accounts.supervisor);
-  await phone.getText(t("centres.home.weighed")).last().waitFor();
+  await phone.getText(t("centres.home.measured")).last().waitFor();
   await capture(phone, "home", { height: 1150 });
 
   await phone.openTab("Centres");
