@@ -19,9 +19,11 @@ logger = logging.getLogger(__name__)
 # The mails of one task share one SMTP connection.
 MAIL_BATCH_SIZE = 50
 SMTP_TIMEOUT_SECONDS = 20
-# The delay doubles with each retry, so the last one runs about 8.5 hours after the first attempt.
+# The delay doubles up to its maximum, so the last retry runs about 8.5 hours after the first attempt.
 FIRST_RETRY_DELAY_SECONDS = 30
-MAX_RETRY_COUNT = 10
+# The Redis broker delivers a task again if it waits longer than the visibility timeout of one hour.
+MAX_RETRY_DELAY_SECONDS = 30 * 60
+MAX_RETRY_COUNT = 22
 # Replaces the task's arguments in Celery's log and events.
 REDACTION_OPTIONS: dict[str, Any] = {"argsrepr": "(redacted)"}
 
@@ -53,7 +55,7 @@ def send_code_mails(task: "Task[Any, None]", codes_by_user_id: dict[str, str]) -
         return
     raise task.retry(
         args=({user_id: codes_by_user_id[user_id] for user_id in unsent_user_ids},),
-        countdown=FIRST_RETRY_DELAY_SECONDS * 2**task.request.retries,
+        countdown=min(FIRST_RETRY_DELAY_SECONDS * 2**task.request.retries, MAX_RETRY_DELAY_SECONDS),
         **REDACTION_OPTIONS,
     )
 

@@ -1,8 +1,10 @@
 import smtplib
+from unittest import mock
 
 import pytest
 from django.core.mail.backends.locmem import EmailBackend
 from kombu.exceptions import OperationalError
+from kombu.transport.redis import Channel as RedisChannel
 
 from accounts.tests.factories import UserFactory
 from administration.codes import issue_codes, revoke_codes
@@ -48,12 +50,21 @@ def test_retry_omits_the_mails_already_sent(worker, smtp_errors, mailoutbox):
     assert sorted(mail.to[0] for mail in mailoutbox) == ["rekha@example.org", "sunita@example.org"]
 
 
-def test_task_stops_after_ten_retries(worker, smtp_errors):
-    smtp_errors.extend([ConnectionRefusedError()] * 15)
+def test_task_stops_after_22_retries(worker, smtp_errors):
+    smtp_errors.extend([ConnectionRefusedError()] * 30)
 
     send_code_mails.delay(build_task_argument(worker))
 
-    assert len(smtp_errors) == 4
+    assert len(smtp_errors) == 7
+
+
+def test_retry_delay_stays_below_the_visibility_timeout_of_the_broker(worker, smtp_errors):
+    smtp_errors.extend([ConnectionRefusedError()] * 30)
+
+    with mock.patch.object(send_code_mails, "retry", wraps=send_code_mails.retry) as retry:
+        send_code_mails.delay(build_task_argument(worker))
+
+    assert max(call.kwargs["countdown"] for call in retry.call_args_list) < RedisChannel.visibility_timeout
 
 
 def test_revoked_code_is_not_mailed(worker, mailoutbox):
@@ -66,12 +77,12 @@ def test_revoked_code_is_not_mailed(worker, mailoutbox):
 
 
 def test_failure_log_holds_neither_address_nor_code(worker, smtp_errors, caplog):
-    smtp_errors.extend([smtplib.SMTPRecipientsRefused({worker.email: (550, b"Unknown mailbox")})] * 11)
+    smtp_errors.extend([smtplib.SMTPRecipientsRefused({worker.email: (550, b"Unknown mailbox")})] * 23)
     codes_by_user_id = build_task_argument(worker)
 
     send_code_mails.delay(codes_by_user_id)
 
-    assert "failed after 10 retries" in caplog.text
+    assert "failed after 22 retries" in caplog.text
     assert worker.email not in caplog.text
     assert codes_by_user_id[str(worker.id)] not in caplog.text
 
