@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime, time
 
 import pytest
 
@@ -26,7 +26,7 @@ def test_nutrition_status_matches_the_app(case):
 @pytest.mark.parametrize("case", load_cases("statusChanges"))
 def test_status_changes_match_the_app(case, time_machine):
     today = date.fromisoformat(case["today"])
-    time_machine.move_to(today)
+    time_machine.move_to(datetime.combine(today, time(9), UTC))
     beneficiary = build_beneficiary(case["beneficiary"])
 
     apply_status_changes(beneficiary, today)

@@ -1,16 +1,11 @@
-from datetime import UTC, date, datetime
+"""Today is 15 June 2026, from START_TIME of the root conftest.py."""
 
-import pytest
+from datetime import date
 
 from beneficiaries.models import Beneficiary, Entry
 from beneficiaries.tasks import apply_automatic_status_changes
 from beneficiaries.tests.factories import ChildFactory, EntryFactory, PregnantWomanFactory
 from sync.tests.device import build_child, build_edit, list_refusals
-
-
-@pytest.fixture(autouse=True)
-def _move_to_15_june_2026(time_machine):
-    time_machine.move_to(datetime(2026, 6, 15, 9, tzinfo=UTC))
 
 
 def get_stored_exit():
