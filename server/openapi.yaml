@@ -50,6 +50,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/forgot-password:
     post:
       operationId: requestResetCode
@@ -133,6 +139,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/logout:
     post:
       operationId: logout
@@ -177,6 +189,18 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
           content:
             application/json:
               schema:

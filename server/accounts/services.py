@@ -7,10 +7,9 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from accounts.authentication import SESSION_ID_CLAIM, get_session_user
-from accounts.identifiers import normalize_identifier
 from accounts.models import DeviceSession, User
 from accounts.selectors import find_user
-from accounts.throttling import LOGIN_LIMIT
+from accounts.throttling import LOGIN_LIMIT, get_account_subject
 
 
 @dataclass(frozen=True)
@@ -23,7 +22,7 @@ class SessionTokens:
 def verify_credentials(identifier: str, password: str) -> User:
     """Return the active user. An unknown identifier gets the same error, delay and throttling as a wrong password."""
     user = find_user(identifier)
-    subject = str(user.id) if user else f"unknown:{normalize_identifier(identifier)}"
+    subject = get_account_subject(identifier, user)
     LOGIN_LIMIT.count_attempt(subject)
     if user is None:
         make_password(password)

@@ -28,7 +28,7 @@ class LoginView(PublicView):
     @extend_schema(
         operation_id="login",
         request=LoginSerializer,
-        responses={200: SessionSerializer, **describe_errors(400, 401, 413, 429)},
+        responses={200: SessionSerializer, **describe_errors(400, 401, 413, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         """Start a device session."""

@@ -7,22 +7,28 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.db.models.functions import Now
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
 from accounts.models import User
+from accounts.throttling import AttemptLimit
 from administration.models import AccessCode, CodePurpose
 from core.dates import get_current_time
 
 CODE_DIGIT_COUNT = 8
-MAX_FAILED_ATTEMPT_COUNT = 5
 LIFETIME_BY_PURPOSE = {
     CodePurpose.INVITATION: timedelta(days=14),
     CodePurpose.ADMIN_RESET: timedelta(days=1),
     CodePurpose.MAIL_RESET: timedelta(hours=1),
 }
+# Wrong attempts never revoke a code, or anyone who knows a phone number could do so. The short window keeps the wait
+# after typing errors short, and the long one allows about 300 guesses in the lifetime of an invitation.
+ATTEMPT_LIMITS = [
+    AttemptLimit("code-burst", max_attempts=5, window=timedelta(minutes=15)),
+    AttemptLimit("code-daily", max_attempts=20, window=timedelta(days=1)),
+]
 
 
 @dataclass(frozen=True)
@@ -44,9 +50,7 @@ def format_code(code: str) -> str:
 
 
 def select_valid_codes() -> QuerySet[AccessCode]:
-    return AccessCode.objects.filter(
-        user__is_active=True, expires_at__gt=timezone.now(), failed_attempt_count__lt=MAX_FAILED_ATTEMPT_COUNT
-    )
+    return AccessCode.objects.filter(user__is_active=True, expires_at__gt=timezone.now())
 
 
 @transaction.atomic
@@ -61,24 +65,28 @@ def issue_codes(users: Sequence[User], purpose: CodePurpose) -> list[IssuedCode]
         [_build_access_code(issued_code, purpose) for issued_code in issued_codes],
         update_conflicts=True,
         unique_fields=["user", "purpose"],
-        update_fields=["digest", "expires_at", "failed_attempt_count"],
+        update_fields=["digest", "expires_at"],
     )
+    # Anyone can request a mailed code, so only an administrator's code renews the attempts.
+    if purpose != CodePurpose.MAIL_RESET:
+        reset_code_attempts(users)
     return issued_codes
 
 
-def verify_code(user: User, code: str) -> bool:
-    """Return whether code is one of the user's valid codes, and count a mismatch against all of them.
+def count_code_attempt(subject: str) -> None:
+    for limit in ATTEMPT_LIMITS:
+        limit.count_attempt(subject)
 
-    The caller holds a lock on the user's row, so parallel guesses cannot exceed MAX_FAILED_ATTEMPT_COUNT.
-    """
-    valid_codes = select_valid_codes().filter(user=user)
+
+def reset_code_attempts(users: Sequence[User]) -> None:
+    for limit in ATTEMPT_LIMITS:
+        limit.reset(*(str(user.id) for user in users))
+
+
+def is_valid_code(user: User, code: str) -> bool:
     digest = compute_digest(user.id, code)
-    if any(constant_time_compare(digest, access_code.digest) for access_code in valid_codes):
-        return True
-    if valid_codes.update(failed_attempt_count=F("failed_attempt_count") + 1) and not valid_codes.all().exists():
-        # Shows administrators that the invitation needs resending.
-        revoke_codes(user)
-    return False
+    stored_digests = select_valid_codes().filter(user=user).values_list("digest", flat=True)
+    return any(constant_time_compare(digest, stored_digest) for stored_digest in stored_digests)
 
 
 def revoke_codes(user: User) -> None:

@@ -19,7 +19,6 @@ class AccessCode(models.Model):
     purpose = models.CharField(max_length=20, choices=CodePurpose.choices)
     digest = models.CharField(max_length=64)
     expires_at = models.DateTimeField()
-    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["user", "purpose"], name="access_code_unique_purpose")]

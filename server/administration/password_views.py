@@ -35,7 +35,7 @@ class CodeRedemptionView(PublicView):
     @extend_schema(
         operation_id="redeemCode",
         request=CodeRedemptionSerializer,
-        responses={200: SessionSerializer, **describe_errors(400, 413)},
+        responses={200: SessionSerializer, **describe_errors(400, 413, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         """Set a password with an invitation or a reset code, end the other sessions, and start a new one."""
@@ -48,7 +48,7 @@ class PasswordChangeView(APIView):
     @extend_schema(
         operation_id="changePassword",
         request=PasswordChangeSerializer,
-        responses={200: SessionSerializer, **describe_errors(400, 401, 413, 429)},
+        responses={200: SessionSerializer, **describe_errors(400, 401, 413, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         """Replace the password, end the other sessions, and renew this one's tokens."""

@@ -7,16 +7,15 @@ from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from django.db import transaction
 from kombu.exceptions import OperationalError
-from rest_framework import status
 
 from accounts.identifiers import normalize_identifier
 from accounts.models import User
 from accounts.selectors import find_user
 from accounts.services import SessionTokens, revoke_sessions, start_session
-from accounts.throttling import LOGIN_LIMIT, AttemptLimit
-from administration.codes import revoke_codes, verify_code
+from accounts.throttling import LOGIN_LIMIT, AttemptLimit, get_account_subject
+from administration.codes import count_code_attempt, is_valid_code, reset_code_attempts, revoke_codes
 from administration.tasks import REDACTION_OPTIONS, send_reset_code
-from core.errors import InvalidError, RefusalError
+from core.errors import InvalidError, UnavailableError
 from core.signals import announce_changes
 
 logger = logging.getLogger(__name__)
@@ -32,20 +31,21 @@ def request_reset_code(identifier: str) -> None:
         send_reset_code.apply_async((identifier,), **REDACTION_OPTIONS)
     except OperationalError as error:
         logger.exception("The broker is unreachable, so a reset request was not queued.")
-        raise RefusalError(status.HTTP_503_SERVICE_UNAVAILABLE, "unavailable") from error
+        raise UnavailableError from error
 
 
 def redeem_code(identifier: str, code: str, password: str) -> SessionTokens:
-    """Set the password and start a session. Every failure other than a weak password is the same error."""
+    """Set the password and start a session. A wrong code and an unknown identifier get the same errors."""
     _check_strength(password)
     found_user = find_user(identifier)
-    # The error is raised outside the transaction, which has to commit the failed attempt.
+    count_code_attempt(get_account_subject(identifier, found_user))
     with transaction.atomic():
+        # The lock keeps two concurrent requests from both using the code.
         user = _lock_user(found_user) if found_user else None
-        if user and verify_code(user, code):
-            _replace_password(user, password, kept_session_id=None)
-            return start_session(user)
-    raise InvalidError({"code": ["invalid"]})
+        if user is None or not is_valid_code(user, code):
+            raise InvalidError({"code": ["invalid"]})
+        _replace_password(user, password, kept_session_id=None)
+        return start_session(user)
 
 
 def change_password(user: User, session_id: str, current_password: str, password: str) -> None:
@@ -78,4 +78,5 @@ def _replace_password(user: User, password: str, kept_session_id: str | None) ->
     revoke_codes(user)
     revoke_sessions(user, kept_session_id)
     LOGIN_LIMIT.reset(str(user.id))
+    reset_code_attempts([user])
     announce_changes(["users"], region_ids=[user.region_id])

@@ -68,6 +68,11 @@ class TooLargeError(RefusalError):
         super().__init__(status.HTTP_413_REQUEST_ENTITY_TOO_LARGE, "tooLarge")
 
 
+class UnavailableError(RefusalError):
+    def __init__(self) -> None:
+        super().__init__(status.HTTP_503_SERVICE_UNAVAILABLE, "unavailable")
+
+
 def collect_field_errors(error: ValidationError) -> FieldErrors:
     """Flatten DRF's nested error details into { "data.weightKg": ["outOfRange"] }."""
     field_errors: FieldErrors = {}

@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.errors import RefusalError
+from core.errors import UnavailableError
 from core.serializers import ErrorSerializer, HealthSerializer
 
 logger = logging.getLogger(__name__)
@@ -26,7 +26,7 @@ class HealthView(APIView):
                 cursor.execute("SELECT 1")
         except DatabaseError as error:
             logger.exception("The health check could not query PostgreSQL.")
-            raise RefusalError(status.HTTP_503_SERVICE_UNAVAILABLE, "unavailable") from error
+            raise UnavailableError from error
         return Response({"status": "ok"})
 
 

@@ -30,7 +30,6 @@ class Migration(migrations.Migration):
                 ),
                 ("digest", models.CharField(max_length=64)),
                 ("expires_at", models.DateTimeField()),
-                ("failed_attempt_count", models.PositiveSmallIntegerField(default=0)),
                 (
                     "user",
                     models.ForeignKey(

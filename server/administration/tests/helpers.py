@@ -14,6 +14,14 @@ def accept_invitation(invitation, **options):
     return redeem_code(invitation["user"]["phone"], invitation["code"], **options)
 
 
+def request_reset_code(client, identifier):
+    return client.post("/auth/forgot-password", {"identifier": identifier})
+
+
+def issue_reset_code(admin_client, user):
+    return admin_client.post(f"/users/{user.id}/reset-code").json()["code"]
+
+
 def log_in(identifier, password):
     return APIClient().post("/auth/login", {"identifier": identifier, "password": password})
 
