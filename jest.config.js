@@ -3,6 +3,9 @@ const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 // These packages ship ES modules only, so Jest has to transform them.
 const ES_MODULE_PACKAGES = "@noble|immer|@reduxjs|react-redux|@shopify/flash-list|@gorhom|uuid";
 
+// Screens are tested as they ship: memoized by React Compiler.
+const UI_BABEL_CALLER = { name: "metro", bundler: "jest", platform: "android", supportsReactCompiler: true };
+
 const nodeProject = {
   testEnvironment: "node",
   transform: { "\\.js$": ["babel-jest", { caller: { name: "metro", platform: "android" } }] },
@@ -21,6 +24,7 @@ module.exports = {
     {
       displayName: "ui",
       preset: "jest-expo/android",
+      transform: { "\\.[jt]sx?$": ["babel-jest", { caller: UI_BABEL_CALLER }] },
       resolver: "react-native-worklets/jest/resolver",
       testMatch: ["<rootDir>/test/{components,hooks,screens,services}/**/*.test.js"],
       setupFilesAfterEnv: ["<rootDir>/test/support/setUpUi.js"],

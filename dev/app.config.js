@@ -9,5 +9,6 @@ module.exports = {
   orientation: expo.orientation,
   android: { package: expo.android.package },
   ios: expo.ios,
+  experiments: expo.experiments,
   platforms: [...expo.platforms, "web"],
 };

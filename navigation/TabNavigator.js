@@ -6,17 +6,21 @@ import HomeScreen from "../screens/home/HomeScreen";
 import ReportsScreen from "../screens/reports/ReportsScreen";
 import SyncScreen from "../screens/sync/SyncScreen";
 import VisitsScreen from "../screens/visits/VisitsScreen";
-import { renderScreenLayout } from "./LanguageBoundary";
+import LanguageBoundary, { renderScreenLayout } from "./LanguageBoundary";
 
 const Tabs = createBottomTabNavigator();
 
+function renderTabBar(tabBarProps) {
+  return (
+    <LanguageBoundary>
+      <TabBar {...tabBarProps} />
+    </LanguageBoundary>
+  );
+}
+
 export default function TabNavigator() {
   return (
-    <Tabs.Navigator
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
-    >
+    <Tabs.Navigator tabBar={renderTabBar} screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Centres" component={CentreListScreen} />
       <Tabs.Screen name="Visits" component={VisitsScreen} />

@@ -5,12 +5,13 @@ import Icon from "./Icon";
 import Text from "./Text";
 
 /** A status word; `tone` is a key of the theme's tones. */
-export default function Badge({ label, tone = "neutral", icon = tone === "severe" ? "alert-circle" : null, style }) {
+export default function Badge({ label, tone = "neutral", icon, style }) {
+  const iconName = icon === undefined && tone === "severe" ? "alert-circle" : icon;
   const color = tone === "neutral" ? "secondaryText" : tone;
 
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
-      {icon && <Icon name={icon} size={15} color={color} />}
+      {iconName && <Icon name={iconName} size={15} color={color} />}
       <Text variant="small" weight="bold" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
         {label}
       </Text>

@@ -1,10 +1,11 @@
-import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../theme";
 import Divider from "./Divider";
 import Section from "./Section";
 import VirtualList from "./VirtualList";
+
+const getId = (item) => item.id;
 
 function flattenSections(sections) {
   return sections.flatMap(({ title, items }) => {
@@ -17,8 +18,8 @@ function flattenSections(sections) {
  * A virtualized list drawn as white cards: either `items`, or `sections` of `{ title, items }`.
  * `header` and `footer` scroll with it; `empty` shows when there is no item.
  */
-export default function CardList({ items, sections, renderRow, getKey = (item) => item.id, header, footer, empty }) {
-  const cells = useMemo(() => flattenSections(sections ?? [{ items }]), [items, sections]);
+export default function CardList({ items, sections, renderRow, getKey = getId, header, footer, empty }) {
+  const cells = flattenSections(sections ?? [{ items }]);
 
   function renderCell({ item: { title, item, isFirst, isLast } }) {
     if (title) {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
-import { useLanguage } from "../../hooks/useLanguage";
 import { colors, radii, shadows, sizes, spacing } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -10,10 +9,8 @@ import Touchable from "./Touchable";
 const ICON_BY_ROUTE = { Home: "home", Centres: "business", Visits: "walk", Reports: "bar-chart", Sync: "sync-circle" };
 
 export default function TabBar({ state, navigation, insets }) {
-  const { language } = useLanguage();
-
   return (
-    <View key={language} role="tablist" style={[styles.bar, { bottom: insets.bottom + spacing.md }]}>
+    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + spacing.md }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? "primary" : "secondaryText";

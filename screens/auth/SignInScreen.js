@@ -32,18 +32,23 @@ function validateCredentials({ identifier, password }) {
 }
 
 export default function SignInScreen({ navigation }) {
-  // Renders again in the chosen language, keeping what is typed.
-  useLanguage();
+  const { language } = useLanguage();
   const sessionManager = useSessionManager();
-  const { lockReason } = useSessionState();
-  const bottomInset = useBottomInset();
-  const passwordRef = useRef(null);
   const form = useValidatedForm({
     initialValues: { identifier: "", password: "" },
     validate: validateCredentials,
     onSubmit: sessionManager.signIn,
     formatError: formatSessionError,
   });
+
+  // The key mounts the content afresh in the chosen language, while `form` keeps what is typed.
+  return <SignInContent key={language} form={form} navigation={navigation} />;
+}
+
+function SignInContent({ form, navigation }) {
+  const { lockReason } = useSessionState();
+  const bottomInset = useBottomInset();
+  const passwordRef = useRef(null);
   const { identifier } = form.values;
 
   return (
