@@ -1,4 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { useCallback, useState } from "react";
 
 import { useServices } from "./useServices";
@@ -19,7 +20,9 @@ export function useLiveQuery(queryFunction, params, tables) {
   const startWatching = useCallback(() => {
     const inputs = JSON.parse(serializedInputs);
     return watchQuery(database, inputs.tables, () => queryFunction(database, inputs.params), {
-      onData: (data) => setResult({ data, error: null, isLoading: false }),
+      // The unchanged parts of a result keep their identity, so that React skips the components that show them.
+      onData: (data) =>
+        setResult((previous) => copyWithStructuralSharing(previous, { data, error: null, isLoading: false })),
       onError: (error) => {
         crashReports.report(error);
         setResult({ data: undefined, error, isLoading: false });
