@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import snakeCase from "lodash/snakeCase";
 
 import { applyMigrations } from "./applyMigrations";
@@ -8,6 +8,7 @@ import { runInTransaction } from "./runInTransaction";
 // cache_size: 16 MB, because SQLCipher decrypts a page at every cache miss.
 // temp_store: a statement that stores a pulled page would otherwise write its rollback journal to a file.
 const CONNECTION_SETTINGS = "PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY";
+const MAX_CONCURRENT_READS = 16;
 const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s+(\w+)/i;
 
 /**
@@ -35,8 +36,11 @@ export async function openUserDatabase({ sqlite, name, key, userId, createUuid, 
     throw error;
   }
 
-  // On a single connection, a statement that ran without the mutex would join another caller's open transaction.
-  const mutex = new Mutex();
+  // On a single connection, a statement that ran without the lock would join another caller's open transaction.
+  // Reads share the lock, so that a screen's queries do not wait for each other's round trips to SQLite.
+  const lock = new Semaphore(MAX_CONCURRENT_READS);
+  const runShared = (callback) => lock.runExclusive(callback, { weight: 1 });
+  const runExclusive = (callback) => lock.runExclusive(callback, { weight: MAX_CONCURRENT_READS });
   const subscriptions = new Set();
   const sharedMembers = { userId, createUuid, getCurrentTime, subscribe };
 
@@ -71,16 +75,16 @@ export async function openUserDatabase({ sqlite, name, key, userId, createUuid, 
   async function transaction(callback, options) {
     const changedTables = new Set();
     const tx = createTransactionHandle(changedTables);
-    const result = await mutex.runExclusive(() => runInTransaction(driver, () => callback(tx), options));
+    const result = await runExclusive(() => runInTransaction(driver, () => callback(tx), options));
     notifySubscribers(changedTables);
     return result;
   }
 
   return {
     ...sharedMembers,
-    query: (sql, params = []) => mutex.runExclusive(() => driver.getAllAsync(sql, params)),
+    query: (sql, params = []) => runShared(() => driver.getAllAsync(sql, params)),
     run: (sql, params, options) => transaction((tx) => tx.run(sql, params), options),
     transaction,
-    close: () => mutex.runExclusive(() => driver.closeAsync()),
+    close: () => runExclusive(() => driver.closeAsync()),
   };
 }
