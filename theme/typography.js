@@ -1,3 +1,5 @@
+import mapValues from "lodash/mapValues";
+
 export const textVariants = {
   display: { fontSize: 34, lineHeight: 44, weight: "bold" },
   title: { fontSize: 24, lineHeight: 32, weight: "bold" },
@@ -22,17 +24,21 @@ const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
 // Vowel signs stand above and below the line, and Android clips them at a tighter line height.
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
+const buildLatinFont = ({ fontSize, lineHeight }, fontFamily) => ({ fontFamily, fontSize, lineHeight });
+
+function buildDevanagariFont(textVariant, fontFamily) {
+  // Mukta is drawn smaller than Plus Jakarta Sans at the same size.
+  const fontSize = textVariant.fontSize + 1;
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO) };
+}
+
+const buildFonts = (families, buildFont) =>
+  mapValues(textVariants, (textVariant) => mapValues(families, (fontFamily) => buildFont(textVariant, fontFamily)));
+
+const LATIN_FONTS = buildFonts(LATIN_FAMILIES, buildLatinFont);
+const DEVANAGARI_FONTS = buildFonts(DEVANAGARI_FAMILIES, buildDevanagariFont);
+
 /** Chooses the typeface by the script of `text`, since Plus Jakarta Sans has no Devanagari glyphs. */
 export function getFontStyle(text, variant, weight = textVariants[variant].weight) {
-  const { fontSize, lineHeight } = textVariants[variant];
-  if (!DEVANAGARI_PATTERN.test(text)) {
-    return { fontFamily: LATIN_FAMILIES[weight], fontSize, lineHeight };
-  }
-  // Mukta is drawn smaller than Plus Jakarta Sans at the same size.
-  const devanagariSize = fontSize + 1;
-  return {
-    fontFamily: DEVANAGARI_FAMILIES[weight],
-    fontSize: devanagariSize,
-    lineHeight: Math.round(devanagariSize * DEVANAGARI_LINE_HEIGHT_RATIO),
-  };
+  return (DEVANAGARI_PATTERN.test(text) ? DEVANAGARI_FONTS : LATIN_FONTS)[variant][weight];
 }
