@@ -10,6 +10,15 @@ import { previewNetwork } from "./previewNetwork";
 import { previewPrinting, previewSharing } from "./previewSharing";
 import { unencryptedSqlite } from "./unencryptedSqlite";
 
+// A phone draws neither a focus outline nor a permanent scroll bar, and its window does not scroll.
+// It also keeps the size of a covered screen. With `display: none`, a list would measure its rows as empty and mount all.
+const PHONE_CSS = `
+  input, textarea { outline: none }
+  * { scrollbar-width: none }
+  html, body, #root { overflow: clip }
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; pointer-events: none }
+`;
+
 // A browser scrolls a clipping view to reveal a focused input in a sheet that is still opening; a phone does not.
 function resetClippedScroll({ target }) {
   if (target instanceof Element && getComputedStyle(target).overflowY === "hidden") {
@@ -23,9 +32,7 @@ function prepareBrowser() {
   BackHandler.addEventListener = () => ({ remove() {} });
   // BottomSheetTextInput calls this function, which react-native-web lacks.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
-  // A phone draws neither a focus outline nor a permanent scroll bar, and its window does not scroll.
-  const css = "input, textarea { outline: none } * { scrollbar-width: none } html, body, #root { overflow: clip }";
-  document.head.insertAdjacentHTML("beforeend", `<style>${css}</style>`);
+  document.head.insertAdjacentHTML("beforeend", `<style>${PHONE_CSS}</style>`);
 }
 
 /** Returns the services that the browser preview replaces. */
