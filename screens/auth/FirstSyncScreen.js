@@ -1,11 +1,13 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import PasswordSheet from "../../components/sync/PasswordSheet";
 import Button from "../../components/ui/Button";
 import EmptyState from "../../components/ui/EmptyState";
 import Footer from "../../components/ui/Footer";
 import Screen from "../../components/ui/Screen";
 import Text from "../../components/ui/Text";
-import { useSessionManager } from "../../hooks/useSession";
+import { useSessionManager, useSessionState } from "../../hooks/useSession";
+import { useSheets } from "../../hooks/useSheets";
 import { useSyncState } from "../../hooks/useSyncState";
 import { useToastAction } from "../../hooks/useToastAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -15,10 +17,12 @@ import { formatCount } from "../../utils/text";
 
 export default function FirstSyncScreen() {
   const sessionManager = useSessionManager();
+  const { needsPassword } = useSessionState();
+  const { openSheet } = useSheets();
   const { syncEngine } = useWorkspace();
   const { isSyncing, isOnline, failure, downloadedRecordCount } = useSyncState();
   const signOut = useToastAction(() => sessionManager.signOut({ removeData: false }));
-  const isPaused = !isSyncing && (Boolean(failure) || !isOnline);
+  const isPaused = !isSyncing && (Boolean(failure) || !isOnline || needsPassword);
   const progress = (
     <Text variant="subheading" color="primary" align="center" aria-live="polite">
       {t("auth.firstSync.progress", { count: downloadedRecordCount, number: formatCount(downloadedRecordCount) })}
@@ -36,15 +40,22 @@ export default function FirstSyncScreen() {
     );
   }
 
+  const passwordProps = {
+    picture: "key",
+    message: t("sync.password.message"),
+    actionLabel: t("sync.password.action"),
+    onAction: () => openSheet(PasswordSheet),
+  };
+  const retryProps = {
+    picture: failure === "unexpected" ? "warning" : "antenna",
+    message: t(failure === "unexpected" ? "auth.firstSync.failedMessage" : "auth.firstSync.pausedMessage"),
+    actionLabel: t("common.tryAgain"),
+    onAction: () => syncEngine.syncNow(),
+  };
+
   return (
     <Screen hasHeader={false}>
-      <EmptyState
-        picture="antenna"
-        title={t("auth.firstSync.pausedTitle")}
-        message={t("auth.firstSync.pausedMessage")}
-        actionLabel={t("common.tryAgain")}
-        onAction={() => syncEngine.syncNow()}
-      >
+      <EmptyState title={t("auth.firstSync.pausedTitle")} {...(needsPassword ? passwordProps : retryProps)}>
         {downloadedRecordCount > 0 && progress}
       </EmptyState>
       <Footer>
