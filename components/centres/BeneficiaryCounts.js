@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { BENEFICIARY_TYPES } from "../../domain/enums";
 import { colors, spacing } from "../../theme";
 import { formatEnum } from "../../utils/enumText";
-import { formatCount } from "../../utils/text";
+import { formatCount, NO_VALUE } from "../../utils/text";
 import { TILE_BY_TYPE } from "../beneficiaries/BeneficiaryAvatar";
 import PictureTile from "../ui/PictureTile";
 import Text from "../ui/Text";
@@ -17,7 +17,7 @@ export default function BeneficiaryCounts({ counts, onSelectType, style }) {
     <View style={[styles.tiles, style]}>
       {BENEFICIARY_TYPES.map((type, index) => {
         const label = formatEnum("beneficiaryGroup", type);
-        const countText = counts ? formatCount(counts[type] ?? 0) : "–";
+        const countText = counts ? formatCount(counts[type] ?? 0) : NO_VALUE;
         return (
           <Tile
             key={type}

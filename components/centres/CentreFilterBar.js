@@ -21,9 +21,14 @@ export default function CentreFilterBar({ filters: { regionId, missingFacility, 
       ...option,
       leading: <Picture name={option.value} size={30} />,
     }));
+    const anyOption = {
+      value: null,
+      label: t("centres.list.anyFacility"),
+      leading: <Picture name="house" size={30} />,
+    };
     openSheet(OptionSheet, {
       title: t("centres.list.missingFacility"),
-      options: [{ value: null, label: t("centres.list.anyFacility") }, ...options],
+      options: [anyOption, ...options],
       value: missingFacility,
       onSelect: (facility) => onChange({ missingFacility: facility }),
     });

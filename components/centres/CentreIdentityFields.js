@@ -7,8 +7,8 @@ import PickerField from "../ui/PickerField";
 import TextField from "../ui/TextField";
 import RegionPickerSheet from "./RegionPickerSheet";
 
-/** The name, code, region and address of the centre form. Without `canMove` the code and region are read-only. */
-export default function CentreIdentityFields({ form, canMove }) {
+/** The name, code, region and address of the centre form. */
+export default function CentreIdentityFields({ form, canEditCodeAndRegion }) {
   const { openSheet } = useSheets();
   const tree = useRegionTree().data;
   const { code, regionId, state } = form.values;
@@ -26,7 +26,7 @@ export default function CentreIdentityFields({ form, canMove }) {
   return (
     <>
       <TextField label={t("centres.fields.name")} autoCapitalize="words" {...form.getFieldProps("name")} />
-      {canMove ? (
+      {canEditCodeAndRegion ? (
         <TextField
           label={t("centres.fields.code")}
           autoCapitalize="characters"
@@ -38,12 +38,12 @@ export default function CentreIdentityFields({ form, canMove }) {
       )}
       <PickerField
         label={t("centres.fields.region")}
-        icon={canMove ? null : "lock-closed-outline"}
+        icon={canEditCodeAndRegion ? null : "lock-closed-outline"}
         text={tree && formatRegionPath(tree, regionId)}
         placeholder={t("centres.form.choose")}
-        hint={!canMove && t("centres.form.adminOnly")}
+        hint={!canEditCodeAndRegion && t("centres.form.adminOnly")}
         error={form.getError("regionId")}
-        disabled={!canMove}
+        disabled={!canEditCodeAndRegion}
         onPress={chooseRegion}
       />
       <TextField label={t("centres.fields.village")} autoCapitalize="words" {...form.getFieldProps("village")} />

@@ -1,4 +1,3 @@
-import { useRegionTree } from "../../hooks/useRegionTree";
 import { t } from "../../i18n";
 import { formatAddress, formatRegionPath } from "../../utils/centreText";
 import LocationRow from "../location/LocationRow";
@@ -6,11 +5,9 @@ import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 
-export default function CentrePlaceSection({ centre }) {
-  const tree = useRegionTree().data;
-
+export default function CentreLocationSection({ centre, regionTree }) {
   return (
-    <Section title={t("centres.detail.place")}>
+    <Section title={t("centres.detail.location")}>
       <RowGroup>
         <Row
           icon="location-outline"
@@ -20,7 +17,7 @@ export default function CentrePlaceSection({ centre }) {
         <Row
           icon="map-outline"
           title={t("centres.fields.region")}
-          subtitle={tree && formatRegionPath(tree, centre.regionId)}
+          subtitle={formatRegionPath(regionTree, centre.regionId)}
         />
         <LocationRow lat={centre.lat} lng={centre.lng} />
       </RowGroup>

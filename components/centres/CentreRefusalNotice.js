@@ -1,18 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { getCentreRefusals } from "../../database/centreRepository";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
 import Notice from "../ui/Notice";
 
-/** Shows that the server refused the centre's last change, and leads to the correction. */
-export default function CentreRefusalNotice({ centre }) {
+/** The server's `refusal` of the centre's last change, with a link to the correction. */
+export default function CentreRefusalNotice({ centre, refusal }) {
   const navigation = useNavigation();
-  const refusal = useLiveQuery(getCentreRefusals, null, ["sync_queue"]).data?.[centre.id];
-
-  if (!refusal) {
-    return null;
-  }
   const correction =
     refusal.code === "duplicateCode"
       ? {

@@ -52,7 +52,11 @@ export default function FacilitiesSection({ centre }) {
     <Section title={t("centres.detail.facilities")} note={note}>
       <RowGroup>
         <View style={styles.grid}>{FACILITIES.map((facility) => renderFacility(facility, facilities[facility]))}</View>
-        <Row icon="grid-outline" title={t("centres.fields.rooms")} value={String(rooms)} />
+        <Row
+          icon="grid-outline"
+          title={t("centres.fields.rooms")}
+          value={rooms > 0 ? String(rooms) : t("common.notSet")}
+        />
         <Row
           icon="home-outline"
           title={t("centres.fields.buildingCondition")}

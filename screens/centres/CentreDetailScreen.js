@@ -1,6 +1,6 @@
 import CentreDownloadNotice from "../../components/centres/CentreDownloadNotice";
 import CentreHeaderCard from "../../components/centres/CentreHeaderCard";
-import CentrePlaceSection from "../../components/centres/CentrePlaceSection";
+import CentreLocationSection from "../../components/centres/CentreLocationSection";
 import CentreRefusalNotice from "../../components/centres/CentreRefusalNotice";
 import CentreStaffSection from "../../components/centres/CentreStaffSection";
 import CentreWorkSection from "../../components/centres/CentreWorkSection";
@@ -14,22 +14,18 @@ import IconButton from "../../components/ui/IconButton";
 import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
-import { FIGURE_TABLES, getCentreFigures } from "../../database/centreFiguresRepository";
 import { useCentreRecords } from "../../hooks/useCentreRecords";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useRecord } from "../../hooks/useRecord";
-import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { joinParts } from "../../utils/text";
 import CentreManagementRows from "./CentreManagementRows";
+import { useCentreProfile } from "./useCentreProfile";
 
 export default function CentreDetailScreen({ navigation, route }) {
   const { centreId } = route.params;
-  const centreQuery = useRecord("centres", centreId);
+  const query = useCentreProfile(centreId);
   const records = useCentreRecords(centreId);
-  const figures = useLiveQuery(getCentreFigures, { centreId, today: useToday() }, FIGURE_TABLES).data?.get(centreId);
-  const centre = centreQuery.data?.deleted ? null : centreQuery.data;
+  const centre = query.data?.centre;
 
   const openForm = () => navigation.navigate("CentreForm", { centreId });
   const openMonitoring = () => navigation.navigate("MonitoringHistory", { centreId });
@@ -41,19 +37,19 @@ export default function CentreDetailScreen({ navigation, route }) {
       subtitle={centre && joinParts(centre.code, centre.village)}
       actions={centre && <IconButton icon="create-outline" label={t("centres.detail.edit")} onPress={openForm} />}
     >
-      <QueryResult query={centreQuery}>
-        {() => (
+      <QueryResult query={query}>
+        {({ figures, refusal, regionTree, staff, editorName }) => (
           <>
             <ScrollContent canPullToSync>
-              <CentreRefusalNotice centre={centre} />
+              {refusal && <CentreRefusalNotice centre={centre} refusal={refusal} />}
               <CentreHeaderCard centre={centre} counts={figures?.countsByType} onSelectType={openBeneficiaries} />
               <CentreDownloadNotice {...records} />
               {figures && <LatestScoreCard figures={figures} onPress={openMonitoring} />}
               <FacilitiesSection centre={centre} />
               <ProfileGapsNotice centre={centre} onComplete={openForm} />
               <CentreWorkSection centreId={centreId} />
-              <CentrePlaceSection centre={centre} />
-              <CentreStaffSection centre={centre} />
+              <CentreLocationSection centre={centre} regionTree={regionTree} />
+              <CentreStaffSection centre={centre} staff={staff} editorName={editorName} />
               <CentreManagementRows centre={centre} hasRecords={records.status === "ready"} />
             </ScrollContent>
             <Footer>

@@ -17,7 +17,7 @@ import { t } from "../../i18n";
 export default function CentreForm({ centre }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const canMove = hasPermission(useProfile(), "createCentre");
+  const canEditCodeAndRegion = hasPermission(useProfile(), "createCentre");
   const form = useCentreForm({ centre, onSaved: showSavedCentre });
   const location = useLocation({ onPosition: setPosition });
 
@@ -43,7 +43,7 @@ export default function CentreForm({ centre }) {
         value={compact([form.values.photoKey])}
         onChange={([photoKey = null]) => form.setValue("photoKey", photoKey)}
       />
-      <CentreIdentityFields form={form} canMove={canMove} />
+      <CentreIdentityFields form={form} canEditCodeAndRegion={canEditCodeAndRegion} />
       <LocationField
         lat={form.values.lat}
         lng={form.values.lng}
