@@ -1,5 +1,5 @@
+import countBy from "lodash/countBy";
 import groupBy from "lodash/groupBy";
-import sortBy from "lodash/sortBy";
 
 import FlaggedRow from "../../components/beneficiaries/FlaggedRow";
 import CardList from "../../components/ui/CardList";
@@ -7,14 +7,22 @@ import EmptyState from "../../components/ui/EmptyState";
 import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
 import { listFlaggedPeople, OVERVIEW_TABLES } from "../../database/centreOverviewRepository";
+import { sortCentres } from "../../domain/centres";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useProfile } from "../../hooks/useSession";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
+import { joinParts } from "../../utils/text";
 
+/** One section per centre. The title of a centre whose name is not unique includes its code. */
 function groupByCentre(rows) {
-  const sections = Object.entries(groupBy(rows, "centre.name")).map(([title, items]) => ({ title, items }));
-  return sortBy(sections, "title");
+  const rowsByCentreId = groupBy(rows, "centre.id");
+  const centres = sortCentres(Object.values(rowsByCentreId).map(([{ centre }]) => centre));
+  const countsByName = countBy(centres, "name");
+  return centres.map(({ id, name, code }) => ({
+    title: joinParts(name, countsByName[name] > 1 && code),
+    items: rowsByCentreId[id],
+  }));
 }
 
 export default function NeedsAttentionScreen() {
