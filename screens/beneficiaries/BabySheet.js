@@ -1,4 +1,5 @@
 import mapKeys from "lodash/mapKeys";
+import range from "lodash/range";
 import { Fragment } from "react";
 
 import NewbornSchedule from "../../components/beneficiaries/NewbornSchedule";
@@ -23,6 +24,15 @@ import { getEnumOptions } from "../../utils/enumText";
 
 const MAX_BABY_COUNT = 3;
 
+/** Returns the first numbered name after `registeredCount` that none of `otherBabies` has. */
+function getDefaultName(mother, registeredCount, otherBabies) {
+  const [motherName] = mother.name.split(" ");
+  const names = range(registeredCount + 1, registeredCount + MAX_BABY_COUNT + 1).map((number) =>
+    t(number === 1 ? "beneficiaries.baby.defaultName" : "beneficiaries.baby.numberedName", { number, motherName }),
+  );
+  return names.find((name) => !otherBabies.some((baby) => baby.name === name));
+}
+
 /** Registers the babies of the delivery of `mother`, of whom `registeredCount` already have a record. */
 export default function BabySheet({ mother, registeredCount, onClose }) {
   const { database } = useWorkspace();
@@ -30,10 +40,8 @@ export default function BabySheet({ mother, registeredCount, onClose }) {
   const today = useToday();
   const profileQuery = useLiveQuery(getBeneficiaryProfile, { beneficiaryId: mother.id, today }, PROFILE_TABLES);
 
-  function createBaby(index) {
-    const number = registeredCount + index + 1;
-    const nameKey = number === 1 ? "defaultName" : "numberedName";
-    const name = t(`beneficiaries.baby.${nameKey}`, { number, motherName: mother.name.split(" ")[0] });
+  function createBaby(otherBabies) {
+    const name = getDefaultName(mother, registeredCount, otherBabies);
     return { id: database.createUuid(), name, sex: null };
   }
 
@@ -42,7 +50,7 @@ export default function BabySheet({ mother, registeredCount, onClose }) {
     mapKeys(validateRecord("beneficiaries", toFields(baby), { today }), (error, field) => `babies.${index}.${field}`);
 
   const form = useValidatedForm({
-    initialValues: { babies: [createBaby(0)] },
+    initialValues: { babies: [createBaby([])] },
     validate: (values) => Object.assign({}, ...values.babies.map(validateBaby)),
     onSubmit: async (values) => {
       await registerBeneficiaries(database, values.babies.map(toFields), today);
@@ -95,7 +103,7 @@ export default function BabySheet({ mother, registeredCount, onClose }) {
           variant="text"
           icon="add"
           label={t(`beneficiaries.baby.${babies.length === 1 ? "addTwin" : "addAnother"}`)}
-          onPress={() => form.setValue("babies", [...babies, createBaby(babies.length)])}
+          onPress={() => form.setValue("babies", [...babies, createBaby(babies)])}
         />
       )}
     </FormSheet>

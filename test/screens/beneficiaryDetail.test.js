@@ -58,6 +58,18 @@ describe("pregnancy", () => {
     expect(babies).toMatchObject([expectedBaby, expectedBaby]);
   });
 
+  test("gives a baby added after a removal a name of its own", async () => {
+    const { user } = await openDetail(buildPregnantWoman({ name: "Sunita Devi" }));
+    await recordDelivery(user, "Live birth");
+    await pressButton(user, "Add a twin");
+    await pressButton(user, "Add another baby");
+    await user.press(screen.getAllByRole("button", { name: "Remove" })[0]);
+
+    await pressButton(user, "Add another baby");
+
+    expect(screen.getAllByDisplayValue("Baby 3 of Sunita")).toHaveLength(1);
+  });
+
   test("offers no baby and no newborn visits after a stillbirth", async () => {
     const { user } = await openDetail(buildPregnantWoman());
 
@@ -167,7 +179,7 @@ describe("enrolment", () => {
     await pressButton(user, "More actions");
 
     await screen.findByText("Personal details");
-    expect(screen.queryByText(/Delete record|Mark deceased|History of changes/)).toBeNull();
+    expect(screen.queryByText(/Delete record|Mark deceased|Change history/)).toBeNull();
   });
 
   test("lets a supervisor confirm a reported death on its reported date", async () => {
