@@ -1,3 +1,4 @@
+import isEqual from "lodash/isEqual";
 import { useState } from "react";
 
 import BeneficiaryRow from "../../components/beneficiaries/BeneficiaryRow";
@@ -42,7 +43,10 @@ export default function BeneficiaryListScreen({ navigation, route }) {
 
   function openForm() {
     // The list must show the new record on return.
-    changeFilters({ ...DEFAULT_FILTERS, order: filters.order, searchText: "" });
+    const clearedFilters = { ...DEFAULT_FILTERS, order: filters.order, searchText: "" };
+    if (!isEqual(filters, clearedFilters)) {
+      setFilters(clearedFilters);
+    }
     navigation.navigate("BeneficiaryForm", { centreId, prefill: filters.type === "all" ? {} : { type: filters.type } });
   }
 

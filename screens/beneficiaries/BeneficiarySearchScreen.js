@@ -14,7 +14,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { describeBeneficiary } from "../../utils/beneficiaryText";
-import { joinParts } from "../../utils/text";
+import { joinLines } from "../../utils/text";
 
 /** A result opens the person's record, or with the parameter `isStartingVisit` her visit form. */
 export default function BeneficiarySearchScreen({ navigation, route }) {
@@ -32,13 +32,13 @@ export default function BeneficiarySearchScreen({ navigation, route }) {
   const renderRow = ({ beneficiary, centre, riskStatus, syncStatus }) => (
     <BeneficiaryRow
       beneficiary={beneficiary}
-      subtitle={joinParts(describeBeneficiary(beneficiary, today), hasManyCentres && centre?.name)}
+      subtitle={joinLines(describeBeneficiary(beneficiary, today), hasManyCentres && centre?.name)}
       trailing={<BeneficiaryStatusMarks beneficiary={beneficiary} riskStatus={riskStatus} syncStatus={syncStatus} />}
       onPress={() => openResult(beneficiary.id)}
     />
   );
 
-  const renderResults = ({ rows, matchCount, isSearchBlank }) => (
+  const renderResults = ({ rows, matchCount }) => (
     <CardList
       items={rows}
       renderRow={renderRow}
@@ -49,20 +49,20 @@ export default function BeneficiarySearchScreen({ navigation, route }) {
           </Text>
         ) : null
       }
-      empty={
-        isSearchBlank ? (
-          <EmptyState
-            isCompact
-            picture="magnifier"
-            title={t("beneficiaries.search.promptTitle")}
-            message={t("beneficiaries.search.promptMessage")}
-          />
-        ) : (
-          <StatusState isCompact status="noResults" message={t("beneficiaries.search.noResults")} />
-        )
-      }
+      empty={<StatusState isCompact status="noResults" message={t("beneficiaries.search.noResults")} />}
     />
   );
+
+  const prompt = (
+    <EmptyState
+      isCompact
+      picture="magnifier"
+      title={t("beneficiaries.search.promptTitle")}
+      message={t("beneficiaries.search.promptMessage")}
+    />
+  );
+  // The result of the blank search stays in `query` until that of the first letter arrives.
+  const isPromptVisible = searchText.trim() === "" || query.data?.isSearchBlank;
 
   return (
     <Screen
@@ -77,7 +77,7 @@ export default function BeneficiarySearchScreen({ navigation, route }) {
         />
       }
     >
-      <QueryResult query={query}>{renderResults}</QueryResult>
+      {isPromptVisible ? prompt : <QueryResult query={query}>{renderResults}</QueryResult>}
     </Screen>
   );
 }
