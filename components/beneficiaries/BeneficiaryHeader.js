@@ -6,6 +6,7 @@ import { spacing } from "../../theme";
 import { describeBeneficiary, formatAge, formatFinding } from "../../utils/beneficiaryText";
 import { formatEnum } from "../../utils/enumText";
 import { joinParts } from "../../utils/text";
+import { APPEARANCE_BY_SYNC_STATUS } from "../app/syncStatusAppearance";
 import Badge from "../ui/Badge";
 import Chip from "../ui/Chip";
 import ChipBar from "../ui/ChipBar";
@@ -13,7 +14,6 @@ import Text from "../ui/Text";
 import BeneficiaryAvatar from "./BeneficiaryAvatar";
 
 const MAX_TITLE_CHARACTER_COUNT = 24;
-const TONE_BY_SYNC_STATUS = { pending: "moderate", refused: "severe" };
 
 function formatSummary(beneficiary, today) {
   const { type, dob } = beneficiary;
@@ -60,11 +60,7 @@ export default function BeneficiaryHeader({ profile: { beneficiary, family, risk
           <View style={styles.badges}>
             {riskBadge && <Badge {...riskBadge} />}
             {syncStatus && (
-              <Badge
-                icon="cloud-upload-outline"
-                tone={TONE_BY_SYNC_STATUS[syncStatus]}
-                label={t(`beneficiaries.syncStatus.${syncStatus}`)}
-              />
+              <Badge {...APPEARANCE_BY_SYNC_STATUS[syncStatus]} label={t(`beneficiaries.syncStatus.${syncStatus}`)} />
             )}
           </View>
         </View>

@@ -3,13 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatEnum } from "../../utils/enumText";
+import { APPEARANCE_BY_SYNC_STATUS } from "../app/syncStatusAppearance";
 import Badge from "../ui/Badge";
 import Icon from "../ui/Icon";
-
-const ICON_BY_SYNC_STATUS = {
-  pending: { name: "cloud-upload-outline", color: "moderate" },
-  refused: { name: "cloud-offline-outline", color: "severe" },
-};
 
 function getBadge({ type, status }, riskStatus) {
   if (status !== "active") return { label: formatEnum("beneficiaryStatus", status) };
@@ -25,13 +21,14 @@ function getBadge({ type, status }, riskStatus) {
 /** The end of a list row: the status or risk as a word, and an icon while the record is unsynced. */
 export default function BeneficiaryStatusMarks({ beneficiary, riskStatus, syncStatus }) {
   const badge = getBadge(beneficiary, riskStatus);
+  const syncAppearance = APPEARANCE_BY_SYNC_STATUS[syncStatus];
 
   return (
     <View style={styles.marks}>
       {badge && <Badge {...badge} />}
       {syncStatus && (
         <View accessible role="img" aria-label={t(`beneficiaries.syncStatus.${syncStatus}`)}>
-          <Icon {...ICON_BY_SYNC_STATUS[syncStatus]} />
+          <Icon name={syncAppearance.icon} color={syncAppearance.tone} />
         </View>
       )}
       {!badge && !syncStatus && <Icon name="chevron-forward" size={20} color="secondaryText" />}

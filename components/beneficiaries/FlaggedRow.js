@@ -1,6 +1,6 @@
 import { formatFinding } from "../../utils/beneficiaryText";
 import { formatEnum } from "../../utils/enumText";
-import { joinParts } from "../../utils/text";
+import { joinLines } from "../../utils/text";
 import Badge from "../ui/Badge";
 import BeneficiaryRow from "./BeneficiaryRow";
 
@@ -9,7 +9,8 @@ export default function FlaggedRow({ beneficiary, flags, centreName }) {
   return (
     <BeneficiaryRow
       beneficiary={beneficiary}
-      subtitle={joinParts(...flags.map(formatFinding), centreName)}
+      subtitle={joinLines(...flags.map(formatFinding), centreName)}
+      canTruncateSubtitle={false}
       trailing={<Badge tone="severe" label={formatEnum("nutritionStatus", "severe")} />}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { countDays } from "../../domain/calendar";
 import { getExpectedDeliveryDate, getPregnancyWeek, PREGNANCY_DAYS } from "../../domain/pregnancy";
 import { t } from "../../i18n";
-import { spacing } from "../../theme";
+import { colors, spacing } from "../../theme";
 import { formatFinding, TONE_BY_FINDING_LEVEL } from "../../utils/beneficiaryText";
 import { formatBriefDate } from "../../utils/dateText";
 import Badge from "../ui/Badge";
@@ -11,6 +11,9 @@ import Card from "../ui/Card";
 import ProgressBar from "../ui/ProgressBar";
 import Text from "../ui/Text";
 import TextLink from "../ui/TextLink";
+
+// The second trimester starts at 14 weeks and the third at 28.
+const TRIMESTER_START_DAYS = [98, 196];
 
 function formatResult(finding) {
   const { reason, level, values } = finding;
@@ -33,7 +36,12 @@ export default function PregnancyCard({ lmpDate, findings, today, onRecordDelive
           {t(`beneficiaries.pregnancy.${isLate ? "wasDue" : "due"}`, { date: formatBriefDate(expectedDate, today) })}
         </Text>
       </View>
-      <ProgressBar label={weekText} value={countDays(lmpDate, today)} total={PREGNANCY_DAYS} />
+      <View>
+        <ProgressBar label={weekText} value={countDays(lmpDate, today)} total={PREGNANCY_DAYS} />
+        {TRIMESTER_START_DAYS.map((day) => (
+          <View key={day} style={[styles.trimesterMark, { left: `${(day / PREGNANCY_DAYS) * 100}%` }]} />
+        ))}
+      </View>
       <View style={styles.line}>
         {findings.map((finding) => (
           <Badge key={finding.reason} tone={TONE_BY_FINDING_LEVEL[finding.level]} label={formatResult(finding)} />
@@ -52,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
   },
+  trimesterMark: { position: "absolute", top: 0, bottom: 0, width: 3, backgroundColor: colors.card },
   week: { flexGrow: 1 },
   action: { marginLeft: "auto" },
 });

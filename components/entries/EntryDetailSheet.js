@@ -47,7 +47,7 @@ export default function EntryDetailSheet({ beneficiary: openedBeneficiary, entry
         {({ authorName, syncStatus }) => (
           <>
             {Boolean(summary) && (
-              <Text variant="subheading" weight="semibold" style={entry.isEnteredInError && styles.struck}>
+              <Text variant="subheading" weight="semibold" style={entry.isEnteredInError && styles.strikethrough}>
                 {summary}
               </Text>
             )}
@@ -64,5 +64,5 @@ export default function EntryDetailSheet({ beneficiary: openedBeneficiary, entry
 }
 
 const styles = StyleSheet.create({
-  struck: { textDecorationLine: "line-through" },
+  strikethrough: { textDecorationLine: "line-through" },
 });

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { t } from "../../i18n";
 import { colors, radii, sizes, spacing } from "../../theme";
+import { NO_VALUE } from "../../utils/text";
 import Text from "../ui/Text";
 import TextInput from "../ui/TextInput";
 
@@ -29,7 +30,7 @@ export default function MeasurementInput({ ref, label, unit, previousValue, erro
         variant="title"
         weight="bold"
         inputMode="decimal"
-        placeholder={isFocused ? undefined : "–"}
+        placeholder={isFocused ? undefined : NO_VALUE}
         placeholderTextColor={colors.inputBorder}
         maxLength={6}
         maxFontSizeMultiplier={1.1}

@@ -4,7 +4,7 @@ import { t } from "../../i18n";
 import TextField from "../ui/TextField";
 import TextLink from "../ui/TextLink";
 
-/** An entry's optional note, folded into a link until it is needed. */
+/** An entry's optional note, collapsed to a link until it is needed. */
 export default function NoteField({ isAlwaysOpen, ...fieldProps }) {
   const [hasInitialText] = useState(Boolean(fieldProps.value));
   const [isOpened, setIsOpened] = useState(false);

@@ -2,13 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
+import { APPEARANCE_BY_SYNC_STATUS } from "../app/syncStatusAppearance";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
-
-const APPEARANCE_BY_SYNC_STATUS = {
-  pending: { icon: "cloud-upload-outline", color: "moderate" },
-  refused: { icon: "alert-circle", color: "severe" },
-};
 
 /** Who entered a record, and whether it has yet to reach the server. */
 export default function Provenance({ authorName, syncStatus }) {
@@ -23,8 +19,8 @@ export default function Provenance({ authorName, syncStatus }) {
       )}
       {appearance && (
         <View style={styles.status}>
-          <Icon name={appearance.icon} size={15} color={appearance.color} />
-          <Text variant="small" color={appearance.color} style={styles.label}>
+          <Icon name={appearance.icon} size={15} color={appearance.tone} />
+          <Text variant="small" color={appearance.tone} style={styles.label}>
             {t(`entries.syncStatus.${syncStatus}`)}
           </Text>
         </View>

@@ -11,7 +11,7 @@ import {
   listWarningBadges,
 } from "../../utils/entryText";
 import { formatEnum } from "../../utils/enumText";
-import { joinParts } from "../../utils/text";
+import { joinLines, joinParts } from "../../utils/text";
 import EntryDetailSheet from "./EntryDetailSheet";
 import Provenance from "./Provenance";
 import TimelineRow from "./TimelineRow";
@@ -31,7 +31,7 @@ function describeEntry(entry, beneficiary) {
   return {
     appearance: getEntryAppearance(entry),
     title: formatEntryTitle(entry),
-    summary: joinParts(formatEntrySummary(entry), entry.data.note),
+    summary: joinLines(formatEntrySummary(entry), entry.data.note),
     badges: listWarningBadges(entry, beneficiary),
   };
 }
@@ -54,7 +54,7 @@ export default function TimelineItem({ item, beneficiary, today }) {
     <TimelineRow
       date={item.date}
       today={today}
-      isStruck={item.record.isEnteredInError}
+      isEnteredInError={item.record.isEnteredInError}
       onPress={openItem}
       {...(isVisit ? describeVisit(item.record) : describeEntry(item.record, beneficiary))}
     >

@@ -19,11 +19,11 @@ export default function TimelineRow({
   title,
   summary,
   badges = [],
-  isStruck,
+  isEnteredInError,
   onPress,
   children,
 }) {
-  const struckStyle = isStruck && styles.struck;
+  const textStyle = isEnteredInError && styles.strikethrough;
   const year = date.slice(0, 4);
 
   return (
@@ -38,20 +38,20 @@ export default function TimelineRow({
       </View>
       <View style={styles.rail}>
         <View style={styles.line} />
-        <View style={[styles.dot, isStruck && styles.struckDot]} />
+        <View style={[styles.dot, isEnteredInError && styles.inactiveDot]} />
       </View>
       <Card onPress={onPress} style={styles.card}>
         <PictureTile size={40} {...appearance} />
         <View style={styles.text}>
-          <Text variant="label" weight="bold" color={isStruck ? "secondaryText" : "text"} style={struckStyle}>
+          <Text variant="label" weight="bold" color={isEnteredInError ? "secondaryText" : "text"} style={textStyle}>
             {title}
           </Text>
           {Boolean(summary) && (
-            <Text variant="caption" color="secondaryText" numberOfLines={3} style={struckStyle}>
+            <Text variant="caption" color="secondaryText" numberOfLines={4} style={textStyle}>
               {preventPartWrapping(summary)}
             </Text>
           )}
-          {(isStruck ? [{ label: t("entries.enteredInError"), tone: "neutral" }] : badges).map((badge) => (
+          {(isEnteredInError ? [{ label: t("entries.enteredInError"), tone: "neutral" }] : badges).map((badge) => (
             <Badge key={badge.label} {...badge} style={styles.badge} />
           ))}
           {children}
@@ -74,9 +74,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  struckDot: { backgroundColor: colors.inputBorder },
+  inactiveDot: { backgroundColor: colors.inputBorder },
   card: { flex: 1, flexDirection: "row", gap: spacing.sm, marginBottom: spacing.sm, padding: spacing.md },
   text: { flex: 1, justifyContent: "center" },
-  struck: { textDecorationLine: "line-through" },
+  strikethrough: { textDecorationLine: "line-through" },
   badge: { marginVertical: 2 },
 });

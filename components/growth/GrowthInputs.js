@@ -6,7 +6,7 @@ import MeasurementInputGroup from "../entries/MeasurementInputGroup";
 const COMPLETE_HEIGHT_PATTERN = /[.,].$/;
 
 /** The inputs of `data.weightKg`, `data.heightCm` and `data.muacCm` of `form`, with the values before `entry`. */
-export default function GrowthInputs({ form, entry, entries, ...rowProps }) {
+export default function GrowthInputs({ form, entry, entries, ...groupProps }) {
   const buildInput = (field, unit) => ({
     label: t(`entries.fields.${field}`),
     unit: t(`common.units.${unit}`),
@@ -16,7 +16,7 @@ export default function GrowthInputs({ form, entry, entries, ...rowProps }) {
 
   return (
     <MeasurementInputGroup
-      {...rowProps}
+      {...groupProps}
       error={form.getError("data")}
       inputs={[
         buildInput("weightKg", "kg"),

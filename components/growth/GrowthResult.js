@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md + 2, borderRadius: radii.control },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
-  status: { minWidth: 60 },
+  status: { minWidth: 64 },
 });

@@ -7,6 +7,7 @@ import { sizes, spacing } from "../../theme";
 import { formatDate, formatDateWithYear } from "../../utils/dateText";
 import { formatEntrySummary } from "../../utils/entryText";
 import { formatReading } from "../../utils/growthText";
+import { NO_VALUE } from "../../utils/text";
 import EntryDetailSheet from "../entries/EntryDetailSheet";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
@@ -20,7 +21,7 @@ const COLUMNS = [
   { field: "muacCm", unit: "cm", flex: 1.3 },
 ];
 
-/** The child's `growthEntries` (oldest first) as a register page, newest at the top. */
+/** The child's `growthEntries` (oldest first) as a table, newest at the top. */
 export default function MeasurementTable({ child, growthEntries }) {
   const { openSheet } = useSheets();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -55,7 +56,7 @@ export default function MeasurementTable({ child, growthEntries }) {
             </Text>
             {COLUMNS.map(({ field, flex }) => (
               <Text key={field} variant="label" align="right" style={{ flex }}>
-                {entry.data[field] ? formatReading(entry.data[field]) : "–"}
+                {entry.data[field] ? formatReading(entry.data[field]) : NO_VALUE}
               </Text>
             ))}
           </Touchable>

@@ -4,7 +4,7 @@ import Notice from "../ui/Notice";
 import NoticeActions from "../ui/NoticeActions";
 import TextLink from "../ui/TextLink";
 
-/** Why `capture`, from usePhotoCapture, has no photo, and the ways on. */
+/** Why `capture`, from usePhotoCapture, has no photo, with the recovery actions. */
 export default function CaptureProblemNotice({ capture: { problem, takePhoto, choosePhoto } }) {
   const { systemApps, crashReports } = useServices();
   const openSettings = () => systemApps.openAppSettings().catch(crashReports.report);

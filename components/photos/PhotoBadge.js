@@ -2,12 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
 import { colors, radii, spacing } from "../../theme";
+import { APPEARANCE_BY_SYNC_STATUS } from "../app/syncStatusAppearance";
 import Badge from "../ui/Badge";
 import Icon from "../ui/Icon";
 
 const APPEARANCE_BY_STATUS = {
-  pending: { icon: "cloud-upload-outline", tone: "moderate" },
-  refused: { icon: "alert-circle", tone: "severe" },
+  ...APPEARANCE_BY_SYNC_STATUS,
   loading: { icon: "cloud-download-outline", tone: "information" },
   notOnServer: { icon: "time-outline", tone: "information" },
   offline: { icon: "cloud-offline-outline", tone: "information" },

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import union from "lodash/union";
 
@@ -19,7 +20,9 @@ import DatePartsField from "../ui/DatePartsField";
 import FormContent from "../ui/FormContent";
 import Notice from "../ui/Notice";
 
-/** Ticks the doses that the family's paper card shows, with one optional date per age. */
+const listRoutineDoses = (group) => group.doses.filter(({ isOptional }) => !isOptional).map(({ dose }) => dose);
+
+/** Selects the doses that the family's paper card shows, with one optional date per age. */
 export default function CardCopyForm({ beneficiary, entries }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
@@ -54,9 +57,8 @@ export default function CardCopyForm({ beneficiary, entries }) {
     },
   });
 
-  function tickGroup(group) {
-    const routineDoses = group.doses.filter(({ isOptional }) => !isOptional).map(({ dose }) => dose);
-    form.setValue(`${group.key}.doses`, union(readGroup(form.values, group).doses, routineDoses));
+  function selectRoutineDoses(group) {
+    form.setValue(`${group.key}.doses`, union(readGroup(form.values, group).doses, listRoutineDoses(group)));
   }
 
   function renderGroup(group) {
@@ -71,8 +73,10 @@ export default function CardCopyForm({ beneficiary, entries }) {
             "dose",
             group.doses.map(({ dose }) => dose),
           )}
-          actionLabel={group.doses.length > 1 && t("vaccines.tickAll")}
-          onAction={() => tickGroup(group)}
+          actionLabel={
+            group.doses.length > 1 && difference(listRoutineDoses(group), doses).length > 0 && t("vaccines.tickAll")
+          }
+          onAction={() => selectRoutineDoses(group)}
           {...form.getFieldProps(`${group.key}.doses`)}
           value={doses}
         />
@@ -98,7 +102,7 @@ export default function CardCopyForm({ beneficiary, entries }) {
           variant="secondary"
           icon="checkmark-done"
           label={t("vaccines.copy.tickEverything")}
-          onPress={() => groups.forEach(tickGroup)}
+          onPress={() => groups.forEach(selectRoutineDoses)}
         />
       )}
       {groups.map(renderGroup)}

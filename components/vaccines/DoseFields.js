@@ -20,7 +20,7 @@ export default function DoseFields({ form, beneficiary, otherEntries }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const missingDoses = getVaccineCard(beneficiary, otherEntries, date).filter(({ state }) => state !== "given");
   const dueDoses = listDoseKeys(missingDoses.filter(isDoseDue));
-  // A ticked dose stays on offer when a change of date makes it no longer due.
+  // A selected dose stays in the options when a change of date makes it no longer due.
   const suggestedDoses = union(dueDoses, initialDoses, isExpanded ? [] : data.doses);
   const otherDoses = difference(listDoseKeys(missingDoses), suggestedDoses);
   const earlyDoses = listDoseKeys(

@@ -8,6 +8,7 @@ import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { describeBeneficiary } from "../../utils/beneficiaryText";
 import { formatDoses } from "../../utils/entryText";
+import { joinLines } from "../../utils/text";
 import BeneficiaryRow from "../beneficiaries/BeneficiaryRow";
 import CallButton from "../beneficiaries/CallButton";
 import EntrySheet from "../entries/EntrySheet";
@@ -30,7 +31,7 @@ export default function VaccineDueList({ centreId }) {
     return (
       <BeneficiaryRow
         beneficiary={beneficiary}
-        subtitle={`${describeBeneficiary(beneficiary, today)}\n${formatDoses(doses.map(({ dose }) => dose))}`}
+        subtitle={joinLines(describeBeneficiary(beneficiary, today), formatDoses(doses.map(({ dose }) => dose)))}
         canTruncateSubtitle={false}
         action={beneficiary.phone && <CallButton beneficiary={beneficiary} />}
         onPress={() => openSheet(EntrySheet, { beneficiary, kind: "health", initialData: { type: "immunization" } })}

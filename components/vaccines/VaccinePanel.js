@@ -4,27 +4,22 @@ import { StyleSheet, View } from "react-native";
 import { isActive } from "../../domain/statusChanges";
 import { groupDosesByAge, listCopyableDoses } from "../../domain/vaccineCard";
 import { getVaccineCard } from "../../domain/vaccines";
-import { useEntries } from "../../hooks/useEntries";
 import { useSheets } from "../../hooks/useSheets";
-import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatDueAge } from "../../utils/vaccineText";
 import EntryDetailSheet from "../entries/EntryDetailSheet";
 import EntrySheet from "../entries/EntrySheet";
 import EmptyState from "../ui/EmptyState";
-import QueryResult from "../ui/QueryResult";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 import DoseRow from "./DoseRow";
 import VaccineSummary from "./VaccineSummary";
 
-/** The vaccine card of a child or woman, for use inside ScrollContent. After an exit it shows the given doses only. */
-export default function VaccinePanel({ beneficiary }) {
+/** The vaccine card of a child or woman. After an exit it shows the given doses only. */
+export default function VaccinePanel({ beneficiary, entries, today }) {
   const navigation = useNavigation();
   const { openSheet } = useSheets();
-  const today = useToday();
-  const query = useEntries(beneficiary.id);
   const isEnrolled = isActive(beneficiary, today);
 
   function recordDoses(doses) {
@@ -39,41 +34,28 @@ export default function VaccinePanel({ beneficiary }) {
     }
   }
 
-  function renderCard(entries) {
-    const card = getVaccineCard(beneficiary, entries, today).filter(({ state }) => isEnrolled || state === "given");
-    const canCopy = listCopyableDoses(beneficiary, entries, today).length > 0;
-    const copyCard = () => navigation.navigate("VaccineCardCopy", { beneficiaryId: beneficiary.id });
+  const card = getVaccineCard(beneficiary, entries, today).filter(({ state }) => isEnrolled || state === "given");
+  const canCopy = listCopyableDoses(beneficiary, entries, today).length > 0;
+  const copyCard = () => navigation.navigate("VaccineCardCopy", { beneficiaryId: beneficiary.id });
 
-    if (card.length === 0) {
-      return <EmptyState isCompact picture="syringe" title={t("vaccines.noneRecorded")} />;
-    }
-    return (
-      <View style={styles.panel}>
-        {isEnrolled && (
-          <VaccineSummary
-            card={card}
-            today={today}
-            onRecord={() => recordDoses([])}
-            onCopy={canCopy ? copyCard : null}
-          />
-        )}
-        {groupDosesByAge(card).map(({ key, dueAge, doses }) => (
-          <Section key={key} title={formatDueAge(dueAge, beneficiary)}>
-            <RowGroup>
-              {doses.map((cardDose) => (
-                <DoseRow key={cardDose.dose} cardDose={cardDose} today={today} onPress={() => openDose(cardDose)} />
-              ))}
-            </RowGroup>
-          </Section>
-        ))}
-      </View>
-    );
+  if (card.length === 0) {
+    return <EmptyState isCompact picture="syringe" title={t("vaccines.noneRecorded")} />;
   }
-
   return (
-    <QueryResult query={query} isInset>
-      {renderCard}
-    </QueryResult>
+    <View style={styles.panel}>
+      {isEnrolled && (
+        <VaccineSummary card={card} today={today} onRecord={() => recordDoses([])} onCopy={canCopy ? copyCard : null} />
+      )}
+      {groupDosesByAge(card).map(({ key, dueAge, doses }) => (
+        <Section key={key} title={formatDueAge(dueAge, beneficiary)}>
+          <RowGroup>
+            {doses.map((cardDose) => (
+              <DoseRow key={cardDose.dose} cardDose={cardDose} today={today} onPress={() => openDose(cardDose)} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </View>
   );
 }
 

@@ -8,9 +8,9 @@ import GrowthPanel from "../../components/growth/GrowthPanel";
 import Button from "../../components/ui/Button";
 import Columns from "../../components/ui/Columns";
 import Footer from "../../components/ui/Footer";
-import ScrollContent from "../../components/ui/ScrollContent";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import VaccinePanel from "../../components/vaccines/VaccinePanel";
+import { ENTRY_KINDS } from "../../domain/enums";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
@@ -19,8 +19,12 @@ import EnrolmentCard from "./EnrolmentCard";
 
 const PANEL_BY_TAB = { growth: GrowthPanel, vaccines: VaccinePanel };
 
+function selectEntries(timelineItems) {
+  return timelineItems.filter(({ kind }) => ENTRY_KINDS.includes(kind)).map(({ record }) => record);
+}
+
 export default function BeneficiaryProfile({ profile, today }) {
-  const { beneficiary } = profile;
+  const { beneficiary, timelineItems } = profile;
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const [tab, setTab] = useState("timeline");
@@ -42,14 +46,13 @@ export default function BeneficiaryProfile({ profile, today }) {
 
   return (
     <>
-      {Panel ? (
-        <ScrollContent canPullToSync>
-          {header}
-          <Panel beneficiary={beneficiary} />
-        </ScrollContent>
-      ) : (
-        <Timeline beneficiary={beneficiary} header={header} />
-      )}
+      <Timeline
+        items={timelineItems}
+        beneficiary={beneficiary}
+        today={today}
+        header={header}
+        panel={Panel && <Panel beneficiary={beneficiary} entries={selectEntries(timelineItems)} today={today} />}
+      />
       {beneficiary.status === "active" && (
         <Footer>
           <Columns gap={spacing.sm}>

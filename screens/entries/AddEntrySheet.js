@@ -12,6 +12,7 @@ import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatRelativeDate } from "../../utils/dateText";
+import { NO_BREAK_SPACE } from "../../utils/text";
 
 function formatHint(kind, beneficiary, entries, today) {
   const dueCount = kind === "health" ? getVaccineCard(beneficiary, entries, today).filter(isDoseDue).length : 0;
@@ -43,7 +44,7 @@ export default function AddEntrySheet({ beneficiary, onClose }) {
             key={kind}
             kind={kind}
             // A non-breaking space keeps the tile's height while the entries load.
-            hint={entries ? formatHint(kind, beneficiary, entries, today) : "\u00a0"}
+            hint={entries ? formatHint(kind, beneficiary, entries, today) : NO_BREAK_SPACE}
             onPress={() => openKind(kind)}
           />
         ))}

@@ -1,8 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { getPastDate } from "../support/clock";
+import { getPastDate, setClockToToday } from "../support/clock";
 import { buildChild, buildGrowthEntry, buildPregnantWoman } from "../support/factories";
 import { renderBeneficiary } from "../support/renderBeneficiary";
+import { fillField, pressButton, pressRadio } from "../support/screenActions";
+
+setClockToToday();
 
 describe("growth", () => {
   let app;
@@ -16,40 +19,40 @@ describe("growth", () => {
   });
 
   test("names the range of a weight that is too high", async () => {
-    await app.fill("Weight", "41");
+    await fillField(app.user, "Weight", "41");
 
-    await app.press("Save");
+    await pressButton(app.user, "Save");
 
     expect(await screen.findByText("Weight: Enter a number from 0.5 to 40")).toBeOnTheScreen();
   });
 
   test("asks for a measurement when all are empty", async () => {
-    await app.press("Save");
+    await pressButton(app.user, "Save");
 
     expect(await screen.findByText("Enter at least one measurement")).toBeOnTheScreen();
   });
 
   test("asks to measure again instead of saving an implausible weight", async () => {
-    await app.fill("Weight", "31");
+    await fillField(app.user, "Weight", "31");
 
-    await app.press("Save");
+    await pressButton(app.user, "Save");
 
     expect(await screen.findByRole("heading", { name: "Please measure again" })).toBeOnTheScreen();
     expect(await app.listStoredEntries()).toHaveLength(1);
   });
 
   test("does not call an impossibly high weight normal", async () => {
-    await app.fill("Weight", "31");
+    await fillField(app.user, "Weight", "31");
 
     await screen.findByText("These numbers are very unusual. Please measure again.");
     expect(screen.queryByText("Measure again next month.")).toBeNull();
   });
 
   test("saves an implausible weight that was measured again", async () => {
-    await app.fill("Weight", "31");
-    await app.press("Save");
+    await fillField(app.user, "Weight", "31");
+    await pressButton(app.user, "Save");
 
-    await app.press("I measured again, save");
+    await pressButton(app.user, "I measured again, save");
 
     await screen.findByText("Entry saved");
     expect((await app.listStoredEntries()).map(({ data }) => data.weightKg).sort()).toEqual([11.2, 31]);
@@ -59,8 +62,8 @@ describe("growth", () => {
 test("saves a take-home ration with its unit", async () => {
   const app = await renderBeneficiary();
   await app.openEntrySheet("Nutrition");
-  await app.fill("Quantity", "2");
-  await app.press("packets", "radio");
+  await fillField(app.user, "Quantity", "2");
+  await pressRadio(app.user, "packets");
 
   await app.saveEntry();
 
@@ -70,9 +73,9 @@ test("saves a take-home ration with its unit", async () => {
 test("saves a referral with its facility and outcome", async () => {
   const app = await renderBeneficiary();
   await app.openEntrySheet("Health");
-  await app.press("Referral", "radio");
-  await app.press("District hospital", "radio");
-  await app.press("Admitted", "radio");
+  await pressRadio(app.user, "Referral");
+  await pressRadio(app.user, "District hospital");
+  await pressRadio(app.user, "Admitted");
 
   await app.saveEntry();
 
@@ -94,9 +97,9 @@ test("shows anaemia and high blood pressure as a pregnancy check is typed", asyn
   const app = await renderBeneficiary({ beneficiary: buildPregnantWoman({ lmpDate: getPastDate(150) }) });
   await app.openEntrySheet("Pregnancy check");
 
-  await app.fill("Haemoglobin", "9.4");
-  await app.fill("Upper BP", "140");
-  await app.fill("Lower BP", "80");
+  await fillField(app.user, "Haemoglobin", "9.4");
+  await fillField(app.user, "Upper BP", "140");
+  await fillField(app.user, "Lower BP", "80");
 
   expect(await screen.findByText("Moderate anaemia · High blood pressure")).toBeOnTheScreen();
 });

@@ -60,6 +60,12 @@ defineScreenshots("beneficiaries", "Home, search and list", async ({ openPhone, 
   await capture(phone, "listNoResults");
 });
 
+defineScreenshots("beneficiaries", "a worker's Home", async ({ openPhone, capture }) => {
+  const phone = await openPhone(accounts.worker);
+  await phone.getText(t("centres.home.weighed")).first().waitFor();
+  await capture(phone, "workerHome", { height: 1400 });
+});
+
 defineScreenshots("beneficiaries", "form", async ({ openPhone, server, capture }) => {
   const { accounts: sectorAccounts, centres, child } = await createSectorWithFamily(server);
   const phone = await openPhone(sectorAccounts.supervisor);

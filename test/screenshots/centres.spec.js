@@ -115,6 +115,8 @@ defineScreenshots("centres", "administrator", async ({ openPhone, server, captur
 
 defineScreenshots("centres", "a district's counts and scores", async ({ openPhone, capture }) => {
   const phone = await openPhone(seedAccounts.admin);
+  await phone.getText(t("centres.home.browse")).waitFor();
+  await capture(phone, "adminHome", { height: 1400 });
   await phone.openTab("Centres");
   await phone.getRow(/\d{8}/).first().waitFor();
   await phone.getRow(/\d{8}/).getByLabel(/\d+%$/).first().waitFor();

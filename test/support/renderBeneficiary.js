@@ -4,6 +4,7 @@ import { listEntries } from "../../database/entryRepository";
 import { getPastDate } from "./clock";
 import { BENEFICIARY_ID, buildCentre, buildChild, buildUser, CENTRE_ID, USER_ID } from "./factories";
 import { renderApp } from "./renderApp";
+import { pressButton } from "./screenActions";
 
 /** Opens the record of `beneficiary`, by default a girl of 24 months, with her `entries` and `homeVisits`. */
 export async function renderBeneficiary({ beneficiary, entries = [], homeVisits = [], ...options } = {}) {
@@ -15,19 +16,16 @@ export async function renderBeneficiary({ beneficiary, entries = [], homeVisits 
     homeVisits,
   };
   const app = await renderApp({ records, route: ["BeneficiaryDetail", { beneficiaryId: BENEFICIARY_ID }], ...options });
-  const press = async (name, role = "button") => app.user.press(await screen.findByRole(role, { name }));
 
   return {
     ...app,
-    press,
-    fill: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
     listStoredEntries: () => listEntries(app.database, { beneficiaryId: BENEFICIARY_ID }),
     async openEntrySheet(kindLabel) {
-      await press("Add entry");
-      await press(new RegExp(`^${kindLabel},`));
+      await pressButton(app.user, "Add entry");
+      await pressButton(app.user, new RegExp(`^${kindLabel},`));
     },
     async saveEntry() {
-      await press("Save");
+      await pressButton(app.user, "Save");
       await screen.findByText("Entry saved");
     },
   };
