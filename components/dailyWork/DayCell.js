@@ -16,38 +16,44 @@ export const APPEARANCE_BY_STATUS = {
   absent: { tone: "moderate", icon: "close" },
 };
 
-/** One day of a MonthGrid. A `status` outside APPEARANCE_BY_STATUS shows the bare number. */
+/** One day of a MonthGrid. A `status` outside APPEARANCE_BY_STATUS shows only the day number. */
 export default function DayCell({ date, status, isSelected, onPress }) {
   const appearance = APPEARANCE_BY_STATUS[status];
   const color = appearance?.tone ?? "secondaryText";
   const label = formatDateWithYear(date);
   const Cell = onPress ? Touchable : View;
-  const pressProps = onPress && { onPress, disabled: status === "future", hitSlop: spacing.xs / 2 };
+  const pressProps = onPress && { onPress, disabled: status === "future" };
 
   return (
     <Cell
       accessible
       aria-label={appearance ? `${label}: ${t(`dailyWork.calendar.statuses.${status}`)}` : label}
-      style={[
-        styles.cell,
-        appearance && { backgroundColor: tones[appearance.tone].background },
-        isSelected && styles.selected,
-      ]}
+      style={styles.cell}
       {...pressProps}
     >
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>
-        {formatDate(date, "D")}
-      </Text>
-      {appearance && <Icon name={appearance.icon} size={14} color={color} />}
+      <View
+        style={[
+          styles.tile,
+          appearance && { backgroundColor: tones[appearance.tone].background },
+          isSelected && styles.selected,
+        ]}
+      >
+        <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>
+          {formatDate(date, "D")}
+        </Text>
+        {appearance && <Icon name={appearance.icon} size={14} color={color} />}
+      </View>
     </Cell>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {
+  // The gap between tiles is padding, so that the touch target fills the column.
+  cell: { padding: spacing.xs / 2 },
+  tile: {
     minHeight: sizes.touchTarget,
     alignItems: "center",
-    justifyContent: "center",
+    paddingTop: spacing.xs,
     borderRadius: radii.small,
     borderWidth: 2,
     borderColor: colors.transparentBackground,

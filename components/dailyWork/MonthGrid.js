@@ -1,22 +1,34 @@
-import { StyleSheet, View } from "react-native";
+import clamp from "lodash/clamp";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { countDaysWithStatus, listMonthWeeks } from "../../domain/registerCalendar";
 import { t } from "../../i18n";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
 import { formatDate } from "../../utils/dateText";
 import Badge from "../ui/Badge";
 import Text from "../ui/Text";
 import DayCell, { APPEARANCE_BY_STATUS } from "./DayCell";
 
-/** A month by weeks. `days` are `{ date, status }`; the legend counts the days of each of `legendStatuses`. */
+const WEEKDAY_COUNT = 7;
+const SHEET_PADDING = spacing.lg;
+const MIN_SIDE_MARGIN = 2;
+
+/** Returns how far each side extends into the sheet's padding, to bring the columns nearer to a touch target. */
+function getSideOverflow(windowWidth) {
+  const missingWidth = WEEKDAY_COUNT * sizes.touchTarget - (windowWidth - 2 * SHEET_PADDING);
+  return clamp(missingWidth / 2, 0, SHEET_PADDING - MIN_SIDE_MARGIN);
+}
+
+/** A month by weeks, inside a Sheet. `days` are `{ date, status }`; the legend counts the days of each of `legendStatuses`. */
 export default function MonthGrid({ month, days, legendStatuses, selectedDate, onSelectDate }) {
+  const { width } = useWindowDimensions();
   const weeks = listMonthWeeks(month);
   const statusesByDate = new Map(days.map(({ date, status }) => [date, status]));
   // The second week of every month has all seven weekdays.
   const fullWeek = weeks[1];
 
   return (
-    <View style={styles.grid}>
+    <View style={{ marginHorizontal: -getSideOverflow(width) }}>
       <View aria-hidden style={styles.week}>
         {fullWeek.map((date) => (
           <Text
@@ -61,8 +73,7 @@ export default function MonthGrid({ month, days, legendStatuses, selectedDate, o
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xs },
-  week: { flexDirection: "row", gap: spacing.xs },
+  week: { flexDirection: "row" },
   cell: { flex: 1 },
-  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm, marginTop: spacing.sm },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm, marginTop: spacing.md },
 });

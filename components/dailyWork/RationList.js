@@ -14,7 +14,7 @@ import PictureTile from "../ui/PictureTile";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import RationQuantitySheet from "./RationQuantitySheet";
-import TickRow from "./TickRow";
+import PersonCheckboxRow from "./PersonCheckboxRow";
 
 /** A group's first item has no `beneficiary` and shows its quantity. */
 function buildSections(rows) {
@@ -67,10 +67,10 @@ export default function RationList({ form, rows, date, header }) {
       );
     }
     return (
-      <TickRow
+      <PersonCheckboxRow
         beneficiary={beneficiary}
         subtitle={describeRosterPerson(beneficiary, date)}
-        isTicked={selectedIds.includes(beneficiary.id)}
+        isChecked={selectedIds.includes(beneficiary.id)}
         onPress={() => form.setValue("selectedIds", xor(selectedIds, [beneficiary.id]))}
       />
     );

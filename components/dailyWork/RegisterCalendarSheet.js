@@ -54,7 +54,7 @@ export default function RegisterCalendarSheet({ centreId, date, onSelect, onClos
       {calendar.error ? (
         <StatusState status="error" onRetry={calendar.retry} isCompact />
       ) : (
-        // The bare grid stands in while the days load, so the sheet opens at its final height.
+        // A grid without statuses is the placeholder while the days load, so the sheet opens at its final height.
         <MonthGrid
           {...(calendar.data ?? { month, days: [] })}
           legendStatuses={LEGEND_STATUSES}

@@ -1,10 +1,10 @@
 import { listUnmeasuredChildren } from "../../domain/weighingRound";
 import { t } from "../../i18n";
-import RoundProgress from "./RoundProgress";
+import LabelledProgressBar from "../charts/LabelledProgressBar";
 
 export default function WeighingProgress({ rows, trailing }) {
   const totalCount = rows.length;
   const measuredCount = totalCount - listUnmeasuredChildren(rows).length;
   const label = t("dailyWork.weighing.progress", { measuredCount, totalCount });
-  return <RoundProgress label={label} value={measuredCount} total={totalCount} trailing={trailing} />;
+  return <LabelledProgressBar label={label} value={measuredCount} total={totalCount} trailing={trailing} />;
 }

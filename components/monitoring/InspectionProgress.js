@@ -1,25 +1,16 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
-import ProgressBar from "../ui/ProgressBar";
-import Text from "../ui/Text";
+import LabelledProgressBar from "../charts/LabelledProgressBar";
 
 /** How many of `centreCount` centres have been inspected this month. */
 export default function InspectionProgress({ centreCount, dueCount }) {
   const inspectedCount = centreCount - dueCount;
   const label = t("monitoring.due.progress", { inspectedCount, centreCount });
-
-  return (
-    <View style={styles.progress}>
-      <Text variant="caption" color="secondaryText">
-        {label}
-      </Text>
-      <ProgressBar label={label} value={inspectedCount} total={centreCount} />
-    </View>
-  );
+  return <LabelledProgressBar label={label} value={inspectedCount} total={centreCount} style={styles.progress} />;
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm, paddingVertical: spacing.md },
+  progress: { paddingVertical: spacing.md },
 });

@@ -8,12 +8,12 @@ import RegisterForm from "./RegisterForm";
 
 export default function DailyRegisterScreen({ navigation, route }) {
   const { centreId } = route.params;
-  const [openingDate] = useState(route.params.date ?? getToday);
+  const [openingDate] = useState(() => route.params.date ?? getToday());
   const [date, setDate] = useState(openingDate);
   const [reloadCount, setReloadCount] = useState(0);
 
   // Returning to the opening day lets the user fill in the next missing day from its calendar.
-  const leaveDay = () => (date === openingDate ? navigation.goBack() : setDate(openingDate));
+  const closeDay = () => (date === openingDate ? navigation.goBack() : setDate(openingDate));
 
   return (
     <CentreDayLoader title={t("dailyWork.register.title")} centreId={centreId} date={date} loadDay={getRegisterDay}>
@@ -24,7 +24,7 @@ export default function DailyRegisterScreen({ navigation, route }) {
           day={day}
           onChangeDate={setDate}
           onReload={() => setReloadCount(reloadCount + 1)}
-          onSaved={leaveDay}
+          onSaved={closeDay}
         />
       )}
     </CentreDayLoader>

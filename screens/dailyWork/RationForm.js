@@ -4,8 +4,8 @@ import intersection from "lodash/intersection";
 import CentreDayFrame from "../../components/dailyWork/CentreDayFrame";
 import EmptyRound from "../../components/dailyWork/EmptyRound";
 import RationList from "../../components/dailyWork/RationList";
-import RoundProgress from "../../components/dailyWork/RoundProgress";
-import TickAllBar from "../../components/dailyWork/TickAllBar";
+import LabelledProgressBar from "../../components/charts/LabelledProgressBar";
+import SelectAllBar from "../../components/dailyWork/SelectAllBar";
 import Field from "../../components/ui/Field";
 import Footer from "../../components/ui/Footer";
 import FormFields from "../../components/ui/FormFields";
@@ -32,11 +32,12 @@ export default function RationForm({ centreId, round: { date, rows, rations }, o
   const today = useToday();
   const pendingPeople = listPendingRows(rows).map(({ beneficiary }) => beneficiary);
   const pendingIds = pendingPeople.map(({ id }) => id);
-  const countTicked = ({ selectedIds }) => intersection(selectedIds, pendingIds).length;
+  const countSelected = ({ selectedIds }) => intersection(selectedIds, pendingIds).length;
 
   const form = useValidatedForm({
     initialValues: { selectedIds: [], rations },
-    validate: (values) => (countTicked(values) > 0 ? {} : { selectedIds: { message: t("dailyWork.ration.required") } }),
+    validate: (values) =>
+      countSelected(values) > 0 ? {} : { selectedIds: { message: t("dailyWork.ration.required") } },
     onSubmit: async (values) => {
       const entries = await saveRationRound(database, { centreId, date, ...values });
       showToast(t("dailyWork.ration.saved", { count: entries.length }));
@@ -66,7 +67,7 @@ export default function RationForm({ centreId, round: { date, rows, rations }, o
     const receivedCount = rows.length - pendingIds.length;
     const header = (
       <FormFields form={form}>
-        <RoundProgress
+        <LabelledProgressBar
           label={t("dailyWork.ration.progress", { receivedCount, totalCount: rows.length })}
           value={receivedCount}
           total={rows.length}
@@ -85,12 +86,12 @@ export default function RationForm({ centreId, round: { date, rows, rations }, o
         {pendingIds.length > 0 && (
           <Footer>
             <Field error={form.getError("selectedIds")}>
-              <TickAllBar
-                countText={t("dailyWork.ration.tickedCount", {
-                  tickedCount: countTicked(form.values),
+              <SelectAllBar
+                countText={t("dailyWork.ration.selectedCount", {
+                  selectedCount: countSelected(form.values),
                   totalCount: pendingIds.length,
                 })}
-                tickAllLabel={t("dailyWork.ration.tickAll")}
+                selectAllLabel={t("dailyWork.ration.selectAll")}
                 allIds={listExpectedPeople(pendingPeople, date).map(({ id }) => id)}
                 {...form.getFieldProps("selectedIds")}
               />

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import CentreDayFrame from "../../components/dailyWork/CentreDayFrame";
 import RegisterCalendarSheet from "../../components/dailyWork/RegisterCalendarSheet";
 import RegisterDayFields from "../../components/dailyWork/RegisterDayFields";
-import TickAllBar from "../../components/dailyWork/TickAllBar";
-import TickRow from "../../components/dailyWork/TickRow";
+import SelectAllBar from "../../components/dailyWork/SelectAllBar";
+import PersonCheckboxRow from "../../components/dailyWork/PersonCheckboxRow";
 import CardList from "../../components/ui/CardList";
 import Chip from "../../components/ui/Chip";
 import EmptyState from "../../components/ui/EmptyState";
@@ -43,10 +43,10 @@ export default function RegisterForm({ centreId, day, onChangeDate, onReload, on
   function renderChild(child) {
     const isPresentByEntry = presentByEntryIds.includes(child.id);
     return (
-      <TickRow
+      <PersonCheckboxRow
         beneficiary={child}
         subtitle={isPresentByEntry ? t("dailyWork.register.presentByEntry") : describeRosterPerson(child, date)}
-        isTicked={isPresent(child)}
+        isChecked={isPresent(child)}
         disabled={isPresentByEntry}
         onPress={() => setPresentIds(xor(presentChildIds, [child.id]))}
       />
@@ -97,12 +97,12 @@ export default function RegisterForm({ centreId, day, onChangeDate, onReload, on
           />
           <Footer>
             {isOpen && children.length > 0 && (
-              <TickAllBar
+              <SelectAllBar
                 countText={t("dailyWork.register.presentCount", {
                   presentCount: children.filter(isPresent).length,
                   totalCount: children.length,
                 })}
-                tickAllLabel={t("dailyWork.register.allPresent")}
+                selectAllLabel={t("dailyWork.register.allPresent")}
                 allIds={listExpectedPeople(children, date).map(({ id }) => id)}
                 value={presentChildIds}
                 onChange={setPresentIds}

@@ -29,7 +29,7 @@ defineScreenshots("dailyWork", "a worker's day", async ({ openPhone, capture }) 
   await pressButton(phone, "common.save");
 
   await getTodayTile(phone, "ration").click();
-  await pressButton(phone, "dailyWork.ration.tickAll");
+  await pressButton(phone, "dailyWork.ration.selectAll");
   await capture(phone, "ration");
   await phone
     .getRow(t("dailyWork.ration.each", { quantity: "" }).trim())

@@ -28,7 +28,7 @@ async function saveEveryone(user) {
   await screen.findByText(/^Ration saved/);
 }
 
-test("asks for a tick before saving", async () => {
+test("requires a selected person before saving", async () => {
   const { user } = await openRound();
 
   await pressButton(user, "Save");

@@ -2,19 +2,19 @@ import BeneficiaryAvatar from "../beneficiaries/BeneficiaryAvatar";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 
-/** A person whom a tap anywhere on the row ticks or unticks. */
-export default function TickRow({ beneficiary, isTicked, ...rowProps }) {
+/** A person as a checkbox; the whole row is the touch target. */
+export default function PersonCheckboxRow({ beneficiary, isChecked, ...rowProps }) {
   return (
     <Row
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isChecked}
       title={beneficiary.name}
       leading={<BeneficiaryAvatar beneficiary={beneficiary} size={40} />}
       trailing={
         <Icon
-          name={isTicked ? "checkmark-circle" : "ellipse-outline"}
+          name={isChecked ? "checkmark-circle" : "ellipse-outline"}
           size={30}
-          color={isTicked ? "primary" : "secondaryText"}
+          color={isChecked ? "primary" : "secondaryText"}
         />
       }
       {...rowProps}

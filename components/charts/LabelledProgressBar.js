@@ -5,9 +5,9 @@ import ProgressBar from "../ui/ProgressBar";
 import Text from "../ui/Text";
 
 /** A progress bar below its `label`, with `trailing` at the label's right. */
-export default function RoundProgress({ label, value, total, trailing }) {
+export default function LabelledProgressBar({ label, value, total, trailing, style }) {
   return (
-    <View style={styles.progress}>
+    <View style={[styles.progress, style]}>
       <View style={styles.line}>
         <Text variant="caption" color="secondaryText" style={styles.label}>
           {label}

@@ -8,8 +8,8 @@ import Button from "../ui/Button";
 import Text from "../ui/Text";
 
 /** The `countText` of a roster, beside a button that adds `allIds` to `value`, or clears it once it has them all. */
-export default function TickAllBar({ countText, tickAllLabel, allIds, value, onChange }) {
-  const isAllTicked = difference(allIds, value).length === 0;
+export default function SelectAllBar({ countText, selectAllLabel, allIds, value, onChange }) {
+  const isAllSelected = difference(allIds, value).length === 0;
 
   return (
     <View style={styles.bar}>
@@ -19,8 +19,8 @@ export default function TickAllBar({ countText, tickAllLabel, allIds, value, onC
       <Button
         isCompact
         variant="secondary"
-        label={isAllTicked ? t("dailyWork.clearAll") : tickAllLabel}
-        onPress={() => onChange(isAllTicked ? [] : union(value, allIds))}
+        label={isAllSelected ? t("dailyWork.clearAll") : selectAllLabel}
+        onPress={() => onChange(isAllSelected ? [] : union(value, allIds))}
       />
     </View>
   );
