@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import omitBy from "lodash/omitBy";
 import partition from "lodash/partition";
 
@@ -18,7 +19,7 @@ import OptionSheet from "../ui/OptionSheet";
 import Row from "../ui/Row";
 
 /** `indexes` maps each imported field to the index of its column in `table`. */
-export default function ColumnStep({ file, table, indexes, onChangeIndexes, onPreview }) {
+export default function ColumnStep({ file, table, indexes, onChangeIndexes, onPreview, onBack }) {
   const { apiClient } = useWorkspace();
   const { openSheet } = useSheets();
   const previewing = useAction(async () => onPreview(await requestImportPreview(apiClient, file, indexes)), {
@@ -27,6 +28,8 @@ export default function ColumnStep({ file, table, indexes, onChangeIndexes, onPr
   const isRequired = (field) => REQUIRED_IMPORT_FIELDS.includes(field);
   const [importedFields, otherFields] = partition(IMPORT_FIELDS, (field) => field in indexes || isRequired(field));
   const isComplete = REQUIRED_IMPORT_FIELDS.every((field) => field in indexes);
+
+  usePreventRemove(true, onBack);
 
   function chooseColumn(field) {
     const columnOptions = table.columns.map((column, index) => ({

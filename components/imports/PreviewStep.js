@@ -1,22 +1,24 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 
 import { countImportItems, selectImportItems } from "../../domain/centreImport";
 import { useAction } from "../../hooks/useAction";
+import { useToast } from "../../hooks/useToast";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { createCentreImport } from "../../sync/centreImport";
 import { formatImportError } from "../../utils/importText";
 import { formatCount } from "../../utils/text";
+import LabelledProgressBar from "../charts/LabelledProgressBar";
 import Button from "../ui/Button";
 import Footer from "../ui/Footer";
 import Notice from "../ui/Notice";
-import ProgressBar from "../ui/ProgressBar";
-import Text from "../ui/Text";
 import PreviewCounts from "./PreviewCounts";
 import PreviewList from "./PreviewList";
 
-export default function PreviewStep({ preview, onImported, onChooseFile }) {
+export default function PreviewStep({ preview, onImported, onChooseFile, onBack }) {
   const workspace = useWorkspace();
+  const { showToast } = useToast();
   const [shouldReissueCodes, setShouldReissueCodes] = useState(false);
   const [startedImport, setStartedImport] = useState(null);
   const [savedCount, setSavedCount] = useState(0);
@@ -30,6 +32,11 @@ export default function PreviewStep({ preview, onImported, onChooseFile }) {
     onImported(await centreImport.run(setSavedCount));
   }
   const importing = useAction(runImport, { formatError: formatImportError });
+
+  // The invitation codes are returned once, so the screen must stay mounted until a running import has its result.
+  usePreventRemove(true, () =>
+    importing.isRunning ? showToast(t("imports.preview.stillRunning"), "warning") : onBack(),
+  );
 
   const header = (
     <>
@@ -53,14 +60,7 @@ export default function PreviewStep({ preview, onImported, onChooseFile }) {
     <>
       <PreviewList preview={preview} header={header} />
       <Footer>
-        {startedImport && (
-          <>
-            <Text variant="label" aria-live="polite">
-              {progressText}
-            </Text>
-            <ProgressBar label={progressText} value={savedCount} total={itemCount} />
-          </>
-        )}
+        {startedImport && <LabelledProgressBar label={progressText} value={savedCount} total={itemCount} />}
         {importing.errorMessage && <Notice tone="severe" message={importing.errorMessage} />}
         {itemCount > 0 ? (
           <Button

@@ -17,7 +17,8 @@ export default function ResultStep({ result: { centreCount, refusedCount, invita
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const sharing = useShareExport(exportInvitationCodes, invitations);
-  const [hasSharedCodes, setHasSharedCodes] = useState(false);
+  const [isSharingStarted, setIsSharingStarted] = useState(false);
+  const hasSharedCodes = isSharingStarted && !sharing.isRunning && !sharing.errorMessage;
   const hasCodes = invitations.length > 0;
 
   usePreventRemove(hasCodes && !hasSharedCodes, ({ data }) =>
@@ -31,7 +32,7 @@ export default function ResultStep({ result: { centreCount, refusedCount, invita
   );
 
   function shareCodes() {
-    setHasSharedCodes(true);
+    setIsSharingStarted(true);
     sharing.run();
   }
 

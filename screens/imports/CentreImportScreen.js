@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import PermissionGate from "../../components/admin/PermissionGate";
@@ -6,18 +5,22 @@ import ColumnStep from "../../components/imports/ColumnStep";
 import FileStep from "../../components/imports/FileStep";
 import PreviewStep from "../../components/imports/PreviewStep";
 import ResultStep from "../../components/imports/ResultStep";
+import ProgressBar from "../../components/ui/ProgressBar";
 import Screen from "../../components/ui/Screen";
 import { t } from "../../i18n";
 import { joinParts } from "../../utils/text";
 
+const STEP_COUNT = 3;
+
 export default function CentreImportScreen() {
   const [{ file, table, indexes, preview, result }, setState] = useState({});
-  const mergeState = (values) => setState((state) => ({ ...state, ...values }));
   const stepNumber = [file, preview].filter(Boolean).length + 1;
+  const stepText = t("imports.step", { number: stepNumber, total: STEP_COUNT });
+  const resetState = () => setState({});
+  // A response can arrive after the user has gone back and discarded its file.
+  const updateFileState = (values) => setState((state) => (state.file === file ? { ...state, ...values } : state));
 
   useEffect(() => () => void file?.remove(), [file]);
-  // Back returns to the previous step.
-  usePreventRemove(Boolean(file) && !result, () => (preview ? mergeState({ preview: null }) : setState({})));
 
   function renderStep() {
     if (result) return <ResultStep result={result} />;
@@ -26,7 +29,8 @@ export default function CentreImportScreen() {
         <PreviewStep
           preview={preview}
           onImported={(result) => setState({ result })}
-          onChooseFile={() => setState({})}
+          onChooseFile={resetState}
+          onBack={() => updateFileState({ preview: null })}
         />
       );
     }
@@ -36,8 +40,9 @@ export default function CentreImportScreen() {
           file={file}
           table={table}
           indexes={indexes}
-          onChangeIndexes={(indexes) => mergeState({ indexes })}
-          onPreview={(preview) => mergeState({ preview })}
+          onChangeIndexes={(indexes) => updateFileState({ indexes })}
+          onPreview={(preview) => updateFileState({ preview })}
+          onBack={resetState}
         />
       );
     }
@@ -48,7 +53,8 @@ export default function CentreImportScreen() {
     <PermissionGate action="importCentres" title={t("imports.title")}>
       <Screen
         title={t("imports.title")}
-        subtitle={!result && joinParts(t("imports.step", { number: stepNumber }), file?.name)}
+        subtitle={!result && joinParts(stepText, file?.name)}
+        toolbar={!result && <ProgressBar label={stepText} value={stepNumber} total={STEP_COUNT} />}
       >
         {renderStep()}
       </Screen>
