@@ -18,12 +18,8 @@ function describeArea({ scope, centreIds, figures }) {
 
 /** A sub-region or centre of `report.areas`. `rowProps` override the Row's. */
 export default function AreaRow({ area, ...rowProps }) {
+  const tile = area.scope.regionId ? { picture: "map", tint: "blue" } : { picture: "house" };
   return (
-    <Row
-      title={area.name}
-      subtitle={describeArea(area)}
-      leading={<PictureTile picture={area.scope.regionId ? "map" : "house"} size={44} />}
-      {...rowProps}
-    />
+    <Row title={area.name} subtitle={describeArea(area)} leading={<PictureTile {...tile} size={44} />} {...rowProps} />
   );
 }

@@ -11,7 +11,7 @@ import RankedCentreRow from "./RankedCentreRow";
 
 const VISIBLE_CENTRE_COUNT = 3;
 
-/** The centres of `report` that most need attention, and the way to the whole ranking. */
+/** The centres of `report` that most need attention, and a link to the whole ranking. */
 export default function AttentionSection({ report }) {
   const openReportRoute = useReportNavigation(report);
   const rows = useMemo(() => listCentresNeedingAttention(report), [report]);

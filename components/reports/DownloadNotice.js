@@ -1,7 +1,7 @@
 import { useCentreRecords } from "../../hooks/useCentreRecords";
 import { useSyncState } from "../../hooks/useSyncState";
 import { t } from "../../i18n";
-import { formatCount } from "../../utils/text";
+import { formatDownloadProgress } from "../../utils/centreText";
 import Notice from "../ui/Notice";
 
 /** Downloads the records of a centre that the phone does not hold. The server's figures stay readable meanwhile. */
@@ -10,12 +10,11 @@ export default function DownloadNotice({ centreId }) {
   const recordCount = useSyncState((state) => (state.isSyncing ? state.downloadedRecordCount : 0));
 
   if (status === "downloading") {
-    const progress = recordCount > 0 && t("centres.download.progress", { records: formatCount(recordCount) });
     return (
       <Notice
         icon="cloud-download-outline"
         title={t("centres.download.title")}
-        message={progress || t("centres.download.hint")}
+        message={formatDownloadProgress(recordCount)}
       />
     );
   }

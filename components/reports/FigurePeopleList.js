@@ -8,7 +8,7 @@ import EmptyState from "../ui/EmptyState";
 import QueryResult from "../ui/QueryResult";
 import FigureValue from "./FigureValue";
 
-/** The people behind the figure at `path` of a report on one held centre. */
+/** The people counted in the figure at `path` of a report on one held centre. */
 export default function FigurePeopleList({ report: { centre, month, today }, path, header }) {
   const query = useLiveQuery(listCentreFigurePeople, { centreId: centre.id, path, month, today }, SUMMARY_TABLES);
 

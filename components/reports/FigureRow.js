@@ -6,8 +6,8 @@ import FigureValue from "./FigureValue";
 
 const COLOR_BY_NAME = { severe: "severe", moderate: "moderate" };
 
-/** One figure of `report`. It opens the areas or the people behind the number, if there are any. */
-export default function FigureRow({ report, path }) {
+/** One figure of `report`. It opens the breakdown by area or person, if there is one. */
+export default function FigureRow({ report, path, leading }) {
   const openReportRoute = useReportNavigation(report);
   const amount = getFigure(report.figures, path);
   const canOpen = amount > 0 && (!report.centre || hasPeople(path));
@@ -18,6 +18,7 @@ export default function FigureRow({ report, path }) {
       accessible
       aria-label={`${title}: ${formatStatistic(amount)}`}
       title={title}
+      leading={leading}
       trailing={<FigureValue amount={amount} color={COLOR_BY_NAME[path.split(".")[1]]} hasChevron={canOpen} />}
       onPress={canOpen ? () => openReportRoute("ReportFigure", { path }) : undefined}
     />

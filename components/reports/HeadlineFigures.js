@@ -3,11 +3,10 @@ import { useReportNavigation } from "../../hooks/useReportNavigation";
 import { t } from "../../i18n";
 import { formatPercentage } from "../../utils/reportText";
 import { formatCount } from "../../utils/text";
-import BeneficiaryCounts from "../centres/BeneficiaryCounts";
-import Card from "../ui/Card";
 import Columns from "../ui/Columns";
 import ProgressBar from "../ui/ProgressBar";
 import AverageScoreCard from "./AverageScoreCard";
+import BeneficiaryCountsCard from "./BeneficiaryCountsCard";
 import StatCard from "./StatCard";
 import VisitsCard from "./VisitsCard";
 
@@ -19,12 +18,7 @@ export default function HeadlineFigures({ report }) {
 
   return (
     <>
-      <Card>
-        <BeneficiaryCounts
-          counts={figures.beneficiaries}
-          onSelectType={(type) => openReportRoute("ReportFigure", { path: `beneficiaries.${type}` })}
-        />
-      </Card>
+      <BeneficiaryCountsCard report={report} />
       <Columns>
         <StatCard
           label={t("reports.overview.severe")}

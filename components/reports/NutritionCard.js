@@ -2,16 +2,17 @@ import { StyleSheet, View } from "react-native";
 
 import { countClassified } from "../../domain/summary/rates";
 import { t } from "../../i18n";
-import { colors, radii, spacing } from "../../theme";
-import { CHART_COLOR_BY_STATUS } from "../../theme/chartColors";
+import { spacing } from "../../theme";
 import { formatFigureName } from "../../utils/reportText";
 import { formatCount } from "../../utils/text";
+import LegendDot from "../charts/LegendDot";
 import RingChart from "../charts/RingChart";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
+import { COLOR_BY_RESULT } from "./resultColors";
 
-const COLOR_BY_RESULT = { ...CHART_COLOR_BY_STATUS, notMeasured: colors.border };
+const RESULTS = ["normal", "moderate", "severe", "notMeasured"];
 // From this count on, the number needs a smaller size to fit inside the ring.
 const LARGE_COUNT = 10_000;
 
@@ -19,10 +20,10 @@ const LARGE_COUNT = 10_000;
 export default function NutritionCard({ results, onPress }) {
   const measuredCount = countClassified(results);
   const childCount = measuredCount + results.notMeasured;
-  const slices = Object.entries(COLOR_BY_RESULT).map(([result, color]) => ({
+  const slices = RESULTS.map((result) => ({
     label: formatFigureName(`muac.${result}`),
     value: results[result],
-    color,
+    color: COLOR_BY_RESULT[result],
   }));
 
   return (
@@ -51,7 +52,7 @@ export default function NutritionCard({ results, onPress }) {
           <View style={styles.legend}>
             {slices.map(({ label, value, color }) => (
               <View key={label} style={styles.row}>
-                <View style={[styles.dot, { backgroundColor: color }]} />
+                <LegendDot color={color} />
                 <Text variant="caption" style={styles.fill}>
                   {label}
                 </Text>
@@ -72,5 +73,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginLeft: -spacing.xs },
   legend: { flex: 1, gap: spacing.sm },
-  dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

@@ -5,10 +5,8 @@ import { useReportNavigation } from "../../hooks/useReportNavigation";
 import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
 import { formatTopicHeadline } from "../../utils/topicText";
-import BeneficiaryCounts from "../centres/BeneficiaryCounts";
 import MiniBars from "../charts/MiniBars";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
 import Columns from "../ui/Columns";
 import PictureTile from "../ui/PictureTile";
 import Row from "../ui/Row";
@@ -17,6 +15,7 @@ import Section from "../ui/Section";
 import AreaSection from "./AreaSection";
 import AttentionSection from "./AttentionSection";
 import AverageScoreCard from "./AverageScoreCard";
+import BeneficiaryCountsCard from "./BeneficiaryCountsCard";
 import NutritionCard from "./NutritionCard";
 import { TOPICS } from "./topics";
 import VisitsCard from "./VisitsCard";
@@ -35,12 +34,7 @@ export default function ReportOverview({ report }) {
 
   return (
     <>
-      <Card>
-        <BeneficiaryCounts
-          counts={figures.beneficiaries}
-          onSelectType={(type) => openReportRoute("ReportFigure", { path: `beneficiaries.${type}` })}
-        />
-      </Card>
+      <BeneficiaryCountsCard report={report} />
       <NutritionCard results={figures.muac} onPress={() => openTopic("nutrition")} />
       <Columns>
         <VisitsCard visits={figures.visits} onPress={() => openTopic("visits")} />

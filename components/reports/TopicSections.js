@@ -4,10 +4,9 @@ import { getFigure } from "../../domain/summary/figures";
 import { useTrends } from "../../hooks/useReport";
 import { t } from "../../i18n";
 import QueryResult from "../ui/QueryResult";
-import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
-import FigureRow from "./FigureRow";
+import FigureGroup from "./FigureGroup";
 import { TOPICS } from "./topics";
 import TrendCard from "./TrendCard";
 
@@ -19,22 +18,18 @@ export default function TopicSections({ report, topic }) {
     sections.flatMap(({ metricNames }) => metricNames),
   );
 
-  return sections.map(({ group, paths, metricNames, hidesZeros }) => {
-    const visiblePaths = paths.filter((path) => !hidesZeros || getFigure(report.figures, path) > 0);
+  return sections.map(({ group, paths, metricNames, isDistribution, shouldHideZeros }) => {
+    const visiblePaths = paths.filter((path) => !shouldHideZeros || getFigure(report.figures, path) > 0);
     if (visiblePaths.length === 0) {
       return null;
     }
     const title = t(`reports.groups.${group}`);
-    const repeatsScreenTitle = title === t(`reports.topics.${topic}`);
+    const isScreenTitle = title === t(`reports.topics.${topic}`);
     return (
       <Fragment key={group}>
-        {!repeatsScreenTitle && <Section title={title} />}
+        {!isScreenTitle && <Section title={title} />}
         {group === "days" && !report.centre && <Text color="secondaryText">{t("reports.daysNote")}</Text>}
-        <RowGroup>
-          {visiblePaths.map((path) => (
-            <FigureRow key={path} report={report} path={path} />
-          ))}
-        </RowGroup>
+        <FigureGroup report={report} paths={visiblePaths} isDistribution={isDistribution} />
         {metricNames.length > 0 && (
           <QueryResult query={trendsQuery} isInset>
             {(trends) => metricNames.map((name) => <TrendCard key={name} metricName={name} trend={trends[name]} />)}

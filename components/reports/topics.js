@@ -4,9 +4,14 @@ function defineSection(group, metricNames = [], names = FIGURE_NAMES_BY_GROUP[gr
   return { group, metricNames, paths: names.map((name) => `${group}.${name}`) };
 }
 
+/** A section whose figures divide the same people by result. Its group and its metric have the same name. */
+function defineDistribution(group) {
+  return { ...defineSection(group, [group]), isDistribution: true };
+}
+
 /** The pages of a report. A section lists the figures of one group, followed by the trends of `metricNames`. */
 export const TOPICS = {
-  nutrition: { sections: [defineSection("muac", ["muac"]), defineSection("growth", ["coverage", "severeChildren"])] },
+  nutrition: { sections: [defineDistribution("muac"), defineSection("growth", ["coverage", "severeChildren"])] },
   visits: { sections: [defineSection("visits", ["visits"])] },
   monitoring: { sections: [defineSection("monitoring", ["score"], ["inspections", "scored"])] },
   beneficiaries: {
@@ -17,17 +22,17 @@ export const TOPICS = {
     tile: { picture: "scale", tint: "blue" },
     sections: [
       defineSection("growth", ["coverage"]),
-      ...["underweight", "stunting", "wasting"].map((indicator) => defineSection(indicator, [indicator])),
+      ...["underweight", "stunting", "wasting"].map(defineDistribution),
     ],
   },
   changes: {
     tile: { picture: "baby", tint: "yellow" },
     sections: [defineSection("changes", ["births", "registrations", "exits"])],
   },
-  anaemia: { tile: { picture: "blood", tint: "red" }, sections: [defineSection("anaemia", ["anaemia"])] },
+  anaemia: { tile: { picture: "blood", tint: "red" }, sections: [defineDistribution("anaemia")] },
   vaccines: {
     tile: { picture: "syringe", tint: "violet" },
-    sections: [defineSection("vaccines", ["doses"]), { ...defineSection("doses"), hidesZeros: true }],
+    sections: [defineSection("vaccines", ["doses"]), { ...defineSection("doses"), shouldHideZeros: true }],
   },
   food: {
     tile: { picture: "meal", tint: "yellow" },

@@ -11,6 +11,7 @@ export default function AreaReportScreen({ navigation, route }) {
     <ReportLayout
       title={query.data && formatReportName(query.data)}
       query={query}
+      scope={scope}
       month={month}
       onChangeMonth={(chosenMonth) => navigation.setParams({ month: chosenMonth })}
     />

@@ -11,7 +11,7 @@ import { useReport } from "../../hooks/useReport";
 import { t } from "../../i18n";
 import { describeReport, formatFigureName, formatStatistic } from "../../utils/reportText";
 
-/** What lies behind one number: the areas of a region, or the people of a centre. */
+/** The breakdown of one figure: the areas of a region, or the people of a centre. */
 export default function ReportFigureScreen({ route }) {
   const { path, scope, month } = route.params;
   const query = useReport(scope, month);

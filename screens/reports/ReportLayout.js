@@ -1,3 +1,5 @@
+import isEqual from "lodash/isEqual";
+
 import ReportContent from "../../components/reports/ReportContent";
 import Chip from "../../components/ui/Chip";
 import ChipBar from "../../components/ui/ChipBar";
@@ -12,6 +14,7 @@ import { useSyncState } from "../../hooks/useSyncState";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { formatMonth, formatTime, formatTimestamp } from "../../utils/dateText";
+import { NO_BREAK_SPACE } from "../../utils/text";
 import ShareReportSheet from "./ShareReportSheet";
 
 function describeLastSync(lastSyncedAt, today) {
@@ -19,14 +22,16 @@ function describeLastSync(lastSyncedAt, today) {
   const time = isToday
     ? t("reports.todayAt", { time: formatTime(lastSyncedAt) })
     : formatTimestamp(lastSyncedAt, today);
-  return t("reports.asOfSync", { time });
+  return t("reports.asOfSync", { time: time.replaceAll(" ", NO_BREAK_SPACE) });
 }
 
-/** What the Reports tab and an area's report share: the header, the month chip and the content of `query`. */
-export default function ReportLayout({ title, query, month, onChangeMonth, scopeChip }) {
+/** The header, month chip and content of the Reports tab or an area's report. `query` is useReport(scope, month). */
+export default function ReportLayout({ title, query, scope, month, onChangeMonth, scopeChip }) {
   const { openSheet } = useSheets();
   const today = useToday();
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
+  // The query keeps the previous report while another loads, and its figures must not show under the new month.
+  const report = query.data?.month === month && isEqual(query.data.scope, scope) ? query.data : null;
 
   function chooseMonth() {
     const options = listReportMonths(today)
@@ -40,11 +45,11 @@ export default function ReportLayout({ title, query, month, onChangeMonth, scope
       title={title}
       subtitle={lastSyncedAt && describeLastSync(lastSyncedAt, today)}
       actions={
-        query.data?.centres.length > 0 && (
+        report?.centres.length > 0 && (
           <IconButton
             icon="share-outline"
             label={t("exports.shareReport")}
-            onPress={() => openSheet(ShareReportSheet, { report: query.data })}
+            onPress={() => openSheet(ShareReportSheet, { report })}
           />
         )
       }
@@ -55,8 +60,8 @@ export default function ReportLayout({ title, query, month, onChangeMonth, scope
         </ChipBar>
       }
     >
-      <QueryResult query={query}>
-        {(report) => <ReportContent report={report} onChooseMonth={chooseMonth} />}
+      <QueryResult query={{ ...query, isLoading: !report }}>
+        {() => <ReportContent report={report} onChooseMonth={chooseMonth} />}
       </QueryResult>
     </Screen>
   );

@@ -70,6 +70,7 @@ export default function ReportsScreen() {
     <ReportLayout
       title={t("common.tabs.Reports")}
       query={query}
+      scope={scope}
       month={month}
       onChangeMonth={(chosenMonth) => changeFilters({ month: chosenMonth })}
       scopeChip={scopeChip}

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { saveRecord } from "../../database/recordRepository";
-import { addMonths, getMonth, getToday, shiftMonth } from "../../domain/calendar";
-import { formatMonth } from "../../utils/dateText";
+import { setClockToToday } from "../support/clock";
 import {
   CENTRE_ID,
   REGION_ID,
+  TODAY,
   buildCentre,
   buildChild,
   buildGrowthEntry,
@@ -13,16 +13,16 @@ import {
   buildServerSummary,
 } from "../support/factories";
 import { renderApp } from "../support/renderApp";
-import { findButton } from "../support/screenActions";
+import { findButton, pressButton, pressRadio } from "../support/screenActions";
 
-const today = getToday();
-const month = getMonth(today);
-const previousMonth = shiftMonth(month, -1);
+setClockToToday();
+
+const month = "2026-06";
 const regions = [buildRegion({ id: REGION_ID, name: "Sitapur" })];
 const centre = buildCentre({ id: CENTRE_ID, name: "Rampur 1" });
 const otherCentre = buildCentre({ name: "Devipur", code: "0102" });
-const child = buildChild({ name: "Asha Kumari", dob: addMonths(today, -24), registrationDate: today });
-const severeEntry = buildGrowthEntry({ beneficiaryId: child.id, date: today, data: { muacCm: 11 } });
+const child = buildChild({ name: "Asha Kumari", dob: "2024-06-15", registrationDate: TODAY });
+const severeEntry = buildGrowthEntry({ beneficiaryId: child.id, date: TODAY, data: { muacCm: 11 } });
 
 function openWorkerReport(records) {
   return renderApp({ records: { regions, centres: [centre], ...records }, route: ["Reports"] });
@@ -40,6 +40,11 @@ function openAsAdmin(route, summaryCentres = [centre, otherCentre]) {
   return renderApp({ profile: { role: "admin", centreIds: [] }, records, route });
 }
 
+async function chooseMay(user) {
+  await pressButton(user, /June 2026/);
+  await pressRadio(user, /May 2026/);
+}
+
 describe("a worker's report", () => {
   test("is labelled with the time of the last sync", async () => {
     await openWorkerReport({ beneficiaries: [child] });
@@ -51,7 +56,7 @@ describe("a worker's report", () => {
     const { database } = await openWorkerReport({ beneficiaries: [child] });
     await findButton("Children: 1");
 
-    await act(() => saveRecord(database, "beneficiaries", buildChild({ dob: child.dob, registrationDate: today })));
+    await act(() => saveRecord(database, "beneficiaries", buildChild({ dob: child.dob, registrationDate: TODAY })));
 
     expect(await findButton("Children: 2")).toBeOnTheScreen();
   });
@@ -59,10 +64,21 @@ describe("a worker's report", () => {
   test("shows an empty state for a month without records", async () => {
     const { user } = await openWorkerReport({ beneficiaries: [child] });
 
-    await user.press(await findButton(new RegExp(formatMonth(month))));
-    await user.press(await screen.findByRole("radio", { name: new RegExp(formatMonth(previousMonth)) }));
+    await chooseMay(user);
 
-    expect(await screen.findByText(`Nothing recorded in ${formatMonth(previousMonth)}`)).toBeOnTheScreen();
+    expect(await screen.findByText("Nothing recorded in May 2026")).toBeOnTheScreen();
+  });
+
+  test("hides the previous month's figures while another month loads", async () => {
+    const { user, database } = await openWorkerReport({ beneficiaries: [child] });
+    await findButton("Children: 1");
+    const query = jest.spyOn(database, "query").mockReturnValue(new Promise(() => {}));
+
+    await chooseMay(user);
+    query.mockRestore();
+
+    expect(screen.queryByRole("button", { name: "Children: 1" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Share report" })).toBeNull();
   });
 
   test("shows no NaN or 0% while nobody is measured, visited or inspected", async () => {
