@@ -25,6 +25,7 @@ function getSelectedColor(answer) {
 export default function AnswerButtons({ label, answerType, value, onChange }) {
   const { width } = useWindowDimensions();
   const isScoreLine = answerType === "score" && width >= MIN_SCORE_LINE_WIDTH;
+  const isScoreGrid = answerType === "score" && !isScoreLine;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.buttons, isScoreLine && styles.scoreLine]}>
@@ -38,7 +39,8 @@ export default function AnswerButtons({ label, answerType, value, onChange }) {
           onPress={() => onChange(answer)}
           style={[
             styles.button,
-            isScoreLine && styles.scoreButton,
+            isScoreLine && styles.lineButton,
+            isScoreGrid && (answer === "notApplicable" ? styles.wideGridButton : styles.gridButton),
             answer === value && { backgroundColor: getSelectedColor(answer) },
           ]}
         >
@@ -63,5 +65,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.background,
   },
-  scoreButton: { flexBasis: "auto", minWidth: sizes.touchTarget - 2 * HIT_SLOP },
+  lineButton: { flexBasis: "auto", minWidth: sizes.touchTarget - 2 * HIT_SLOP },
+  // Four columns, of which the last answer takes two.
+  gridButton: { flexBasis: "22%" },
+  wideGridButton: { flexBasis: "47%", flexGrow: 2 },
 });

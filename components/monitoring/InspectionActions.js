@@ -41,7 +41,7 @@ export default function InspectionActions({ inspection, centre }) {
       />
       <Row
         icon="time-outline"
-        title={t("visits.changeHistory")}
+        title={t("admin.history.title")}
         onPress={() => navigation.navigate("RecordHistory", { collection: "monitoringRecords", recordId })}
       />
       <Row icon="trash-outline" color="severe" title={t("monitoring.deletion.action")} onPress={confirmDeletion} />

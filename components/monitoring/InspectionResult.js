@@ -3,10 +3,8 @@ import difference from "lodash/difference";
 import { getPreviousAnswers } from "../../domain/inspections";
 import { listFailedItems } from "../../domain/monitoringScore";
 import { hasPermission } from "../../domain/permissions";
-import { exportInspection } from "../../exports/exportFiles";
 import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
-import ShareButton from "../exports/ShareButton";
 import PhotoStrip from "../photos/PhotoStrip";
 import Card from "../ui/Card";
 import Notice from "../ui/Notice";
@@ -45,7 +43,6 @@ export default function InspectionResult({ result }) {
         items={difference(items, failedItems)}
         {...answerProps}
       />
-      <ShareButton label={t("exports.shareInspection")} exportFile={exportInspection} subject={result} />
       {canChange && <InspectionActions inspection={inspection} centre={centre} />}
     </ScrollContent>
   );

@@ -1,8 +1,10 @@
+import ShareIconButton from "../../components/exports/ShareIconButton";
 import InspectionResult from "../../components/monitoring/InspectionResult";
 import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
 import { getInspectionResult, INSPECTION_TABLES } from "../../database/inspectionRepository";
 import { toIndiaDate } from "../../domain/calendar";
+import { exportInspection } from "../../exports/exportFiles";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { t } from "../../i18n";
 import { formatDateWithYear } from "../../utils/dateText";
@@ -16,6 +18,11 @@ export default function MonitoringResultScreen({ route }) {
     <Screen
       title={t("monitoring.result.title")}
       subtitle={result && joinParts(result.centre.name, formatDateWithYear(toIndiaDate(result.inspection.date)))}
+      actions={
+        result && (
+          <ShareIconButton label={t("exports.shareInspection")} exportFile={exportInspection} subject={result} />
+        )
+      }
     >
       <QueryResult query={query}>{() => <InspectionResult result={result} />}</QueryResult>
     </Screen>
