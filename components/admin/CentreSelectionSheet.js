@@ -30,8 +30,8 @@ function buildRows(groups) {
 /** Selects among `centres`, grouped by region. Each tap goes to `onChange` at once, so closing loses nothing. */
 export default function CentreSelectionSheet({ tree, centres, initialIds, onChange, onClose }) {
   const [selectedIds, setSelectedIds] = useState(initialIds);
-  const [query, setQuery] = useState("");
-  const rows = useMemo(() => buildRows(groupCentresByRegion(tree, centres, query)), [centres, query, tree]);
+  const [searchText, setSearchText] = useState("");
+  const rows = useMemo(() => buildRows(groupCentresByRegion(tree, centres, searchText)), [centres, searchText, tree]);
   const selectedIdSet = new Set(selectedIds);
   const selectedCount = centres.filter(({ id }) => selectedIdSet.has(id)).length;
 
@@ -57,7 +57,7 @@ export default function CentreSelectionSheet({ tree, centres, initialIds, onChan
     );
   }
 
-  const emptyState = query ? (
+  const emptyState = searchText ? (
     <StatusState status="noResults" isCompact />
   ) : (
     <EmptyState
@@ -75,7 +75,7 @@ export default function CentreSelectionSheet({ tree, centres, initialIds, onChan
       subtitle={t("admin.centreSelection.selected", { count: selectedCount })}
       footer={<Button label={t("common.done")} onPress={onClose} />}
     >
-      <SearchField placeholder={t("admin.centreSelection.search")} value={query} onChange={setQuery} />
+      <SearchField placeholder={t("admin.centreSelection.search")} value={searchText} onChange={setSearchText} />
       <BottomSheetFlatList
         data={rows}
         extraData={selectedIds}

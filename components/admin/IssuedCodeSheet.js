@@ -36,7 +36,15 @@ export default function IssuedCodeSheet({ issuedCode: { user, code, expiresAt },
   return (
     <Sheet title={t(`admin.code.${purpose}.title`)} subtitle={user.name} picture="key" tint="yellow" footer={footer}>
       <View style={styles.codeBox}>
-        <Text selectable variant="display" color="primary" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          selectable
+          variant="display"
+          color="primary"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.code}
+        >
           {values.code}
         </Text>
         <Text variant="caption" color="secondaryText" align="center">
@@ -54,4 +62,5 @@ export default function IssuedCodeSheet({ issuedCode: { user, code, expiresAt },
 
 const styles = StyleSheet.create({
   codeBox: { padding: spacing.lg, borderRadius: radii.control, backgroundColor: colors.background },
+  code: { letterSpacing: 3 },
 });

@@ -11,10 +11,10 @@ import PictureTile from "../ui/PictureTile";
 import Row from "../ui/Row";
 import StatusState from "../ui/StatusState";
 
-/** The sub-regions and centres of a region. With a `query`, the matching regions of its whole subtree. */
-export default function RegionContents({ overview: { region, tree, centres, countsById }, query }) {
+/** The sub-regions and centres of a region. With a `searchText`, the matching regions of its whole subtree. */
+export default function RegionContents({ overview: { region, tree, centres, countsById }, searchText }) {
   const navigation = useNavigation();
-  const text = normalizeSearchText(query);
+  const text = normalizeSearchText(searchText);
   const isMatch = ({ name, code = "" }) => normalizeSearchText(`${name} ${code}`).includes(text);
   const regions = text
     ? Object.values(tree.regionsById).filter((other) => other !== region && countsById[other.id] && isMatch(other))

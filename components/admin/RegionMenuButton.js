@@ -34,8 +34,8 @@ export default function RegionMenuButton({ overview: { region, tree, countsById 
   }
 
   function confirmMove(parentId) {
-    const names = { name, parentName: tree.regionsById[parentId].name };
     if (parentId === region.parentId) return;
+    const names = { name, parentName: tree.regionsById[parentId].name };
     if (hasSiblingWithName(tree, { ...region, parentId })) {
       showRefusal(t("admin.regions.cannotMoveTitle", names), t("admin.regions.cannotMoveMessage", names));
       return;

@@ -55,6 +55,6 @@ export default function UserSummary({ user }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  identity: { flexDirection: "row", alignItems: "flex-start", gap: spacing.lg },
   names: { flex: 1, gap: spacing.xs },
 });

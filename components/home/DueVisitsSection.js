@@ -33,7 +33,7 @@ export default function DueVisitsSection({ dueVisits, hasCentreName }) {
             dueVisit={dueVisit}
             today={today}
             hasCentreName={hasCentreName}
-            hasStrip={false}
+            hasNewbornStrip={false}
           />
         ))}
       </RowGroup>

@@ -12,16 +12,11 @@ const LINKS = [
   { route: "RegionTree", titleKey: "admin.regions.title", icon: "map-outline", action: "manageRegions" },
   {
     route: "TemplateList",
-    titleKey: "settings.administration.checklists",
+    titleKey: "monitoring.templates.title",
     icon: "clipboard-outline",
     action: "manageTemplates",
   },
-  {
-    route: "CentreImport",
-    titleKey: "settings.administration.import",
-    icon: "document-attach-outline",
-    action: "importCentres",
-  },
+  { route: "CentreImport", titleKey: "imports.title", icon: "document-attach-outline", action: "importCentres" },
 ];
 
 export default function AdministrationLinks() {

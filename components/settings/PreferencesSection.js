@@ -5,8 +5,8 @@ import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
 import { LANGUAGES, t } from "../../i18n";
 import { formatEnum } from "../../utils/enumText";
+import RoleTile from "../admin/RoleTile";
 import OptionSheet from "../ui/OptionSheet";
-import PictureTile from "../ui/PictureTile";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
@@ -32,7 +32,7 @@ export default function PreferencesSection() {
     <Section title={t("settings.title")}>
       <RowGroup>
         <Row
-          leading={<PictureTile picture={role} />}
+          leading={<RoleTile role={role} />}
           title={name}
           subtitle={formatEnum("role", role)}
           onPress={() => navigation.navigate("Profile")}

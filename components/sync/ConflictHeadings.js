@@ -5,7 +5,6 @@ import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatTimestamp } from "../../utils/dateText";
-import { joinParts } from "../../utils/text";
 import Columns from "../ui/Columns";
 import Text from "../ui/Text";
 
@@ -17,9 +16,12 @@ export default function ConflictHeadings({ conflict, names }) {
   function renderHeading(outcome, userId, { updatedAt }) {
     const author = userId === profile.id ? t("sync.conflicts.yours") : (names[userId] ?? t("sync.conflicts.otherUser"));
     return (
-      <View key={outcome}>
+      <View key={outcome} accessible>
         <Text variant="caption" weight="bold" color={outcome === "kept" ? "normal" : "secondaryText"}>
-          {joinParts(t(`sync.conflicts.${outcome}`), author)}
+          {t(`sync.conflicts.${outcome}`)}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {author}
         </Text>
         <Text variant="caption" color="secondaryText">
           {formatTimestamp(updatedAt, today)}

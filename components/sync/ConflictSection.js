@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 
 import { CONFLICT_TABLES, getConflictOverview } from "../../database/syncOverviewRepository";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useSyncState } from "../../hooks/useSyncState";
 import { t } from "../../i18n";
 import QueryResult from "../ui/QueryResult";
 import Section from "../ui/Section";
@@ -10,14 +9,11 @@ import ConflictCard from "./ConflictCard";
 
 const MAX_CARD_COUNT = 2;
 
-export default function ConflictSection() {
+/** The newest of `count` unreviewed conflicts. */
+export default function ConflictSection({ count }) {
   const navigation = useNavigation();
-  const count = useSyncState((state) => state.conflictCount);
   const query = useLiveQuery(getConflictOverview, { maxCount: MAX_CARD_COUNT }, CONFLICT_TABLES);
 
-  if (count === 0) {
-    return null;
-  }
   return (
     <Section
       title={t("sync.conflicts.count", { count })}

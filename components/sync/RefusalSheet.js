@@ -16,14 +16,15 @@ import CorrectButton from "./CorrectButton";
 // No edit of the record itself removes the other causes.
 const CORRECTABLE_CODES = ["invalid", "duplicateCode", "regionCycle"];
 
-/** Why the server refused `item`, a record or a photo, and the ways out: correct, send again, discard. */
+/** Why the server refused `item`, a record or a photo, with the actions to correct, retry or discard it. */
 export default function RefusalSheet({ item, names, onClose }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
   const { showToast } = useToast();
   const retry = useRetryRefused({ onQueued: onClose });
   const { id, collection, record, isPhoto, isNew, error } = item;
-  const [name, kind] = [formatItemTitle(item, names), formatItemKind(item)];
+  const name = formatItemTitle(item, names);
+  const kind = formatItemKind(item);
   const canCorrect = !isPhoto && !record.deleted && CORRECTABLE_CODES.includes(error.code);
 
   async function discardItem() {

@@ -8,7 +8,7 @@ import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatTimestamp } from "../../utils/dateText";
-import { joinParts } from "../../utils/text";
+import { joinLines } from "../../utils/text";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Notice from "../ui/Notice";
@@ -47,7 +47,7 @@ export default function SyncStatusCard() {
       <Row
         leading={<PictureTile {...tile} />}
         title={title}
-        subtitle={joinParts(
+        subtitle={joinLines(
           recordCount > 0 && pendingPhotoCount > 0 && t("sync.status.photos", { count: pendingPhotoCount }),
           hasUnsyncedItems && t("sync.status.safe"),
           lastSyncedAt && t("sync.status.lastSync", { time: formatTimestamp(lastSyncedAt, today) }),

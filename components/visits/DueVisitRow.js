@@ -12,11 +12,11 @@ import Text from "../ui/Text";
 import NewbornStrip from "./NewbornStrip";
 
 /** A row of listDueVisitRows, which starts the visit when tapped. */
-export default function DueVisitRow({ dueVisit, today, hasCentreName, hasStrip = true }) {
+export default function DueVisitRow({ dueVisit, today, hasCentreName, hasNewbornStrip = true }) {
   const navigation = useNavigation();
   const { beneficiary, memberNames, centreName, contact, state, dueDate, daysLate, newbornStrip } = dueVisit;
-  const lateness = (
-    <Text key="lateness" variant="caption" weight="bold" color="moderate">
+  const daysLateText = (
+    <Text key="daysLate" variant="caption" weight="bold" color="moderate">
       {preventPartWrapping(t("visits.daysLate", { count: daysLate }))}
     </Text>
   );
@@ -28,14 +28,14 @@ export default function DueVisitRow({ dueVisit, today, hasCentreName, hasStrip =
         title={memberNames.join(", ")}
         subtitle={[
           `${formatDueVisitName(dueVisit)} · `,
-          state === "overdue" ? lateness : formatRelativeDate(dueDate, today),
+          state === "overdue" ? daysLateText : formatRelativeDate(dueDate, today),
           hasCentreName && `\n${centreName}`,
         ]}
         action={contact && <CallButton beneficiary={contact} />}
         accessibilityHint={t("visits.start")}
         onPress={() => navigation.navigate("VisitForm", { beneficiaryId: beneficiary.id })}
       />
-      {hasStrip && newbornStrip && <NewbornStrip strip={newbornStrip} style={styles.strip} />}
+      {hasNewbornStrip && newbornStrip && <NewbornStrip strip={newbornStrip} style={styles.strip} />}
     </View>
   );
 }

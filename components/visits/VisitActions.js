@@ -63,7 +63,7 @@ export default function VisitActions({ visit, beneficiary }) {
         <Row icon="close-circle-outline" title={t("entries.errorMark.action")} onPress={confirmErrorMark} />
       )}
       {hasPermission(profile, "viewHistory") && (
-        <Row icon="time-outline" title={t("visits.changeHistory")} onPress={openHistory} />
+        <Row icon="time-outline" title={t("admin.history.title")} onPress={openHistory} />
       )}
       {hasPermission(profile, "deleteRecords") && (
         <Row icon="trash-outline" color="severe" title={t("visits.deletion.action")} onPress={confirmDeletion} />

@@ -22,10 +22,11 @@ export default function RegionTreeScreen({ route }) {
   const profile = useProfile();
   const { openSheet } = useSheets();
   const regionId = route.params?.regionId ?? profile.regionId;
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const overviewQuery = useLiveQuery(getRegionOverview, { regionId }, REGION_TABLES);
   const overview = overviewQuery.data;
 
+  const isSearchable = overview?.countsById[regionId].regionCount > 0;
   const headerProps = overview && {
     title: overview.region.name,
     subtitle:
@@ -33,8 +34,8 @@ export default function RegionTreeScreen({ route }) {
         ? formatRegionCounts(overview.countsById[regionId])
         : formatRegionPath(overview.tree, overview.region.parentId),
     actions: <RegionMenuButton overview={overview} />,
-    toolbar: overview.countsById[regionId].regionCount > 0 && (
-      <SearchField placeholder={t("admin.regions.search")} value={query} onChange={setQuery} />
+    toolbar: isSearchable && (
+      <SearchField placeholder={t("admin.regions.search")} value={searchText} onChange={setSearchText} />
     ),
   };
 
@@ -44,7 +45,7 @@ export default function RegionTreeScreen({ route }) {
         <QueryResult query={overviewQuery}>
           {({ tree }) => (
             <>
-              <RegionContents overview={overview} query={headerProps.toolbar ? query : ""} />
+              <RegionContents overview={overview} searchText={isSearchable ? searchText : ""} />
               <Footer>
                 <Button
                   label={t("admin.regions.add")}

@@ -2,12 +2,11 @@ import NetworkNotice from "../../components/admin/NetworkNotice";
 import PermissionGate from "../../components/admin/PermissionGate";
 import UserActionList from "../../components/admin/UserActionList";
 import UserSummary from "../../components/admin/UserSummary";
+import CentreRow from "../../components/centres/CentreRow";
 import CardList from "../../components/ui/CardList";
 import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
-import PictureTile from "../../components/ui/PictureTile";
 import QueryResult from "../../components/ui/QueryResult";
-import Row from "../../components/ui/Row";
 import Screen from "../../components/ui/Screen";
 import { getManagedUser, USER_TABLES } from "../../database/userRepository";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -26,13 +25,8 @@ export default function UserDetailScreen({ navigation, route }) {
     />
   );
 
-  const renderCentre = ({ id, name, code }) => (
-    <Row
-      leading={<PictureTile picture="house" />}
-      title={name}
-      subtitle={code}
-      onPress={() => navigation.navigate("CentreDetail", { centreId: id })}
-    />
+  const renderCentre = (centre) => (
+    <CentreRow centre={centre} onPress={() => navigation.navigate("CentreDetail", { centreId: centre.id })} />
   );
 
   const renderUser = (user) => (

@@ -25,14 +25,14 @@ export default function UserListScreen({ navigation }) {
   const { regionId } = useProfile();
   const today = useToday();
   const isOnline = useSyncState((state) => state.isOnline);
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const [filters, changeFilters] = useFilters("users", { role: null, status: null });
   const usersQuery = useLiveQuery(listManagedUsers, { regionId }, USER_TABLES);
-  const users = usersQuery.data && filterUsers(usersQuery.data, { ...filters, query });
+  const users = usersQuery.data && filterUsers(usersQuery.data, { ...filters, query: searchText });
 
   const toolbar = (
     <>
-      <SearchField placeholder={t("admin.users.search")} value={query} onChange={setQuery} />
+      <SearchField placeholder={t("admin.users.search")} value={searchText} onChange={setSearchText} />
       <UserFilterBar filters={filters} onChange={changeFilters} />
     </>
   );

@@ -1,10 +1,10 @@
 import sortBy from "lodash/sortBy";
 import { StyleSheet, View } from "react-native";
 
+import RoleTile from "../../components/admin/RoleTile";
 import CentreRow from "../../components/centres/CentreRow";
 import CardList from "../../components/ui/CardList";
 import Notice from "../../components/ui/Notice";
-import PictureTile from "../../components/ui/PictureTile";
 import QueryResult from "../../components/ui/QueryResult";
 import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
@@ -31,7 +31,7 @@ export default function ProfileScreen({ navigation }) {
   const header = (
     <>
       <View style={styles.identity}>
-        <PictureTile picture={role} size={88} />
+        <RoleTile role={role} size={88} />
         <Text variant="title" align="center">
           {name}
         </Text>
@@ -46,9 +46,11 @@ export default function ProfileScreen({ navigation }) {
           subtitle={regionTree && formatRegionPath(regionTree, regionId)}
         />
       </RowGroup>
-      <Text variant="caption" color="secondaryText" align="center">
-        {t("settings.profile.changeHint")}
-      </Text>
+      {role !== "admin" && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t("settings.profile.changeHint")}
+        </Text>
+      )}
     </>
   );
 

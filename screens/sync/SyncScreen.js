@@ -7,16 +7,21 @@ import SyncNotices from "../../components/sync/SyncNotices";
 import SyncStatusCard from "../../components/sync/SyncStatusCard";
 import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
+import { useSyncState } from "../../hooks/useSyncState";
 import { t } from "../../i18n";
 
 export default function SyncScreen() {
+  const conflictCount = useSyncState((state) => state.conflictCount);
+  // pendingPhotoCount includes the refused photos.
+  const mayHaveRefusals = useSyncState((state) => state.refusedCount + state.pendingPhotoCount > 0);
+
   return (
     <Screen title={t("sync.title")}>
       <ScrollContent canPullToSync>
         <SyncNotices />
         <SyncStatusCard />
-        <RefusedSection />
-        <ConflictSection />
+        {mayHaveRefusals && <RefusedSection />}
+        {conflictCount > 0 && <ConflictSection count={conflictCount} />}
         <AdministrationLinks />
         <PreferencesSection />
         <AboutSection />

@@ -19,7 +19,7 @@ export default function VisitForm({ formData, today }) {
   const { beneficiary, storedVisit } = formData;
   const { form, location, changeDate } = useVisitForm(formData, today);
   const { date, purpose, counselling } = form.values;
-  // A chosen value stays on offer when another date puts the person in another stage.
+  // A selected value remains an option when another date puts the person in another stage.
   const purposes = union(listVisitPurposes(beneficiary, date), [purpose]);
   const topics = union(listCounsellingTopics(beneficiary, date), counselling);
 

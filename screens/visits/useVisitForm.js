@@ -28,8 +28,8 @@ export function useVisitForm(formData, today) {
   }
 
   function announceSave(visit) {
-    const lacksPosition = !storedVisit && visit.lat === null && toIndiaDate(visit.date) === getToday();
-    if (lacksPosition) {
+    const isPositionMissing = !storedVisit && visit.lat === null && toIndiaDate(visit.date) === getToday();
+    if (isPositionMissing) {
       const reason = t(`location.failures.${location.failure ?? "timedOut"}`);
       showToast(t("location.savedWithout", { reason }), "warning");
     } else {

@@ -39,7 +39,7 @@ async function renderConflict(collection, winningVersion, losingFields, { record
       ...records,
     },
   });
-  await screen.findByText("Kept · Sunita Rawat");
+  await screen.findByText("Sunita Rawat");
 
   async function resolveWith(buttonName) {
     await app.user.press(screen.getByRole("button", { name: buttonName }));
