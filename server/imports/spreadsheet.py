@@ -91,8 +91,12 @@ def _format_cell(cell: Any) -> str:
 
 
 def _collect_rows(cell_lists: Iterable[list[str]]) -> list[Row]:
-    rows = (
+    all_rows = (
         Row(number, [" ".join(INVISIBLE_PATTERN.sub("", cell).split()) for cell in cells[:MAX_COLUMN_COUNT]])
         for number, cells in enumerate(cell_lists, start=1)
     )
-    return list(islice((row for row in rows if any(row.cells)), MAX_ROW_COUNT + MAX_EXTRA_ROW_COUNT + 1))
+    max_count = MAX_ROW_COUNT + MAX_EXTRA_ROW_COUNT
+    rows = list(islice((row for row in all_rows if any(row.cells)), max_count + 1))
+    if len(rows) > max_count:
+        raise FileError("tooManyRows")
+    return rows

@@ -89,6 +89,12 @@ def test_refused_file_names_the_cause(admin_client, expected_code):
     assert post_file(admin_client, "columns", REFUSED_FILES[expected_code]).json() == {"code": expected_code}
 
 
+def test_repeated_headers_do_not_hide_that_a_file_has_too_many_rows(admin_client):
+    content = ("Code,Name\n" + "1,Rampur\n" * 50) * 500
+
+    assert post_file(admin_client, "columns", content).json() == {"code": "tooManyRows"}
+
+
 def test_unknown_headings_are_listed_with_examples(admin_client):
     body = post_file(admin_client, "columns", "Kod;Naam\n0101;Rampur\n").json()
 
