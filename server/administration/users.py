@@ -24,7 +24,7 @@ from regions.models import Region
 @transaction.atomic
 def invite_user(admin: User, details: UserDetails) -> IssuedCode:
     scope = lock_admin_scope(admin)
-    _check_grant(scope, details, current_centre_ids=[])
+    check_grant(scope, {details.region_id}, set(details.centre_ids))
     _check_unique_contact(details, user=None)
     return invite_users([details])[0]
 
@@ -33,11 +33,13 @@ def invite_user(admin: User, details: UserDetails) -> IssuedCode:
 def update_user(admin: User, user_id: UUID, details: UserDetails) -> None:
     scope = lock_admin_scope(admin)
     user = _get_managed_user(scope, user_id)
-    _check_grant(scope, details, user.assigned_centre_ids)
+    check_grant(scope, {details.region_id}, set(details.centre_ids) - set(user.assigned_centre_ids))
     _check_unique_contact(details, user)
-    if (details.phone, details.email) != (user.phone, user.email):
+    has_new_contact = (details.phone, details.email) != (user.phone, user.email)
+    if has_new_contact or details.role != user.role:
         _check_centres_in_scope(scope, details.centre_ids)
-        # They may have gone to a mistyped number or address.
+    if has_new_contact:
+        # The codes may have gone to a mistyped number or address.
         revoke_codes(user)
     user.name, user.phone, user.email = details.name, details.phone, details.email
     user.save(update_fields=["name", "phone", "email"])
@@ -105,6 +107,14 @@ def lock_admin_scope(admin: User) -> Scope:
     return Scope(current_admin)
 
 
+def check_grant(scope: Scope, region_ids: set[UUID], centre_ids: set[UUID]) -> None:
+    """Raise unless the administrator may assign users to these regions and centres."""
+    if not region_ids <= scope.managed_region_ids or centre_ids != scope.filter_centre_ids(centre_ids):
+        raise ForbiddenError
+    if Region.objects.filter(id__in=region_ids, deleted=True).exists():
+        raise InvalidError({"regionId": ["invalid"]})
+
+
 def _get_managed_user(scope: Scope, user_id: UUID) -> User:
     user = User.objects.select_for_update(no_key=True).filter(scope.match_managed_users(), id=user_id).first()
     if user is None:
@@ -123,17 +133,8 @@ def _get_code_recipient(scope: Scope, user_id: UUID) -> User:
     return user
 
 
-def _check_grant(scope: Scope, details: UserDetails, current_centre_ids: Collection[UUID]) -> None:
-    added_centre_ids = set(details.centre_ids) - set(current_centre_ids)
-    are_centres_in_scope = added_centre_ids == scope.filter_centre_ids(added_centre_ids)
-    if details.region_id not in scope.managed_region_ids or not are_centres_in_scope:
-        raise ForbiddenError
-    if Region.objects.get(id=details.region_id).deleted:
-        raise InvalidError({"regionId": ["invalid"]})
-
-
 def _check_centres_in_scope(scope: Scope, centre_ids: Collection[UUID]) -> None:
-    """Whoever controls a user's sign-in can read her centres, so the administrator must have all of them herself."""
+    """A user's sign-in and role apply to all her centres, so the administrator must have all of them herself."""
     if set(centre_ids) != scope.filter_centre_ids(centre_ids):
         raise ConflictError("hasOutsideCentres")
 

@@ -9,10 +9,10 @@ from django.db.models.functions import Lower
 from accounts.models import Role, User
 from administration.codes import IssuedCode
 from administration.invitations import UserDetails, invite_users, send_invitations
-from administration.users import lock_admin_scope
+from administration.users import check_grant, lock_admin_scope
 from centres.scope import Scope
 from centres.services import assign_user
-from core.errors import ConflictError, ForbiddenError
+from core.errors import ConflictError
 
 
 def load_users_by_contact(contacts: Collection[str]) -> dict[str, User]:
@@ -41,9 +41,7 @@ def import_workers(admin: User, workers: list[UserDetails]) -> list[IssuedCode]:
     """Return a code for each worker who has no password yet, so a request whose response was lost can be repeated."""
     scope = lock_admin_scope(admin)
     centre_ids = {centre_id for worker in workers for centre_id in worker.centre_ids}
-    region_ids = {worker.region_id for worker in workers}
-    if scope.filter_centre_ids(centre_ids) != centre_ids or not region_ids <= scope.managed_region_ids:
-        raise ForbiddenError
+    check_grant(scope, {worker.region_id for worker in workers}, centre_ids)
     contacts = [contact for worker in workers for contact in (worker.phone, worker.email) if contact]
     users_by_contact = load_users_by_contact(contacts)
     if len(set(contacts)) < len(contacts):

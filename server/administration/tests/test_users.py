@@ -126,6 +126,14 @@ def test_email_change_is_refused_for_a_user_with_an_outside_centre(admin_client,
     assert response.json() == {"code": "hasOutsideCentres"}
 
 
+def test_role_change_is_refused_for_a_user_with_an_outside_centre(admin_client, sector):
+    user = UserFactory(region=sector, centres=[CentreFactory()])
+
+    response = admin_client.put(f"/users/{user.id}", build_details(user, role="supervisor"))
+
+    assert response.json() == {"code": "hasOutsideCentres"}
+
+
 def test_deactivated_user_cannot_sign_in(admin_client, worker):
     admin_client.post(f"/users/{worker.id}/deactivation")
 

@@ -4,6 +4,7 @@ from accounts.models import User
 from accounts.tests.factories import UserFactory
 from centres.tests.factories import CentreFactory
 from imports.tests.helpers import get_preview, list_problems
+from regions.tests.factories import RegionFactory
 
 HEADER = "Code,Name,AWW name,Mobile no\n"
 PHONE = "9876543210"
@@ -73,6 +74,12 @@ def test_active_worker_gains_the_centre_and_gets_no_code(admin_client, district,
 
 def test_centre_of_another_district_is_refused(admin_client):
     assert post_worker(admin_client, CentreFactory()).status_code == 403
+
+
+def test_deleted_region_is_refused(admin_client, district):
+    centre = CentreFactory(region=RegionFactory(parent=district, deleted=True), deleted=True)
+
+    assert post_worker(admin_client, centre).json()["fieldErrors"] == {"regionId": ["invalid"]}
 
 
 def test_user_of_another_district_is_not_assigned(admin_client, centre):
