@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
+from django.db import transaction
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken
@@ -19,7 +20,17 @@ class SessionTokens:
     user: User
 
 
-def verify_credentials(identifier: str, password: str) -> User:
+def log_in(identifier: str, password: str) -> SessionTokens:
+    user = _verify_credentials(identifier, password)
+    with transaction.atomic():
+        # Hashing takes long enough for a new password to revoke the sessions meanwhile, which would miss this one.
+        unchanged_user = User.objects.filter(id=user.id, password=user.password, is_active=True)
+        if not unchanged_user.select_for_update(no_key=True).exists():
+            raise AuthenticationFailed
+        return start_session(user)
+
+
+def _verify_credentials(identifier: str, password: str) -> User:
     """Return the active user. An unknown identifier gets the same error, delay and throttling as a wrong password."""
     user = find_user(identifier)
     subject = get_account_subject(identifier, user)

@@ -34,8 +34,7 @@ class LoginView(PublicView):
         """Start a device session."""
         serializer = LoginSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        user = services.verify_credentials(**serializer.validated_data)
-        return Response(SessionSerializer(services.start_session(user)).data)
+        return Response(SessionSerializer(services.log_in(**serializer.validated_data)).data)
 
 
 class RefreshView(PublicView):

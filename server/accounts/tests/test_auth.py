@@ -2,9 +2,11 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from django.contrib.auth.hashers import make_password
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from accounts.models import User
 from accounts.services import deactivate_user, revoke_sessions
 from accounts.tests.clients import create_client
 from accounts.tests.factories import PASSWORD, UserFactory
@@ -65,6 +67,16 @@ def test_failed_login_does_not_reveal_whether_the_account_exists(user, identifie
 
 def test_deactivated_user_cannot_log_in(user):
     deactivate_user(user)
+
+    assert log_in().status_code == 401
+
+
+def test_login_fails_when_the_password_is_replaced_during_its_check(user, monkeypatch):
+    def replace_password_and_match(checked_user, password):
+        User.objects.update(password=make_password("neem-leaf-77"))
+        return True
+
+    monkeypatch.setattr(User, "check_password", replace_password_and_match)
 
     assert log_in().status_code == 401
 
