@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID, uuid5
 
@@ -28,6 +29,11 @@ def refresh_summaries(centre_id: UUID, today: date) -> bool:
         CentreSummary.objects.filter(centre_id=centre_id, month__lt=periods[0].month).delete()
         SummaryCheckpoint(centre_id=centre_id, records_read_at=records_read_at, as_of_date=today).save()
     return is_changed
+
+
+def renew_summary_change_times(centre_ids: Collection[UUID]) -> None:
+    """Have devices pull the summaries of restored centres, which no pull returned while they were deleted."""
+    CentreSummary.objects.filter(centre_id__in=centre_ids).update(changed_at=Now())
 
 
 @transaction.atomic

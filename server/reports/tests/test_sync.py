@@ -8,7 +8,7 @@ from accounts.tests.factories import UserFactory
 from centres.tests.factories import CentreFactory
 from regions.tests.factories import RegionFactory
 from reports.tasks import refresh_centre_summaries, refresh_outdated_summaries
-from sync.tests.device import Device, build_child
+from sync.tests.device import Device, build_child, build_edit
 
 
 @pytest.fixture
@@ -89,3 +89,14 @@ def test_admin_pulls_no_summaries_of_another_region(centre):
 
 def test_worker_pulls_no_summaries(worker):
     assert worker.pull_records("centreSummaries") == []
+
+
+@pytest.mark.django_db(transaction=True)
+def test_admin_pulls_summaries_of_restored_centre(centre):
+    admin = Device(UserFactory(role="admin", region=centre.region))
+    admin.push(build_edit(centre, deleted=True))
+    since = admin.pull()["pulledAt"]
+
+    admin.push(build_edit(centre, deleted=False))
+
+    assert len(admin.pull_records("centreSummaries", since=since)) == 13

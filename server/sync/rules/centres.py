@@ -10,6 +10,7 @@ from centres.services import revise_scopes_after_centre_moves
 from core.errors import ConflictError, ForbiddenError, InvalidError
 from core.locks import REGION_TREE_LOCK_ID
 from regions.models import Region
+from reports.services import renew_summary_change_times
 from sync.rules.base import MissingParentError, NotEmptyError, Owner, WriteRules
 
 
@@ -62,6 +63,8 @@ class CentreRules(WriteRules[Centre]):
         self.code_counts[new_key] += 1
 
     def update_dependents(self, replacements: list[tuple[Centre, Centre]]) -> None:
+        restored_ids = [pushed.id for pushed, stored in replacements if stored.deleted and not pushed.deleted]
+        renew_summary_change_times(restored_ids)
         moves = [(pushed, stored) for pushed, stored in replacements if pushed.region_id != stored.region_id]
         if moves:
             revise_scopes_after_centre_moves(
