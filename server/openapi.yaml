@@ -710,6 +710,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /users:
     post:
       operationId: inviteUser

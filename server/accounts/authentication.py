@@ -1,11 +1,18 @@
+from typing import cast
+
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import User
 
 SESSION_ID_CLAIM = "sid"
+
+
+def get_session_id(request: Request) -> str:
+    return cast(Token, request.auth)[SESSION_ID_CLAIM]
 
 
 def get_session_user(token: Token) -> User:

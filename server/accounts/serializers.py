@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from accounts.models import Role, User
@@ -6,9 +8,17 @@ from core.fields import BooleanField, ChoiceField, IdField, ListField, TextField
 from core.serializers import RecordSerializer
 
 
-class LoginSerializer(serializers.Serializer):
+class PasswordField(TextField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=1024, trim_whitespace=False, **kwargs)
+
+
+class IdentifierSerializer(serializers.Serializer):
     identifier = TextField(max_length=254, help_text="A phone number or an e-mail address.")
-    password = TextField(max_length=1024, trim_whitespace=False)
+
+
+class LoginSerializer(IdentifierSerializer):
+    password = PasswordField()
 
 
 class RefreshSerializer(serializers.Serializer):

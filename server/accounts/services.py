@@ -67,7 +67,7 @@ def revoke_sessions(user: User, kept_session_id: UUID | str | None = None) -> No
 
 
 def deactivate_user(user: User) -> None:
-    """Also revoke her sessions, so that reactivation does not revive the tokens of a lost phone."""
+    """Also revoke her sessions, so that reactivation does not restore the tokens of a lost phone."""
     user.is_active = False
     user.save(update_fields=["is_active", "changed_at"])
     revoke_sessions(user)

@@ -1,14 +1,11 @@
-from typing import cast
-
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-from rest_framework_simplejwt.tokens import Token
 
 from accounts import services
-from accounts.authentication import SESSION_ID_CLAIM
+from accounts.authentication import get_session_id
 from accounts.serializers import LoginSerializer, RefreshSerializer, SessionSerializer
 from core.serializers import describe_errors
 
@@ -54,5 +51,5 @@ class LogoutView(APIView):
     @extend_schema(operation_id="logout", request=None, responses={204: None, **describe_errors(401)})
     def post(self, request: Request) -> Response:
         """Revoke every token of this device session."""
-        services.revoke_session(cast(Token, request.auth)[SESSION_ID_CLAIM])
+        services.revoke_session(get_session_id(request))
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -33,7 +33,7 @@ ATTEMPT_LIMITS = [
 
 @dataclass(frozen=True)
 class IssuedCode:
-    """The only place where a code exists in plain text."""
+    """A code in plain text. The database stores only its digest."""
 
     user: User
     code: str = field(repr=False)

@@ -1,18 +1,15 @@
-from typing import cast
-
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-from rest_framework_simplejwt.tokens import Token
 
-from accounts.authentication import SESSION_ID_CLAIM
-from accounts.serializers import SessionSerializer
+from accounts.authentication import get_session_id
+from accounts.serializers import IdentifierSerializer, SessionSerializer
 from accounts.services import issue_tokens
 from accounts.views import PublicView
 from administration import passwords
-from administration.serializers import CodeRedemptionSerializer, IdentifierSerializer, PasswordChangeSerializer
+from administration.serializers import CodeRedemptionSerializer, PasswordChangeSerializer
 from centres.scope import get_scope
 from core.serializers import describe_errors
 
@@ -55,6 +52,6 @@ class PasswordChangeView(APIView):
         serializer = PasswordChangeSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         user = get_scope(request).user
-        session_id = cast(Token, request.auth)[SESSION_ID_CLAIM]
+        session_id = get_session_id(request)
         passwords.change_password(user, session_id, **serializer.validated_data)
         return Response(SessionSerializer(issue_tokens(user, session_id)).data)

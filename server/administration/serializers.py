@@ -4,7 +4,7 @@ from django.core.validators import validate_email
 from rest_framework import serializers
 
 from accounts.models import Role
-from accounts.serializers import UserSerializer
+from accounts.serializers import IdentifierSerializer, PasswordField, UserSerializer
 from core.fields import ChoiceField, IdField, ListField, NameField, PhoneField, TextField, TimestampField
 from core.serializers import OPTIONAL
 
@@ -12,18 +12,14 @@ from core.serializers import OPTIONAL
 MAX_ASSIGNED_CENTRE_COUNT = 500
 
 
-class IdentifierSerializer(serializers.Serializer):
-    identifier = TextField(max_length=254, help_text="A phone number or an e-mail address.")
-
-
 class CodeRedemptionSerializer(IdentifierSerializer):
     code = TextField(max_length=32, help_text="The 8 digits of an invitation or a reset code.")
-    password = TextField(max_length=1024, trim_whitespace=False)
+    password = PasswordField()
 
 
 class PasswordChangeSerializer(serializers.Serializer):
-    currentPassword = TextField(source="current_password", max_length=1024, trim_whitespace=False)
-    password = TextField(max_length=1024, trim_whitespace=False)
+    currentPassword = PasswordField(source="current_password")
+    password = PasswordField()
 
 
 class ContactSerializer(serializers.Serializer):

@@ -1,5 +1,4 @@
 from dataclasses import replace
-from typing import cast
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -8,9 +7,8 @@ from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-from rest_framework_simplejwt.tokens import Token
 
-from accounts.authentication import SESSION_ID_CLAIM
+from accounts.authentication import get_session_id
 from accounts.models import User
 from accounts.serializers import UserSerializer
 from administration import users
@@ -116,5 +114,5 @@ class SessionListView(AdministratorView):
     @extend_schema(operation_id="signOutUser", request=None, responses={204: None, **describe_errors(401, 403, 404)})
     def delete(self, request: Request, user_id: UUID) -> Response:
         """Revoke the user's device sessions, except the one that makes this request."""
-        users.sign_out_user(self.admin, user_id, cast(Token, request.auth)[SESSION_ID_CLAIM])
+        users.sign_out_user(self.admin, user_id, get_session_id(request))
         return Response(status=status.HTTP_204_NO_CONTENT)

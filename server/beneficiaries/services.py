@@ -21,7 +21,7 @@ MONTH_END_MARGIN = timedelta(days=3)
 
 
 def apply_due_exits(today: date) -> None:
-    """Exit the beneficiaries whose day has come. updated_at stays, so this never beats a user's offline edit."""
+    """Exit the beneficiaries whose exit is due. updated_at stays, so this never overrides an offline edit."""
     centre_ids = list(_select_exit_candidates(today).values_list("centre_id", flat=True).distinct())
     for start_index in range(0, len(centre_ids), CENTRES_PER_TRANSACTION):
         _apply_due_exits_in_centres(centre_ids[start_index : start_index + CENTRES_PER_TRANSACTION], today)
@@ -48,7 +48,7 @@ def _apply_due_exits_in_centres(centre_ids: list[UUID], today: date) -> None:
 
 
 def recompute_nutrition_statuses(beneficiary_ids: Collection[UUID]) -> None:
-    """Bring the entries in line with their beneficiary's corrected date of birth. updated_at stays."""
+    """Recompute the entries' nutrition_status from their beneficiary's corrected date of birth. updated_at stays."""
     entries = Entry.objects.filter(beneficiary_id__in=beneficiary_ids, data__has_key="muacCm")
     entry_ids_by_status = defaultdict(list)
     for entry in entries.annotate(dob=F("beneficiary__dob")):

@@ -1,4 +1,4 @@
-"""The one place that decides what a user may see and change."""
+"""The only module that decides what a user may see and change."""
 
 from collections.abc import Iterable
 from functools import cached_property

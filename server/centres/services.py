@@ -48,8 +48,8 @@ def revise_scopes_after_centre_moves(centre_ids: Collection[UUID], region_ids: C
 def revise_scopes_after_region_moves(region_ids: Collection[UUID], parent_ids: Collection[UUID]) -> None:
     """Change the scopeVersion of the affected users. parent_ids holds the regions' old and new parents."""
     moved_region_ids = get_subtree_ids(region_ids)
-    residents = Q(region_id__in=moved_region_ids | get_path_ids(parent_ids))
-    _revise_scopes(residents | Q(assignments__centre__region_id__in=moved_region_ids))
+    region_users = Q(region_id__in=moved_region_ids | get_path_ids(parent_ids))
+    _revise_scopes(region_users | Q(assignments__centre__region_id__in=moved_region_ids))
 
 
 def _revise_scopes(user_filter: Q) -> None:

@@ -7,10 +7,14 @@ from typing import Any
 from uuid import UUID
 
 from django.utils import timezone
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.fields import empty
 
 from core.dates import format_timestamp, truncate_to_milliseconds
+from core.errors import TooLargeError
+from core.parsers import MAX_BODY_BYTES
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d", re.ASCII)
@@ -19,6 +23,8 @@ PHONE_PATTERN = re.compile(r"[0-9]{10}")
 
 # Leaves room for date arithmetic on either side without overflowing Python's years 1 to 9999.
 SUPPORTED_YEARS = range(1900, 9000)
+# JavaScript's Number.MAX_SAFE_INTEGER.
+MAX_SAFE_INTEGER = 2**53 - 1
 
 
 class TextField(serializers.CharField):
@@ -135,3 +141,14 @@ class ListField(serializers.ListField):
         if isinstance(data, list) and self.max_length is not None and len(data) > self.max_length:
             self.fail("max_length", max_length=self.max_length)
         return super().to_internal_value(data)
+
+
+@extend_schema_field(OpenApiTypes.BINARY)
+class UploadField(serializers.FileField):
+    """A file of at most MAX_BODY_BYTES. It is documented as its bytes; the default schema of a FileField is a URL."""
+
+    def to_internal_value(self, data: Any) -> Any:
+        file = super().to_internal_value(data)
+        if file.size > MAX_BODY_BYTES:
+            raise TooLargeError
+        return file

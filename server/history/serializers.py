@@ -1,18 +1,19 @@
 from rest_framework import serializers
 
 from accounts.models import Role
-from core.fields import ChoiceField, IdField, ListField, TextField, TimestampField
+from core.fields import MAX_SAFE_INTEGER, ChoiceField, IdField, ListField, TextField, TimestampField
 from core.models import ChangeOutcome
 from history.selectors import COLLECTION_NAMES
-
-MAX_ENTRY_ID = 2**53 - 1
 
 
 class HistoryQuerySerializer(serializers.Serializer):
     collection = ChoiceField(COLLECTION_NAMES)
     recordId = IdField(source="record_id")
     cursor = serializers.IntegerField(
-        min_value=0, max_value=MAX_ENTRY_ID, default=MAX_ENTRY_ID, help_text="The nextCursor of the previous page."
+        min_value=0,
+        max_value=MAX_SAFE_INTEGER,
+        default=MAX_SAFE_INTEGER,
+        help_text="The nextCursor of the previous page.",
     )
 
 

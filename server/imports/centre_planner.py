@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID, uuid4
 
-from centres.models import Centre
+from centres.models import FACILITIES, Centre
 from centres.scope import Scope
 from centres.serializers import CentreSerializer
 from imports.errors import RowError
-from imports.headings import FACILITY_FIELDS
 from imports.region_planner import build_name_key
 from imports.validation import validate_values
 
@@ -45,7 +44,7 @@ class CentrePlanner:
         centre = self._find_centre(values, region_id if is_region_named else None)
         stored_record = self.serializer.to_representation(centre) if centre else None
         base_record = stored_record or self._build_record(values["code"], region_id)
-        facilities = {field: values[field] for field in FACILITY_FIELDS if field in values}
+        facilities = {field: values[field] for field in FACILITIES if field in values}
         record = {
             **base_record,
             **{field: values[field] for field in COPIED_FIELDS if field in values},

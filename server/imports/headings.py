@@ -3,8 +3,6 @@
 import re
 import unicodedata
 
-FACILITY_FIELDS = ["water", "toilet", "electricity", "kitchen", "playArea", "solar", "smartTv"]
-
 # Per field, the more specific heading comes first: "AWC name" wins over "Name" in the same file.
 HEADINGS_BY_FIELD = {
     "code": "centre code|awc code|anganwadi code|anganwadi centre code|awc id|centre id|code"

@@ -1,4 +1,4 @@
-"""Places each row in the administrator's region tree, planning the sub-regions that are missing."""
+"""Resolves each row to a region of the administrator's tree, planning the sub-regions that are missing."""
 
 from collections import defaultdict
 from typing import Any
@@ -36,10 +36,10 @@ class RegionPlanner:
         region_id = self.root_id
         for field in self._list_levels(values):
             name = validate_values(self.name_field, values[field], {"body": field})
-            namesakes = [region for region in self.regions_by_key[build_name_key(name)] if region.id != self.root_id]
-            matches = [region for region in namesakes if region.parent_id == region_id]
+            candidates = [region for region in self.regions_by_key[build_name_key(name)] if region.id != self.root_id]
+            matches = [region for region in candidates if region.parent_id == region_id]
             if not matches and field == "sector" and "project" not in values:
-                matches = [region for region in namesakes if region_id in self._list_path_ids(region.id)[1:]]
+                matches = [region for region in candidates if region_id in self._list_path_ids(region.id)[1:]]
             if len(matches) > 1:
                 raise RowError(field, "ambiguousRegion")
             region_id = matches[0].id if matches else self._plan_region(name, region_id)
@@ -57,8 +57,8 @@ class RegionPlanner:
         if self.root_key in keys:
             root_index = keys.index(self.root_key)
             # A project often has the name of its district.
-            is_namesake = fields[root_index] in ("project", "sector") and self._has_child(self.root_key)
-            return fields[root_index if is_namesake else root_index + 1 :]
+            has_same_name_child = fields[root_index] in ("project", "sector") and self._has_child(self.root_key)
+            return fields[root_index if has_same_name_child else root_index + 1 :]
         # Otherwise the district is only part of the address, unless the tree has it.
         first_fields = (
             ["district"] if "district" in values and self._has_child(build_name_key(values["district"])) else []

@@ -1,13 +1,9 @@
 from typing import Any
 
-from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from administration.serializers import MAX_ASSIGNED_CENTRE_COUNT, ContactSerializer
-from core.errors import TooLargeError
-from core.fields import IdField, ListField, TimestampField
-from core.parsers import MAX_BODY_BYTES
+from core.fields import IdField, ListField, TimestampField, UploadField
 from imports.errors import PROBLEM_CODES
 from imports.headings import FIELDS
 from imports.spreadsheet import MAX_COLUMN_COUNT
@@ -16,17 +12,8 @@ from regions.serializers import RegionSerializer
 MAX_WORKER_COUNT = 500
 
 
-@extend_schema_field(OpenApiTypes.BINARY)
-class ImportFileField(serializers.FileField):
-    def to_internal_value(self, data: Any) -> Any:
-        file = super().to_internal_value(data)
-        if file.size > MAX_BODY_BYTES:
-            raise TooLargeError
-        return file
-
-
 class FileSerializer(serializers.Serializer):
-    file = ImportFileField(allow_empty_file=True, help_text="CSV in UTF-8, or XLSX; at most 5 MB and 20,000 rows.")
+    file = UploadField(allow_empty_file=True, help_text="CSV in UTF-8, or XLSX; at most 5 MB and 20,000 rows.")
 
 
 class PreviewRequestSerializer(FileSerializer):

@@ -9,8 +9,9 @@ from typing import Any
 from openpyxl.cell.cell import ERROR_CODES
 
 from accounts.identifiers import normalize_phone
+from centres.models import FACILITIES
 from imports.errors import RowError
-from imports.headings import FACILITY_FIELDS, build_key
+from imports.headings import build_key
 
 DEVANAGARI_DIGITS = str.maketrans("०१२३४५६७८९", "0123456789")
 NUMBER_PATTERN = re.compile(r"[+-]?[0-9]{1,9}(\.[0-9]+)?")
@@ -46,7 +47,7 @@ STATES = json.loads(Path(__file__).with_name("states.json").read_text(encoding="
 STATE_BY_KEY = _index_by_key({state["en"]: [state["en"], state["hi"]] for state in STATES})
 
 
-def _look_up(values_by_key: dict[str, Any], problem_code: str) -> Callable[[str, str], Any]:
+def _build_lookup_parser(values_by_key: dict[str, Any], problem_code: str) -> Callable[[str, str], Any]:
     def parse_listed_value(field: str, text: str) -> Any:
         key = build_key(_parse_digits(field, text))
         if key not in values_by_key:
@@ -73,13 +74,13 @@ def _parse_number(field: str, text: str) -> int | float:
 
 PARSER_BY_FIELD: dict[str, Callable[[str, str], Any]] = {
     "code": _parse_digits,
-    "state": _look_up(STATE_BY_KEY, "unknownState"),
+    "state": _build_lookup_parser(STATE_BY_KEY, "unknownState"),
     "lat": _parse_number,
     "lng": _parse_number,
     "rooms": _parse_number,
-    "buildingCondition": _look_up(CONDITION_BY_KEY, "unknownCondition"),
+    "buildingCondition": _build_lookup_parser(CONDITION_BY_KEY, "unknownCondition"),
     "workerPhone": lambda field, text: normalize_phone(_parse_digits(field, text)),
-    **dict.fromkeys(FACILITY_FIELDS, _look_up(BOOLEAN_BY_KEY, "notYesOrNo")),
+    **dict.fromkeys(FACILITIES, _build_lookup_parser(BOOLEAN_BY_KEY, "notYesOrNo")),
 }
 
 

@@ -3,7 +3,6 @@ from PIL import Image
 
 from core.errors import InvalidError, TooLargeError
 
-MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_PIXEL_COUNT = 25_000_000
 DECODER_NAMES = ["JPEG", "PNG", "WEBP"]
 # Pillow reports a JPEG with several frames, which many cameras write, as MPO.
@@ -11,9 +10,7 @@ CONTENT_TYPE_BY_FORMAT = {"JPEG": "image/jpeg", "MPO": "image/jpeg", "PNG": "ima
 
 
 def validate_image(file: UploadedFile) -> str:
-    """Return the content type of file, or refuse it. The size is checked from the header, before any decoding."""
-    if (file.size or 0) > MAX_FILE_BYTES:
-        raise TooLargeError
+    """Return the content type of file, or refuse it. The resolution is checked from the header, before any decoding."""
     try:
         with Image.open(file, formats=DECODER_NAMES) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:

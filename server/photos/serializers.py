@@ -1,14 +1,7 @@
-from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from core.fields import IdField
+from core.fields import IdField, UploadField
 from photos.models import OwnerType
-
-
-@extend_schema_field(OpenApiTypes.BINARY)
-class BinaryFileField(serializers.FileField):
-    """Documented as the file's bytes; the default schema of a FileField is its URL."""
 
 
 class PhotoKeySerializer(serializers.Serializer):
@@ -18,4 +11,4 @@ class PhotoKeySerializer(serializers.Serializer):
 class PhotoUploadSerializer(PhotoKeySerializer):
     ownerType = serializers.ChoiceField(OwnerType.choices, source="owner_type")
     ownerId = IdField(source="owner_id")
-    file = BinaryFileField()
+    file = UploadField()

@@ -41,11 +41,3 @@ class Collection:
     def fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
         """The serializer's bound fields by API name."""
         return dict(self.serializer.fields)
-
-    def build_instance(self, record: dict[str, Any]) -> Any:
-        """Return an unsaved row from a trusted record of a writable collection, server-set fields included."""
-        sources = {name: str(self.fields[name].source) for name in record.keys() & self.fields.keys()}
-        get_model_field = self.model._meta.get_field
-        return self.model(
-            **{source: get_model_field(source).to_python(record[name]) for name, source in sources.items()}
-        )

@@ -3,11 +3,10 @@ from typing import Any
 from rest_framework import serializers
 
 from core.errors import TooLargeError
-from core.fields import IdField, IntegerField, TextField, TimestampField
+from core.fields import MAX_SAFE_INTEGER, IdField, IntegerField, TextField, TimestampField
 from core.serializers import RecordSerializer
 
 MAX_CHANGE_COUNT = 500
-MAX_SAFE_INTEGER = 2**53 - 1
 
 
 class ConflictSerializer(RecordSerializer):

@@ -58,7 +58,7 @@ class ZScoreView(APIView):
     @extend_schema(
         operation_id="updateZScores",
         request=ZScoreRequestSerializer,
-        responses={204: None, **describe_errors(400, 401)},
+        responses={204: None, **describe_errors(400, 401, 413)},
     )
     def post(self, request: Request) -> Response:
         """Store up to 500 recomputed z-scores. An update from outdated inputs, or out of scope, is ignored."""

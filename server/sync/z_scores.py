@@ -21,7 +21,7 @@ def _is_applicable(update: dict[str, Any], entry: Entry) -> bool:
 def update_z_scores(scope: Scope, updates: list[dict[str, Any]]) -> None:
     """Apply each update whose inputs are still the stored ones, and ignore the others and those out of scope.
 
-    updated_at, updated_by and device_id stay, so this neither beats nor conflicts with a user's offline edit.
+    updated_at, updated_by and device_id stay, so this neither overrides nor conflicts with a user's offline edit.
     """
     updates_by_id = {update["id"]: update for update in updates}
     entries = Entry.objects.filter(scope.match_centres(), id__in=updates_by_id, kind="growth")

@@ -102,7 +102,7 @@ def test_phone_and_email_share_one_limit(user):
     assert log_in(PHONE).status_code == 429
 
 
-def test_throttling_spares_other_accounts_at_the_same_address(user):
+def test_throttling_does_not_affect_other_accounts_at_the_same_address(user):
     fail_login(PHONE, 11)
 
     assert log_in(UserFactory().phone).status_code == 200
@@ -160,7 +160,7 @@ def test_logout_revokes_both_tokens(user):
     assert (log_out(session["accessToken"]).status_code, request_refresh(session).status_code) == (401, 401)
 
 
-def test_logout_spares_other_devices(user):
+def test_logout_keeps_the_sessions_of_other_devices(user):
     other_session = log_in().json()
 
     log_out(log_in().json()["accessToken"])
@@ -176,7 +176,7 @@ def test_deactivation_takes_effect_on_the_next_request(user):
     assert client.get("/sync/pull").status_code == 401
 
 
-def test_reactivation_does_not_revive_tokens(user):
+def test_reactivation_does_not_restore_tokens(user):
     session = log_in().json()
     deactivate_user(user)
     user.is_active = True
@@ -185,7 +185,7 @@ def test_reactivation_does_not_revive_tokens(user):
     assert request_refresh(session).status_code == 401
 
 
-def test_revoke_sessions_spares_the_kept_session(user):
+def test_revoke_sessions_excludes_the_kept_session(user):
     kept_session = log_in().json()
     kept_session_id = user.sessions.get().id
     other_session = log_in().json()

@@ -13,7 +13,7 @@ from core.tests.cases import CASES_DIRECTORY
 from monitoring.tests.factories import MonitoringRecordFactory
 from reports.serializers import CentreSummarySerializer
 from reports.services import refresh_summaries
-from sync.registry import WRITABLE_COLLECTIONS
+from sync.tests.rows import build_row
 from visits.models import HomeVisit
 
 DATASET = json.loads((CASES_DIRECTORY / "centreSummary.json").read_bytes())
@@ -23,12 +23,12 @@ def derive_id(name):
     return uuid5(NAMESPACE_OID, name)
 
 
-def build_row(collection_name, record, centre):
+def build_dataset_row(collection_name, record, centre):
     """The dataset identifies beneficiaries by name; rows need UUIDs."""
     ids = {field: derive_id(record[field]) for field in ("id", "motherId", "beneficiaryId") if field in record}
     if "presentChildIds" in record:
         ids["presentChildIds"] = [derive_id(name) for name in record["presentChildIds"]]
-    return WRITABLE_COLLECTIONS[collection_name].build_instance({**record, **ids, "centreId": centre.id})
+    return build_row(collection_name, {**record, **ids, "centreId": centre.id})
 
 
 @pytest.fixture
@@ -36,7 +36,7 @@ def centre(db):
     centre = CentreFactory()
     models = {"beneficiaries": Beneficiary, "entries": Entry, "homeVisits": HomeVisit, "dailyRegisters": DailyRegister}
     for name, model in models.items():
-        model.objects.bulk_create(build_row(name, record, centre) for record in DATASET["records"][name])
+        model.objects.bulk_create(build_dataset_row(name, record, centre) for record in DATASET["records"][name])
     for record in DATASET["records"]["monitoringRecords"]:
         MonitoringRecordFactory(centre=centre, **record)
     return centre

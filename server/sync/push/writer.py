@@ -33,13 +33,13 @@ class CollectionWriter:
         self.stored_records: dict[UUID, Any] = {}
         self.created_records: list[Any] = []
         self.replacements: list[tuple[Any, Any]] = []
-        self.defended_records: list[Any] = []
+        self.retained_records: list[Any] = []
         self.repeated_ids: list[UUID] = []
 
     def write_changes(self, changes: list[Change]) -> None:
         self.stored_records = self.collection.model.objects.in_bulk([change.record.id for change in changes])
         self.rules.load_related([change.record for change in changes], list(self.stored_records.values()))
-        # A change may depend on a later one, as a child does on her mother: repeat while any gets through.
+        # A change may depend on a later one, as a child does on her mother: repeat while any is accepted.
         while len(blocked_changes := self._decide_changes(changes)) not in (0, len(changes)):
             changes = blocked_changes
         self._save_records()
@@ -68,7 +68,7 @@ class CollectionWriter:
         outcome = decide_outcome(change, stored)
         if outcome == ChangeOutcome.LOST_CONFLICT:
             self.rules.merge_losing_version(pushed, stored)
-            self.defended_records.append(stored)
+            self.retained_records.append(stored)
         else:
             self.rules.check_winning_version(pushed, stored)
             self._replace_record(pushed, stored)
@@ -138,7 +138,7 @@ class CollectionWriter:
         model = self.collection.model
         # Updates go first: one may free a unique value, such as a centre's code, that a new record takes.
         model.objects.bulk_create(
-            [*(pushed for pushed, _ in self.replacements), *self.defended_records],
+            [*(pushed for pushed, _ in self.replacements), *self.retained_records],
             update_conflicts=True,
             unique_fields=["id"],
             update_fields=[field.name for field in model._meta.concrete_fields if field.name not in PRESERVED_COLUMNS],

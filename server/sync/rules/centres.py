@@ -29,14 +29,16 @@ class CentreRules(WriteRules[Centre]):
         region_ids = {centre.region_id for centre in pushed_records}
         self.centre_ids_in_scope = self.scope.filter_centre_ids(centre.id for centre in stored_records)
         self.is_deleted_by_region_id = dict(Region.objects.filter(id__in=region_ids).values_list("id", "deleted"))
-        neighbours = Centre.objects.filter(region_id__in=region_ids, deleted=False).only("region_id", "code", "deleted")
-        self.code_counts = Counter(get_code_key(centre) for centre in neighbours)
+        region_centres = Centre.objects.filter(region_id__in=region_ids, deleted=False).only(
+            "region_id", "code", "deleted"
+        )
+        self.code_counts = Counter(get_code_key(centre) for centre in region_centres)
         active_beneficiaries = Beneficiary.objects.filter(
             centre_id__in=[centre.id for centre in pushed_records if centre.deleted],
             status=BeneficiaryStatus.ACTIVE,
             deleted=False,
         )
-        self.occupied_centre_ids = set(active_beneficiaries.values_list("centre_id", flat=True).distinct())
+        self.non_empty_centre_ids = set(active_beneficiaries.values_list("centre_id", flat=True).distinct())
 
     def authorize_change(self, pushed: Centre, stored: Centre | None) -> None:
         super().authorize_change(pushed, stored)
@@ -52,7 +54,7 @@ class CentreRules(WriteRules[Centre]):
         pushed.last_sync_at = stored.last_sync_at if stored else None
 
     def check_winning_version(self, pushed: Centre, stored: Centre | None) -> None:
-        if pushed.deleted and pushed.id in self.occupied_centre_ids:
+        if pushed.deleted and pushed.id in self.non_empty_centre_ids:
             raise NotEmptyError("hasActiveBeneficiaries")
         if not pushed.deleted and self.is_deleted_by_region_id[pushed.region_id]:
             raise InvalidError({"regionId": ["invalid"]})

@@ -22,7 +22,7 @@ class RegionRules(WriteRules[Region]):
         parent_ids = {region.parent_id for region in pushed_records if region.parent_id}
         self.existing_parent_ids = set(Region.objects.filter(id__in=parent_ids).values_list("id", flat=True))
         deleted_ids = [region.id for region in pushed_records if region.deleted]
-        self.occupied_ids = {
+        self.non_empty_ids = {
             *Centre.objects.filter(region_id__in=deleted_ids, deleted=False).values_list("region_id", flat=True),
             *User.objects.filter(region_id__in=deleted_ids, deleted=False).values_list("region_id", flat=True),
         }
@@ -58,7 +58,7 @@ class RegionRules(WriteRules[Region]):
 
     def _is_empty(self, region: Region) -> bool:
         has_children = any(child.parent_id == region.id and not child.deleted for child in self.subtree.values())
-        return not has_children and region.id not in self.occupied_ids
+        return not has_children and region.id not in self.non_empty_ids
 
     def update_dependents(self, replacements: list[tuple[Region, Region]]) -> None:
         # The push's later collections may refer to regions that were just created.

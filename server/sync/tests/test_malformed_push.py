@@ -11,7 +11,7 @@ from sync.registry import WRITABLE_COLLECTIONS
 from sync.tests.device import build_change, build_child, build_edit, build_entry, list_refusals
 from visits.tests.factories import HomeVisitFactory
 
-HOSTILE_VALUES = [
+MALFORMED_VALUES = [
     *[None, True, -1, 1.5, 10**30, float("nan"), float("inf"), "", "a\x00b", "\ud800", "x" * 3000],
     *["0001-01-01", "9999-12-31", "0001-01-01T00:00:00+05:30", "9999-12-31T23:59:59-23:59"],
     *[[], [None], [[]], ["\ud800"], {}, {"\ud800": "\x00"}, {"type": []}],
@@ -36,7 +36,7 @@ def post_body(device, body):
 
 
 @pytest.mark.parametrize("name", WRITABLE_COLLECTIONS)
-def test_each_change_with_a_hostile_value_gets_its_own_outcome(name, admin, centre, child):
+def test_each_change_with_a_malformed_value_gets_its_own_outcome(name, admin, centre, child):
     inspection = MonitoringRecordFactory(centre=centre)
     rows = {
         "regions": centre.region,
@@ -51,7 +51,7 @@ def test_each_change_with_a_hostile_value_gets_its_own_outcome(name, admin, cent
     template = build_edit(rows[name]) | {"sequenceNumber": 1}
     paths = list_paths(template)
 
-    for value in HOSTILE_VALUES:
+    for value in MALFORMED_VALUES:
         new_changes = [template | {"id": build_change(name, {})["id"]} for _ in paths]
         result = admin.push(*map(replace_value, new_changes, paths, [value] * len(paths)))
 

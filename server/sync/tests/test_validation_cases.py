@@ -7,8 +7,8 @@ from accounts.tests.factories import UserFactory
 from centres.tests.factories import CentreFactory
 from core.tests.cases import load_cases
 from regions.tests.factories import RegionFactory
-from sync.registry import WRITABLE_COLLECTIONS
 from sync.tests.device import Device, build_change
+from sync.tests.rows import build_row
 
 REGION_ID = "00000000-0000-4000-a000-000000000001"
 CENTRE_ID = "00000000-0000-4000-a000-000000000002"
@@ -21,7 +21,7 @@ def test_push_validates_like_the_app(case):
     CentreFactory(id=CENTRE_ID, region=region)
     for key, name in [("beneficiary", "beneficiaries"), ("template", "checklistTemplates")]:
         if key in case:
-            WRITABLE_COLLECTIONS[name].build_instance(case[key]).save()
+            build_row(name, case[key]).save()
 
     with time_machine.travel(datetime.combine(date.fromisoformat(case["today"]), time(9), UTC)):
         result = Device(UserFactory(role="admin", region=region)).push(
