@@ -2,40 +2,44 @@ import groupBy from "lodash/groupBy";
 
 import { toIndiaDate } from "../domain/calendar";
 import { BENEFICIARY_TYPES } from "../domain/enums";
+import { findPreviousInspection } from "../domain/inspections";
+import { compareByDate } from "../domain/records";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { getCentreCounts } from "./centreOverviewRepository";
+import { selectInspectionScores } from "./inspectionRepository";
+import { queryRecordSets } from "./recordSelections";
 
 /**
  * @typedef {object} CentreFigures
  * @property {{ child: number, pregnant: number, lactating: number }} countsByType Of the active beneficiaries.
  * @property {?number} latestScore
  * @property {?string} latestInspectionDate
- * @property {?number} [previousScore] The score before the latest; known only for a centre that the phone holds.
+ * @property {?number} [previousScore] That of the same template's previous inspection; known only for a held centre.
  */
 
 export const FIGURE_TABLES = ["beneficiaries", "monitoringRecords", "centreSummaries", "centre_downloads"];
 
+function getScoreFigures(inspections) {
+  const sortedInspections = [...inspections].sort(compareByDate);
+  const latest = sortedInspections.findLast(({ score }) => score !== null) ?? sortedInspections.at(-1);
+  if (!latest) return { latestScore: null, previousScore: null, latestInspectionDate: null };
+  return {
+    latestScore: latest.score,
+    previousScore: findPreviousInspection(inspections, latest)?.score ?? null,
+    latestInspectionDate: toIndiaDate(latest.date),
+  };
+}
+
 async function getHeldFigures(database, { centreIds, today }) {
   const countsById = await getCentreCounts(database, { centreIds, today });
-  const inspections = await database.query(
-    `SELECT centre_id AS centreId, date, score
-     FROM json_each(?) AS centre CROSS JOIN monitoring_records
-     WHERE monitoring_records.rowid IN (
-       SELECT rowid FROM monitoring_records
-       WHERE centre_id = centre.value AND deleted = 0 AND score IS NOT NULL ORDER BY date DESC LIMIT 2
-     ) ORDER BY date DESC`,
-    [JSON.stringify(centreIds)],
-  );
-  const inspectionsById = groupBy(inspections, "centreId");
-
-  return centreIds.map((centreId) => {
-    const [{ score = null, date } = {}, { score: previousScore = null } = {}] = inspectionsById[centreId] ?? [];
-    const { countsByType } = countsById.get(centreId);
-    return [
-      centreId,
-      { countsByType, latestScore: score, previousScore, latestInspectionDate: date ? toIndiaDate(date) : null },
-    ];
+  const { inspections } = await queryRecordSets(database, {
+    inspections: selectInspectionScores({ centreId: centreIds }),
   });
+  const inspectionsById = groupBy(inspections, "centreId");
+  return centreIds.map((id) => [
+    id,
+    { countsByType: countsById.get(id).countsByType, ...getScoreFigures(inspectionsById[id] ?? []) },
+  ]);
 }
 
 // SQLite extracts the few values, so that thousands of whole summaries do not cross to JavaScript.

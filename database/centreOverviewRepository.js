@@ -4,6 +4,7 @@ import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import { addDays, getMonth, getMonthStart } from "../domain/calendar";
+import { getNameSortKey } from "../domain/nameOrder";
 import { assessRisks, needsOlderEntries, RISK_ENTRY_KINDS } from "../domain/risk";
 import { isActive } from "../domain/statusChanges";
 import { getDailyCentreValues } from "./centreCache";
@@ -108,5 +109,5 @@ export async function listFlaggedPeople(database, params) {
     centre: centresById[beneficiary.centreId],
     flags: flagsById.get(beneficiary.id),
   }));
-  return sortBy(rows, [({ flags }) => -Date.parse(flags[0].date), "beneficiary.name"]);
+  return sortBy(rows, [({ flags }) => -Date.parse(flags[0].date), ({ beneficiary }) => getNameSortKey(beneficiary)]);
 }

@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 
 import { sortCentres } from "../domain/centres";
+import { getNameSortKey } from "../domain/nameOrder";
 import { markCentreOpened, setCentresPulledAt } from "./centreDownloadRepository";
 import { getCentreCounts } from "./centreOverviewRepository";
 import { CENTRE_COLLECTIONS } from "./collections";
@@ -34,7 +35,7 @@ export async function getCentrePeople(database, { centreId, updatedBy }) {
     [centreId],
   );
   const editor = await getRecord(database, "users", updatedBy);
-  return { staff: sortBy(users, [({ role }) => role !== "worker", "name"]), editorName: editor?.name ?? null };
+  return { staff: sortBy(users, [({ role }) => role !== "worker", getNameSortKey]), editorName: editor?.name ?? null };
 }
 
 /** Returns the number of non-deleted records of the centre, by collection. */

@@ -33,7 +33,7 @@ const DECLARATIONS = [
     name: "monitoringRecords",
     isWritable: true,
     isDirectory: false,
-    columnFields: ["centreId", "date", "score", "updatedAt"],
+    columnFields: ["centreId", "date", "templateId", "score", "updatedAt"],
   },
   { name: "dailyRegisters", isWritable: true, isDirectory: false, columnFields: ["centreId", "date"] },
   { name: "users", isWritable: false, isDirectory: true, columnFields: ["regionId", "role", "name"] },

@@ -1,6 +1,10 @@
+import { WRITABLE_COLLECTIONS } from "./collections";
 import { queryRecords } from "./recordRepository";
 
-const UNREVIEWED_CONFLICTS = "conflicts WHERE deleted = 0 AND id NOT IN (SELECT conflict_id FROM reviewed_conflicts)";
+// A conflict in a collection that only a newer server knows can be neither shown nor restored.
+const UNREVIEWED_CONFLICTS = `
+  conflicts WHERE deleted = 0 AND id NOT IN (SELECT conflict_id FROM reviewed_conflicts)
+  AND body ->> 'collection' IN (${WRITABLE_COLLECTIONS.map(({ name }) => `'${name}'`).join(", ")})`;
 
 /**
  * Returns the newest conflict first. A live query subscribes to `conflicts` and `reviewed_conflicts`.

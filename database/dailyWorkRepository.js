@@ -1,5 +1,4 @@
-import sortBy from "lodash/sortBy";
-
+import { sortByName } from "../domain/nameOrder";
 import { listPendingRows } from "../domain/rationRound";
 import { isActive } from "../domain/statusChanges";
 import { listUnmeasuredChildren } from "../domain/weighingRound";
@@ -39,5 +38,5 @@ export async function listDailyProgress(database, { centreIds, today }) {
   const progressById = await getDailyCentreValues(database, DAILY_PROGRESS, { centreIds, today });
   const activeIds = centreIds.filter((id) => progressById.get(id) !== null);
   const centres = await listRecords(database, "centres", { id: activeIds });
-  return sortBy(centres, "name").map((centre) => ({ centre, ...progressById.get(centre.id) }));
+  return sortByName(centres).map((centre) => ({ centre, ...progressById.get(centre.id) }));
 }

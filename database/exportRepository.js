@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 
 import { getMonthStart } from "../domain/calendar";
+import { getNameSortKey } from "../domain/nameOrder";
 import { listEntriesOfKind } from "../domain/records";
 import { isEnrolledOn } from "../domain/statusChanges";
 import { getRecord, listRecords } from "./recordRepository";
@@ -14,7 +15,7 @@ export async function getReportPeople(database, { centres, month, endDate }) {
   );
   const beneficiaries = sortBy(await listRecords(database, "beneficiaries", { centreId: heldIds }), [
     ({ centreId }) => heldIds.indexOf(centreId),
-    ({ name }) => name.toLowerCase(),
+    getNameSortKey,
   ]);
   const indexById = new Map(beneficiaries.map(({ id }, index) => [id, index]));
   const date = { from: getMonthStart(month), to: endDate };

@@ -4,11 +4,13 @@ import sortBy from "lodash/sortBy";
 
 import { getMonth, toIndiaDate } from "../domain/calendar";
 import { findPreviousInspection, listCentreTemplates } from "../domain/inspections";
+import { getNameSortKey } from "../domain/nameOrder";
 import { createRecord } from "../domain/recordDefaults";
-import { buildRegionTree } from "../domain/regionTree";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { getProvenance } from "./provenanceRepository";
 import { getRecord, listRecords, queryRecords, saveRecord, updateRecord } from "./recordRepository";
+import { selectRecords } from "./recordSelections";
+import { loadRegionTree } from "./regionRepository";
 
 export const INSPECTION_TABLES = [
   "regions",
@@ -19,6 +21,12 @@ export const INSPECTION_TABLES = [
   "users",
   "sync_queue",
 ];
+
+/** Selects inspections without their checklists and answers, which are most of a record's size. */
+export function selectInspectionScores(filters) {
+  const fields = ["id", "centreId", "templateId", "date", "score", "updatedAt"];
+  return selectRecords("monitoringRecords", filters, { fields });
+}
 
 /** The draft of a new inspection is kept per centre and template, and that of a correction per record. */
 export function getInspectionDraftKey({ centreId, templateId, recordId }) {
@@ -43,7 +51,7 @@ export async function getInspectionFormData(database, { centreId, recordId }) {
   const storedRecord = inspections.find(({ id }) => id === recordId) ?? null;
   if (!centre || (recordId && !storedRecord)) return null;
 
-  const regionTree = buildRegionTree(await listRecords(database, "regions"));
+  const regionTree = await loadRegionTree(database);
   const templates = listCentreTemplates(await listRecords(database, "checklistTemplates"), centre, regionTree);
   const drafts = (await listInspectionDrafts(database)).filter((draft) => draft.centreId === centreId);
   const hasDraft = ({ id }) => drafts.some(({ templateId }) => templateId === id);
@@ -120,7 +128,11 @@ export async function getDueInspections(database, { centreIds, today }) {
     .filter(({ lastInspection }) => !lastInspection || getMonth(toIndiaDate(lastInspection.date)) < getMonth(today));
   return {
     centreCount: centres.length,
-    rows: sortBy(rows, [(row) => !row.hasDraft, (row) => row.lastInspection?.date ?? "", "centre.name"]),
+    rows: sortBy(rows, [
+      (row) => !row.hasDraft,
+      (row) => row.lastInspection?.date ?? "",
+      (row) => getNameSortKey(row.centre),
+    ]),
   };
 }
 

@@ -59,7 +59,7 @@ export async function listUnuploadedPhotos(database) {
 
 /**
  * Returns a waiting photo whose owner has reached the server, or null.
- * The choice is random, so that a photo that always fails does not hold up the others.
+ * The choice is random, so that a photo that always fails does not block the others.
  */
 export async function getNextUpload(database) {
   const [photo] = await database.query(

@@ -1,10 +1,14 @@
-import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 
+import { sortByName } from "../domain/nameOrder";
 import { buildRegionTree, getSubtreeIds } from "../domain/regionTree";
 import { listRecords } from "./recordRepository";
 
 export const REGION_TABLES = ["regions", "centres", "users"];
+
+export async function loadRegionTree(database) {
+  return buildRegionTree(await listRecords(database, "regions"));
+}
 
 async function countByRegion(database, table) {
   const rows = await database.query(
@@ -18,7 +22,7 @@ async function countByRegion(database, table) {
  * userCount }` below each region of its subtree. Returns null for a region that is deleted or not on the phone.
  */
 export async function getRegionOverview(database, { regionId }) {
-  const tree = buildRegionTree(await listRecords(database, "regions"));
+  const tree = await loadRegionTree(database);
   const region = tree.regionsById[regionId];
   if (!region) return null;
 
@@ -33,6 +37,6 @@ export async function getRegionOverview(database, { regionId }) {
       userCount: sumBy(subtreeIds, (memberId) => userCounts[memberId] ?? 0),
     };
   }
-  const centres = sortBy(await listRecords(database, "centres", { regionId }), ({ name }) => name.toLowerCase());
+  const centres = sortByName(await listRecords(database, "centres", { regionId }));
   return { region, tree, centres, countsById };
 }

@@ -1,13 +1,14 @@
 import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
+import { getNameSortKey, sortByName } from "../domain/nameOrder";
 import { buildRegionTree } from "../domain/regionTree";
 import { findCommonRegion, listAreas, listFilterRegions, listScopeCentres } from "../domain/summary/areas";
 import { listFigurePeople } from "../domain/summary/centreSummary";
 import { sumFigures } from "../domain/summary/figures";
 import { getPeriod } from "../domain/summary/period";
 import { queryRecordSets, selectRecords } from "./recordSelections";
-import { listSummaries, loadCentreRecords, SUMMARY_TABLES } from "./summaryRepository";
+import { listMonthSummaries, loadCentreRecords, SUMMARY_TABLES } from "./summaryRepository";
 
 /**
  * @typedef {object} Report
@@ -27,8 +28,6 @@ import { listSummaries, loadCentreRecords, SUMMARY_TABLES } from "./summaryRepos
 
 export const REPORT_TABLES = [...SUMMARY_TABLES, "regions"];
 
-const sortByName = (records) => sortBy(records, ({ name }) => name.toLowerCase());
-
 /** Returns the `centres` of `scope`, by name, and the region `tree`. */
 export async function loadScopeCentres(database, scope) {
   const { regions, centres } = await queryRecordSets(database, {
@@ -43,7 +42,7 @@ export async function loadScopeCentres(database, scope) {
 export async function getReport(database, { scope, month, today }) {
   const { centres, tree } = await loadScopeCentres(database, scope);
   const centreIds = centres.map(({ id }) => id);
-  const summaries = await listSummaries(database, { centreIds, months: [month], today });
+  const summaries = await listMonthSummaries(database, { centreIds, month, today });
   const summariesByCentreId = keyBy(summaries, "centreId");
   const areas = listAreas(centres, tree).map((area) => ({
     ...area,
@@ -76,5 +75,5 @@ export async function listReportScopes(database) {
 /** Returns the `[{ beneficiary, amount }]` behind the figure at `path` of a held centre, by name. */
 export async function listCentreFigurePeople(database, { centreId, path, month, today }) {
   const records = await loadCentreRecords(database, { centreId, month, today });
-  return sortBy(listFigurePeople(records, { path, month, today }), ({ beneficiary }) => beneficiary.name.toLowerCase());
+  return sortBy(listFigurePeople(records, { path, month, today }), ({ beneficiary }) => getNameSortKey(beneficiary));
 }

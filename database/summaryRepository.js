@@ -7,6 +7,7 @@ import { SCHEDULE_FIELDS } from "../domain/visits";
 import { getCachedCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { CENTRE_COLLECTIONS } from "./collections";
+import { selectInspectionScores } from "./inspectionRepository";
 import { listRecords } from "./recordRepository";
 import { queryRecordSets, selectRecords } from "./recordSelections";
 
@@ -14,7 +15,7 @@ import { queryRecordSets, selectRecords } from "./recordSelections";
  * @typedef {object} Summary
  * @property {string} centreId
  * @property {string} month
- * @property {import("../domain/summary/figures").Figures} figures Every figure is present.
+ * @property {import("../domain/summary/figures").Figures} figures Omits its zeros; read it with getFigure or fillFigures.
  * @property {?number} latestScore The last score up to the end of `month`, which may stem from an earlier month.
  * @property {?string} latestInspectionDate The day of the last inspection up to the end of `month`.
  * @property {boolean} isAvailable False, with zero figures, if the server's summary has not reached the phone.
@@ -24,11 +25,6 @@ const RECORD_TABLES = CENTRE_COLLECTIONS.map(({ table }) => table);
 
 /** The tables that a live query of summaries subscribes to. */
 export const SUMMARY_TABLES = [...RECORD_TABLES, "centres", "centre_summaries", "centre_downloads"];
-
-/** Selects the fields of the inspections that a summary reads. The checklist, which is large, is left out. */
-export function selectInspectionScores(filters) {
-  return selectRecords("monitoringRecords", filters, { fields: ["id", "date", "score", "updatedAt"] });
-}
 
 /** Returns the CentreRecords that the figures of `month` depend on. */
 export function loadCentreRecords(database, { centreId, month, today }) {
@@ -70,32 +66,33 @@ async function getServerSummaries(database, { centreIds, month }) {
 }
 
 /**
- * Returns one summary per month and centre, in the order of `months` and then of `centreIds`. Held centres are
- * computed from their records, so unsynced changes count at once.
+ * Returns the summary of each of `centreIds`, in their order. Held centres are computed from their records, so unsynced
+ * changes count at once.
  *
  * @returns {Promise<Summary[]>}
  */
-export async function listSummaries(database, { centreIds, months, today }) {
+export async function listMonthSummaries(database, { centreIds, month, today }) {
   const { heldIds, remoteIds } = await partitionCentreIds(database, centreIds);
-  const summariesByMonth = [];
-  for (const month of months) {
-    const localSummaries = await getLocalSummaries(database, { centreIds: heldIds, month, today });
-    const serverSummaries = await getServerSummaries(database, { centreIds: remoteIds, month });
-    summariesByMonth.push(
-      centreIds.map((centreId) => {
-        const summary = localSummaries.get(centreId) ?? serverSummaries.get(centreId);
-        return {
-          centreId,
-          month,
-          figures: fillFigures(summary?.figures ?? {}),
-          latestScore: summary?.latestScore ?? null,
-          latestInspectionDate: summary?.latestInspectionDate ?? null,
-          isAvailable: summary !== undefined,
-        };
-      }),
-    );
-  }
-  return summariesByMonth.flat();
+  const localSummaries = await getLocalSummaries(database, { centreIds: heldIds, month, today });
+  const serverSummaries = await getServerSummaries(database, { centreIds: remoteIds, month });
+  return centreIds.map((centreId) => {
+    const summary = localSummaries.get(centreId) ?? serverSummaries.get(centreId);
+    return {
+      centreId,
+      month,
+      figures: summary?.figures ?? {},
+      latestScore: summary?.latestScore ?? null,
+      latestInspectionDate: summary?.latestInspectionDate ?? null,
+      isAvailable: summary !== undefined,
+    };
+  });
+}
+
+/** Returns the results of listMonthSummaries for each of `months` as one list, with every figure present. */
+export async function listSummaries(database, { centreIds, months, today }) {
+  const summaries = [];
+  for (const month of months) summaries.push(...(await listMonthSummaries(database, { centreIds, month, today })));
+  return summaries.map((summary) => ({ ...summary, figures: fillFigures(summary.figures) }));
 }
 
 /**

@@ -1,20 +1,20 @@
 import isEqual from "lodash/isEqual";
 import pickBy from "lodash/pickBy";
-import sortBy from "lodash/sortBy";
 
 import { reviseTemplate } from "../domain/checklistTemplates";
 import { canEditTemplate } from "../domain/inspections";
+import { sortByName } from "../domain/nameOrder";
 import { createRecord } from "../domain/recordDefaults";
-import { buildRegionTree } from "../domain/regionTree";
 import { getRecord, listRecords, saveRecord, updateRecord } from "./recordRepository";
+import { loadRegionTree } from "./regionRepository";
 
 export const TEMPLATE_TABLES = ["regions", "checklist_templates"];
 
 /** Returns `{ template, regionName, canEdit }` for every template that the administrator of `regionId` sees, by name. */
 export async function listTemplateRows(database, { regionId }) {
-  const regionTree = buildRegionTree(await listRecords(database, "regions"));
+  const regionTree = await loadRegionTree(database);
   const templates = await listRecords(database, "checklistTemplates");
-  return sortBy(templates, ({ name }) => name.toLowerCase()).map((template) => ({
+  return sortByName(templates).map((template) => ({
     template,
     regionName: regionTree.regionsById[template.regionId]?.name ?? null,
     canEdit: canEditTemplate(template, { regionId }, regionTree),

@@ -6,9 +6,10 @@ import { buildCentreSummary } from "../domain/summary/centreSummary";
 import { FIGURE_NAMES_BY_GROUP, isEmptyFigures, sumFigures } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
 import { getPeriod, listReportMonths } from "../domain/summary/period";
+import { selectInspectionScores } from "./inspectionRepository";
 import { queryRecordSets } from "./recordSelections";
 import { loadScopeCentres } from "./reportRepository";
-import { getLocalSummaries, partitionCentreIds, selectInspectionScores } from "./summaryRepository";
+import { getLocalSummaries, partitionCentreIds } from "./summaryRepository";
 
 export const TREND_MONTH_COUNT = 6;
 const NO_RECORDS = { beneficiaries: [], entries: [], homeVisits: [], dailyRegisters: [] };

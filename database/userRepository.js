@@ -1,10 +1,12 @@
 import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
+import { sortByName } from "../domain/nameOrder";
 import { normalizeSearchText } from "../domain/normalization";
-import { buildRegionTree, getSubtreeIds } from "../domain/regionTree";
+import { getSubtreeIds } from "../domain/regionTree";
 import { getUserStatus } from "../domain/users";
 import { getRecord, listRecords } from "./recordRepository";
+import { loadRegionTree } from "./regionRepository";
 
 export const USER_TABLES = ["users", "regions", "centres"];
 
@@ -15,13 +17,13 @@ function listCentreNames(database) {
 
 /** Returns `{ tree, centres }`: everything that a user can be assigned to. */
 export async function loadAssignmentOptions(database) {
-  return { tree: buildRegionTree(await listRecords(database, "regions")), centres: await listCentreNames(database) };
+  return { tree: await loadRegionTree(database), centres: await listCentreNames(database) };
 }
 
 function describeUser(user, tree, centresById, currentTime) {
   const centres = user.centreIds.map((centreId) => centresById[centreId]).filter(Boolean);
   const regionName = tree.regionsById[user.regionId]?.name;
-  return { ...user, status: getUserStatus(user, currentTime), regionName, centres: sortBy(centres, "name") };
+  return { ...user, status: getUserStatus(user, currentTime), regionName, centres: sortByName(centres) };
 }
 
 /** Returns the users of the subtree of `regionId` by name, each with `status`, `regionName`, `centres` and `searchText`. */

@@ -3,6 +3,7 @@ import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 
 import { addDays } from "../domain/calendar";
+import { sortByName } from "../domain/nameOrder";
 import { NEWBORN_PERIOD_DAYS } from "../domain/newbornVisits";
 import { listDueVisits, SCHEDULE_FIELDS } from "../domain/visits";
 import { getDailyCentreValues } from "./centreCache";
@@ -84,7 +85,7 @@ export async function getVisitOverview(database, { centreId, today }) {
   const selectedCentre = centres.find(({ id }) => id === centreId) ?? null;
   const centreIds = selectedCentre ? [centreId] : centres.map(({ id }) => id);
   return {
-    centres: sortBy(centres, ({ name }) => name.toLowerCase()),
+    centres: sortByName(centres),
     selectedCentre,
     centreIds,
     dueVisits: await listDueVisitRows(database, { centreIds, today }),

@@ -1,5 +1,13 @@
 import { addMonths, countCompletedMonths, countDays } from "./calendar";
 
+// A younger infant is exclusively breastfed.
+export const COMPLEMENTARY_FEEDING_MONTHS = 6;
+export const PRESCHOOL_START_MONTHS = 36;
+
+export function isPreschoolChild({ type, dob }, date) {
+  return type === "child" && countCompletedMonths(dob, date) >= PRESCHOOL_START_MONTHS;
+}
+
 /** Returns the completed `years` and remaining `months` on `today`, and the whole age in months and in days. */
 export function getAge(dob, today) {
   const totalMonths = countCompletedMonths(dob, today);

@@ -1,7 +1,7 @@
 import groupBy from "lodash/groupBy";
 
+import { isPreschoolChild } from "./age";
 import { getMonth } from "./calendar";
-import { isPreschoolChild } from "./dailyRegister";
 import { isCounted } from "./records";
 import { isEnrolledOn } from "./statusChanges";
 

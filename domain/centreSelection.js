@@ -3,6 +3,7 @@ import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import union from "lodash/union";
 
+import { getNameSortKey, sortByName } from "./nameOrder";
 import { normalizeSearchText } from "./normalization";
 
 /** Returns `[{ region, centres }]` by name. `query` matches a centre's name or code, or the name of its region. */
@@ -14,11 +15,11 @@ export function groupCentresByRegion(tree, centres, query) {
     const matches = isMatch(region.name)
       ? regionCentres
       : regionCentres.filter(({ name, code }) => isMatch(name, code));
-    return { region, centres: sortBy(matches, ({ name }) => name.toLowerCase()) };
+    return { region, centres: sortByName(matches) };
   });
   return sortBy(
     groups.filter((group) => group.centres.length > 0),
-    ({ region }) => region.name.toLowerCase(),
+    ({ region }) => getNameSortKey(region),
   );
 }
 

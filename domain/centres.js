@@ -1,9 +1,8 @@
 import sortBy from "lodash/sortBy";
 
 import { FACILITIES } from "./enums";
+import { getNameSortKey } from "./nameOrder";
 import { normalizeSearchText } from "./normalization";
-
-const SORT_DIGIT_COUNT = 12;
 
 const IS_MISSING_BY_FIELD = {
   photo: (centre) => !centre.photoKey,
@@ -32,10 +31,8 @@ export function findCodeDuplicate(centre, centres) {
   return centres.find(isDuplicate) ?? null;
 }
 
-/** Sorts by name, with "Rampur 2" before "Rampur 10". Intl.Collator is too slow on Android for thousands of names. */
 export function sortCentres(centres) {
-  const padDigits = (digits) => digits.padStart(SORT_DIGIT_COUNT, "0");
-  return sortBy(centres, [({ name }) => name.toLowerCase().replace(/\d+/g, padDigits), "code"]);
+  return sortBy(centres, [getNameSortKey, "code"]);
 }
 
 /** Normalizes the searched text once, so that filterCentres can run on every keystroke. */

@@ -1,8 +1,8 @@
 import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 
-import { countCompletedMonths } from "./calendar";
-import { PRESCHOOL_START_MONTHS } from "./entryKinds";
+import { isPreschoolChild } from "./age";
+import { sortByName } from "./nameOrder";
 import { listRoster } from "./roster";
 
 export const SERVICE_FIELDS = ["hasSnack", "hasHotMeal", "hasPreschoolActivity"];
@@ -10,10 +10,6 @@ export const REGISTER_FIELDS = ["isOpen", "closureReason", "presentChildIds", ..
 
 const ALL_SERVICES = { hasSnack: true, hasHotMeal: true, hasPreschoolActivity: true };
 const NO_SERVICES = { hasSnack: false, hasHotMeal: false, hasPreschoolActivity: false };
-
-export function isPreschoolChild({ type, dob }, date) {
-  return type === "child" && countCompletedMonths(dob, date) >= PRESCHOOL_START_MONTHS;
-}
 
 /**
  * Returns the children of 3 to 6 years on `date`, by name. A child in `presentChildIds` stays listed after a corrected
@@ -23,7 +19,7 @@ export function listRegisterChildren(beneficiaries, date, presentChildIds = []) 
   const children = listRoster(beneficiaries, date).filter((person) => isPreschoolChild(person, date));
   const listedIds = new Set(children.map(({ id }) => id));
   const otherChildren = beneficiaries.filter(({ id }) => presentChildIds.includes(id) && !listedIds.has(id));
-  return [...children, ...sortBy(otherChildren, "name")];
+  return [...children, ...sortByName(otherChildren)];
 }
 
 /** Returns the form values of `register`. A new or closed day offers the services of the last open day, else all. */

@@ -2,7 +2,7 @@ import pick from "lodash/pick";
 import { z } from "zod";
 
 import { hasPermission } from "./permissions";
-import { applyStatusChanges, hasManualStatus } from "./statusChanges";
+import { applyStatusChanges, hasDied, hasManualStatus } from "./statusChanges";
 import { buildFailure, buildPastDateField, collectErrors } from "./validation/fields";
 
 export const ACTIVE_STATUS_FIELDS = { status: "active", exitDate: null, exitReason: null };
@@ -54,17 +54,16 @@ export function getBabyPrefill(mother) {
  * reopening this one as well would count her twice.
  */
 export function getEnrolmentOptions(beneficiary, { nextRecord, user, today }) {
-  const { type, status, exitReason, deliveryDate } = beneficiary;
+  const { type, status, deliveryDate } = beneficiary;
   const canChangeDeceased = hasPermission(user, "changeDeceasedStatus");
-  const hasDied = status === "deceased" || exitReason === "death";
   const isReopenable = hasManualStatus(beneficiary) && !nextRecord;
   const isStillEligible = applyStatusChanges({ ...beneficiary, ...ACTIVE_STATUS_FIELDS }, today).status === "active";
   const isPregnantNow = status === "active" && !deliveryDate;
   return {
     canExit: status === "active",
     canUndoExit: isReopenable && (status !== "deceased" || canChangeDeceased),
-    canEnrolAgain: isReopenable && !hasDied && isStillEligible,
-    canStartPregnancy: type !== "child" && !isPregnantNow && !hasDied && !nextRecord,
+    canEnrolAgain: isReopenable && !hasDied(beneficiary) && isStillEligible,
+    canStartPregnancy: type !== "child" && !isPregnantNow && !hasDied(beneficiary) && !nextRecord,
     canMarkDeceased: canChangeDeceased && status !== "deceased" && !nextRecord,
     canDelete: hasPermission(user, "deleteRecords"),
   };

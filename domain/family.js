@@ -1,5 +1,6 @@
 import sortBy from "lodash/sortBy";
 
+import { getNameSortKey } from "./nameOrder";
 import { isBornOfDelivery } from "./newbornVisits";
 
 // `beneficiaries` are the non-deleted records of one centre. A person has one record per enrolment or pregnancy,
@@ -27,7 +28,7 @@ function listLatestRecords(beneficiaries) {
 /** Returns each woman once, by her latest record: the active ones first, then by name. */
 export function listPossibleMothers(beneficiaries) {
   const women = listLatestRecords(beneficiaries).filter(({ type }) => type !== "child");
-  return sortBy(women, [({ status }) => status !== "active", ({ name }) => name.toLowerCase()]);
+  return sortBy(women, [({ status }) => status !== "active", getNameSortKey]);
 }
 
 /**
@@ -42,7 +43,7 @@ export function getFamily(beneficiary, beneficiaries) {
   const children = listLatestRecords(beneficiaries).filter(({ motherId }) => ownIds.includes(motherId));
   return {
     mother: followLinks(linkedMother, beneficiaries, findNextRecord).pop() ?? null,
-    children: sortBy(children, ["dob", "name"]),
+    children: sortBy(children, ["dob", getNameSortKey]),
     babies: children.filter((child) => isBornOfDelivery(child, beneficiary)),
     previousRecord: findPreviousRecord(beneficiary, beneficiaries) ?? null,
     nextRecord: findNextRecord(beneficiary, beneficiaries) ?? null,

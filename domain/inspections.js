@@ -4,6 +4,7 @@ import sortBy from "lodash/sortBy";
 
 import { toIndiaDate } from "./calendar";
 import { calculateMonitoringScore } from "./monitoringScore";
+import { getNameSortKey } from "./nameOrder";
 import { compareByDate } from "./records";
 import { getRecordTimestamp } from "./recordTimestamp";
 import { getRegionPath, getSubtreeIds } from "./regionTree";
@@ -13,7 +14,7 @@ export function listCentreTemplates(templates, centre, regionTree) {
   const regionIds = [null, ...getRegionPath(regionTree, centre.regionId).map(({ id }) => id)];
   return sortBy(
     templates.filter(({ regionId }) => regionIds.includes(regionId)),
-    [({ regionId }) => -regionIds.indexOf(regionId), "name"],
+    [({ regionId }) => -regionIds.indexOf(regionId), getNameSortKey],
   );
 }
 

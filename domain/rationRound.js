@@ -1,8 +1,8 @@
 import groupBy from "lodash/groupBy";
 import { z } from "zod";
 
+import { COMPLEMENTARY_FEEDING_MONTHS, PRESCHOOL_START_MONTHS } from "./age";
 import { countCompletedMonths, getMonth, getMonthEnd, getMonthStart } from "./calendar";
-import { PRESCHOOL_START_MONTHS } from "./entryKinds";
 import { listEntriesOfKind } from "./records";
 import { assessRisk } from "./risk";
 import { listRoster } from "./roster";
@@ -19,9 +19,6 @@ export const DEFAULT_RATIONS = {
   lactating: { quantity: 2, unit: "kg" },
 };
 
-// A younger infant is exclusively breastfed, whatever her nutrition status.
-const RATION_START_MONTHS = 6;
-
 /** Returns the 1st to the 15th, or the 16th to the last day, of the month of `date`. */
 export function getHalfMonth(date) {
   const month = getMonth(date);
@@ -33,7 +30,7 @@ export function getHalfMonth(date) {
 function getRationGroup(person, entries, date) {
   if (person.type !== "child") return person.type;
   const ageMonths = countCompletedMonths(person.dob, date);
-  if (ageMonths < RATION_START_MONTHS) return null;
+  if (ageMonths < COMPLEMENTARY_FEEDING_MONTHS) return null;
   const earlierEntries = entries.filter((entry) => entry.date <= date);
   if (assessRisk(person, earlierEntries, date).flags.length > 0) return "severe";
   return ageMonths < PRESCHOOL_START_MONTHS ? "child" : null;

@@ -1,17 +1,14 @@
 import groupBy from "lodash/groupBy";
 import keyBy from "lodash/keyBy";
-import sortBy from "lodash/sortBy";
 
+import { sortByName } from "./nameOrder";
 import { normalizeSearchText } from "./normalization";
 
 // The traversals tolerate a cycle, which two offline moves can create until the server refuses one of them.
 
 /** Indexes `regions` once for the functions below. Deleted regions are left out. */
 export function buildRegionTree(regions) {
-  const sortedRegions = sortBy(
-    regions.filter(({ deleted }) => !deleted),
-    ({ name }) => name.toLowerCase(),
-  );
+  const sortedRegions = sortByName(regions.filter(({ deleted }) => !deleted));
   const regionsById = keyBy(sortedRegions, "id");
   return {
     regionsById,

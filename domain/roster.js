@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 
 import { ACTIVE_STATUS_FIELDS } from "./enrolment";
+import { getNameSortKey } from "./nameOrder";
 import { getExitDate, getTypeOn } from "./statusChanges";
 
 export function isRegisteredAfter({ registrationDate }, date) {
@@ -24,7 +25,7 @@ export function listRoster(beneficiaries, date) {
   const people = beneficiaries
     .filter((beneficiary) => canAttendOn(beneficiary, date))
     .map((beneficiary) => ({ ...beneficiary, ...ACTIVE_STATUS_FIELDS, type: getTypeOn(beneficiary, date) }));
-  return sortBy(people, [({ name }) => name.toLowerCase(), "id"]);
+  return sortBy(people, [getNameSortKey, "id"]);
 }
 
 /**

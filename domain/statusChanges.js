@@ -10,6 +10,11 @@ export function hasManualStatus({ status, exitReason }) {
   return status !== "exited" || !AUTOMATIC_EXIT_REASONS.includes(exitReason);
 }
 
+/** Includes a death that a worker has reported and a supervisor has not confirmed yet. */
+export function hasDied({ status, exitReason }) {
+  return status === "deceased" || exitReason === "death";
+}
+
 /** Returns the past or future `{ exitDate, exitReason }` that the rules name, or null during a pregnancy. */
 function getAutomaticExit({ type, dob, deliveryDate, pregnancyOutcome }) {
   if (type === "child") return { exitDate: addMonths(dob, CHILD_EXIT_MONTHS), exitReason: "turnedSix" };

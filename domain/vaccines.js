@@ -5,6 +5,7 @@ import sortBy from "lodash/sortBy";
 
 import { CHILD_SCHEDULE, PREGNANCY_SCHEDULE } from "../data/vaccineSchedule";
 import { addDays, addMonths } from "./calendar";
+import { sortByName } from "./nameOrder";
 import { compareByDate, isCounted } from "./records";
 import { isActive } from "./statusChanges";
 
@@ -143,5 +144,5 @@ export function needsCardCopy(card) {
 export function listPeopleWithUncopiedCard(beneficiaries, entries, today) {
   const candidates = beneficiaries.filter(({ isVaccineCardCopied }) => !isVaccineCardCopied);
   const cards = listActiveCards(candidates, entries, today).filter(({ card }) => needsCardCopy(card));
-  return sortBy(cards, "beneficiary.name").map(({ beneficiary }) => beneficiary);
+  return sortByName(cards.map(({ beneficiary }) => beneficiary));
 }

@@ -1,5 +1,6 @@
 import sortBy from "lodash/sortBy";
 
+import { COMPLEMENTARY_FEEDING_MONTHS } from "./age";
 import { addDays, addMonths, countCompletedMonths, countDays } from "./calendar";
 import { COUNSELLING_TOPICS_BY_STAGE } from "./enums";
 import { NEWBORN_PERIOD_DAYS } from "./newbornVisits";
@@ -15,7 +16,7 @@ export function getCounsellingStage(beneficiary, date) {
   const type = getTypeOn(beneficiary, date);
   if (type === "pregnant") return "pregnancy";
   const birthDate = type === "child" ? beneficiary.dob : beneficiary.deliveryDate;
-  return countCompletedMonths(birthDate, date) < 6 ? "underSixMonths" : "fromSixMonths";
+  return countCompletedMonths(birthDate, date) < COMPLEMENTARY_FEEDING_MONTHS ? "underSixMonths" : "fromSixMonths";
 }
 
 /** Returns the topics of the stage, without those about a baby after a stillbirth. */

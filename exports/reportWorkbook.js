@@ -2,7 +2,7 @@ import keyBy from "lodash/keyBy";
 
 import { assessGrowthEntry } from "../domain/growth";
 import { getTypeOn } from "../domain/statusChanges";
-import { FIGURE_NAMES_BY_GROUP, getFigure } from "../domain/summary/figures";
+import { FIGURE_NAMES_BY_GROUP, fillFigures, getFigure } from "../domain/summary/figures";
 import { METRICS } from "../domain/summary/metrics";
 import { t } from "../i18n";
 import { formatMaskedId } from "../utils/beneficiaryText";
@@ -59,7 +59,9 @@ function buildCentreRows({ summaries }) {
     centre.code,
     centre.name,
     centre.village,
-    ...(isAvailable ? [...listRateCells(figures), ...FIGURE_PATHS.map((path) => getFigure(figures, path))] : []),
+    ...(isAvailable
+      ? [...listRateCells(fillFigures(figures)), ...FIGURE_PATHS.map((path) => getFigure(figures, path))]
+      : []),
   ]);
   return [headings, ...rows];
 }

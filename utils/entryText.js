@@ -36,8 +36,8 @@ export const formatEnumList = (name, values) => values.map((value) => formatEnum
 
 /** Lists `doses` in schedule order. A dose number never wraps away from its vaccine. */
 export function formatDoses(doses) {
-  const byScheduleOrder = (left, right) => DOSES.indexOf(left) - DOSES.indexOf(right);
-  return formatEnumList("dose", [...doses].sort(byScheduleOrder)).replace(/ (?=\d)/g, NO_BREAK_SPACE);
+  const compareByScheduleOrder = (left, right) => DOSES.indexOf(left) - DOSES.indexOf(right);
+  return formatEnumList("dose", [...doses].sort(compareByScheduleOrder)).replace(/ (?=\d)/g, NO_BREAK_SPACE);
 }
 
 export function formatEntryTitle({ kind, data }) {

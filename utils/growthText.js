@@ -3,6 +3,7 @@ import round from "lodash/round";
 import { countCompletedMonths } from "../domain/calendar";
 import { t } from "../i18n";
 import { formatDate, formatDateWithYear } from "./dateText";
+import { NO_BREAK_SPACE } from "./text";
 
 /** "8.0" or "3.25": at least one decimal, as in a growth register. */
 export function formatReading(value) {
@@ -11,7 +12,7 @@ export function formatReading(value) {
 
 /** "8.0 kg"; `unit` is a key of common.units. */
 export function formatWithUnit(value, unit) {
-  return `${formatReading(value)}\u00a0${t(`common.units.${unit}`)}`;
+  return `${formatReading(value)}${NO_BREAK_SPACE}${t(`common.units.${unit}`)}`;
 }
 
 /** "Z-score −2.31" or "11.0 cm" for a result of listEntryResults, or null when it has no number. */
@@ -31,6 +32,6 @@ export function formatAgeTick(monthCount) {
 /** "12 October" for the `sinceDate` of a weight trend; the year shows only when it is a year or more before `today`. */
 export function formatTrendDate({ sinceDate }, today) {
   return countCompletedMonths(sinceDate, today) < 12
-    ? formatDate(sinceDate, "D\u00A0MMMM")
+    ? formatDate(sinceDate, `D${NO_BREAK_SPACE}MMMM`)
     : formatDateWithYear(sinceDate);
 }

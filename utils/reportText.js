@@ -18,6 +18,8 @@ export function formatStatistic(amount) {
 /** "75%"; a dash for null. A share near either end keeps a decimal, so that a few cases never read as none or all. */
 export function formatPercentage(percentage) {
   if (percentage === null) return NO_VALUE;
+  if (percentage > 0 && percentage < 0.05) return "<0.1%";
+  if (percentage >= 99.95 && percentage < 100) return ">99.9%";
   const isNearEnd = percentage < 1 || percentage > 99;
   return `${round(percentage, isNearEnd ? 1 : 0)}%`;
 }
@@ -56,7 +58,7 @@ export function describeReport(report) {
   return joinParts(formatReportName(report), formatMonth(report.month));
 }
 
-/** Words an Assessment of domain/summary/ranking.js: "2 severe children", "Never inspected". */
+/** Formats an Assessment of domain/summary/ranking.js: "2 severe children", "Never inspected". */
 export function formatAssessment({ criterion, value }) {
   if (value === Infinity) return t(`reports.ranking.never.${criterion}`);
   return t(`reports.ranking.results.${criterion}`, { count: value, percentage: formatPercentage(value) });

@@ -44,7 +44,7 @@ const FORMATTERS_BY_TOPIC = {
   },
 };
 
-/** Sums up one topic of a Report in a line: "Girls 31 · Boys 33". */
+/** Summarizes one topic of a Report in a line: "Girls 31 · Boys 33". */
 export function formatTopicHeadline(topic, { figures, centres }) {
   return FORMATTERS_BY_TOPIC[topic](figures, centres);
 }

@@ -48,7 +48,6 @@ export default `
     previous_record_id: "previousRecordId",
   })}
   CREATE INDEX beneficiaries_by_centre ON beneficiaries (centre_id, status, type);
-  CREATE INDEX beneficiaries_by_mother ON beneficiaries (mother_id);
 
   ${createRecordTable("entries", { centre_id: "centreId", beneficiary_id: "beneficiaryId", kind: "kind", date: "date" })}
   CREATE INDEX entries_by_centre ON entries (centre_id, kind, date);
@@ -70,6 +69,7 @@ export default `
   ${createRecordTable("monitoring_records", {
     centre_id: "centreId",
     date: "date",
+    template_id: "templateId",
     score: "score",
     updated_at: "updatedAt",
   })}

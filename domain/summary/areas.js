@@ -1,7 +1,7 @@
 import countBy from "lodash/countBy";
 import groupBy from "lodash/groupBy";
-import sortBy from "lodash/sortBy";
 
+import { sortByName } from "../nameOrder";
 import { getRegionPath, getSubtreeIds, listChildRegions } from "../regionTree";
 
 /**
@@ -43,10 +43,7 @@ export function listAreas(centres, tree) {
   const centreAreas = centres
     .filter(({ id }) => !coveredIds.has(id))
     .map(({ id, name }) => ({ id, scope: { centreId: id }, name, centreIds: [id] }));
-  return [
-    ...regionAreas.filter(({ centreIds }) => centreIds.length > 0),
-    ...sortBy(centreAreas, ({ name }) => name.toLowerCase()),
-  ];
+  return [...regionAreas.filter(({ centreIds }) => centreIds.length > 0), ...sortByName(centreAreas)];
 }
 
 /** Returns the regions that hold some but not all of `centres`, by name. */

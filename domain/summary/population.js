@@ -1,10 +1,8 @@
+import { COMPLEMENTARY_FEEDING_MONTHS, PRESCHOOL_START_MONTHS } from "../age";
 import { countCompletedMonths } from "../calendar";
-import { PRESCHOOL_START_MONTHS } from "../entryKinds";
 import { hasLiveBirth } from "../pregnancy";
-import { getExitDate, getTypeOn } from "../statusChanges";
+import { getExitDate, getTypeOn, hasDied } from "../statusChanges";
 import { isInPeriod } from "./period";
-
-const COMPLEMENTARY_FEEDING_MONTHS = 6;
 
 function getAgeBand(dob, date) {
   const ageMonths = countCompletedMonths(dob, date);
@@ -38,8 +36,8 @@ function countExit(tally, beneficiary, { period }) {
   tally.add("changes.exits", beneficiary.id);
 
   // A death after an automatic exit is not the reason for that exit.
-  const hasDied = beneficiary.status === "deceased" || beneficiary.exitReason === "death";
-  if (hasDied && (beneficiary.exitDate ?? exitDate) === exitDate) tally.add("changes.deaths", beneficiary.id);
+  if (hasDied(beneficiary) && (beneficiary.exitDate ?? exitDate) === exitDate)
+    tally.add("changes.deaths", beneficiary.id);
 }
 
 export function countChanges(tally, context) {

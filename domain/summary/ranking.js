@@ -1,6 +1,7 @@
 import orderBy from "lodash/orderBy";
 
 import { countDays, toIndiaDate } from "../calendar";
+import { fillFigures, getFigure } from "./figures";
 import { getMeasuringCoverage } from "./rates";
 
 const MIN_COVERAGE_PERCENTAGE = 80;
@@ -15,12 +16,12 @@ const countDaysSince = (date, endDate) => (date ? countDays(date, endDate) : Inf
 // getValue returns null for a centre that the ranking leaves out. The order puts the worst value first.
 const CRITERIA = {
   severe: {
-    getValue: ({ figures }) => figures.growth.severe || null,
+    getValue: ({ figures }) => getFigure(figures, "growth.severe") || null,
     order: "desc",
     isConcern: () => true,
   },
   coverage: {
-    getValue: ({ figures }) => getMeasuringCoverage(figures),
+    getValue: ({ figures }) => getMeasuringCoverage(fillFigures({ growth: figures.growth })),
     order: "asc",
     isConcern: (coverage, { endDate }) =>
       coverage < MIN_COVERAGE_PERCENTAGE && Number(endDate.slice(-2)) >= COVERAGE_DUE_DAY,
@@ -32,7 +33,9 @@ const CRITERIA = {
   },
   inspection: {
     getValue: ({ figures, latestInspectionDate, isAvailable }, { endDate }) =>
-      isAvailable && figures.monitoring.inspections === 0 ? countDaysSince(latestInspectionDate, endDate) : null,
+      isAvailable && getFigure(figures, "monitoring.inspections") === 0
+        ? countDaysSince(latestInspectionDate, endDate)
+        : null,
     order: "desc",
     isConcern: (dayCount) => dayCount > MAX_DAYS_WITHOUT_INSPECTION,
   },
@@ -74,7 +77,7 @@ export function listCentresNeedingAttention({ summaries, endDate, today }) {
   const rows = summaries
     .map((summary) => ({
       centre: summary.centre,
-      severeCount: summary.figures.growth.severe,
+      severeCount: getFigure(summary.figures, "growth.severe"),
       assessments: RANKING_CRITERIA.flatMap((criterion) => assessCentre(summary, criterion, { endDate, today })).filter(
         ({ isConcern }) => isConcern,
       ),

@@ -52,3 +52,19 @@ test("the latest score skips deleted and unscored inspections", async () => {
     latestInspectionDate: "2026-05-02",
   });
 });
+
+test("the previous score is that of the same template", async () => {
+  const monitoringRecords = [
+    buildMonitoringRecord({ date: "2026-04-01T06:00:00.000Z", score: 67 }),
+    buildMonitoringRecord({ date: "2026-05-01T06:00:00.000Z", score: 20, templateId: createTestId() }),
+    buildMonitoringRecord({ date: "2026-06-01T06:00:00.000Z", score: 75 }),
+  ];
+
+  expect((await loadFigures({ monitoringRecords }, { isHeld: true })).previousScore).toBe(67);
+});
+
+test("a centre whose only inspection has no score counts as inspected", async () => {
+  const monitoringRecords = [buildMonitoringRecord({ score: null })];
+
+  expect((await loadFigures({ monitoringRecords }, { isHeld: true })).latestInspectionDate).toBe(TODAY);
+});

@@ -70,6 +70,15 @@ describe("a report", () => {
     expect((await getMayReport()).areas.map(({ name }) => name)).toEqual(["Rampur", "Sonari", "Block office"]);
   });
 
+  test("lists centres by the value of the numbers in their names", async () => {
+    const centres = ["Rampur 10", "rampur 2"].map((name) => buildCentre({ name, regionId: rampur.id }));
+    await storePulledRecords(database, { centres });
+
+    const { areas } = await getMayReport({ regionId: rampur.id });
+
+    expect(areas.map(({ name }) => name)).toEqual(["Rampur 1", "rampur 2", "Rampur 10"]);
+  });
+
   test("leaves out a deleted centre", async () => {
     await storePulledRecords(database, { centres: [{ ...remoteCentre, deleted: true }] });
 

@@ -9,7 +9,7 @@ import {
 
 const child = buildChild();
 const buildMeasurement = (date, data, fields) => buildGrowthEntry({ beneficiaryId: child.id, date, data, ...fields });
-const check = (date, data) => buildPregnancyCheckEntry({ date, data });
+const buildCheck = (date, data) => buildPregnancyCheckEntry({ date, data });
 const listReasons = (beneficiary, entries, today = TODAY) =>
   assessRisk(beneficiary, entries, today).flags.map(({ reason }) => reason);
 const severeMuac = buildMeasurement("2026-06-01", { muacCm: 11 });
@@ -61,10 +61,10 @@ test("gives no status to a child whose age no indicator covers", () => {
 });
 
 describe("a woman", () => {
-  const dangerousCheck = check("2026-05-01", { haemoglobin: 6.9, systolic: 140, diastolic: 80 });
+  const dangerousCheck = buildCheck("2026-05-01", { haemoglobin: 6.9, systolic: 140, diastolic: 80 });
 
   test("stays flagged only for the reading that was not repeated", () => {
-    const entries = [dangerousCheck, check(TODAY, { haemoglobin: 7 })];
+    const entries = [dangerousCheck, buildCheck(TODAY, { haemoglobin: 7 })];
 
     expect(listReasons(buildPregnantWoman(), entries)).toEqual(["bloodPressure"]);
   });
