@@ -8,9 +8,9 @@ import { applyStatusChanges } from "../domain/statusChanges";
 import { listCentreBeneficiaries } from "./beneficiaryRepository";
 import { getDailyCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
-import { getRiskStatuses } from "./centreOverviewRepository";
 import { getSyncStatuses } from "./queueRepository";
 import { queryRecordSets, selectRecords } from "./recordSelections";
+import { getRiskStatuses } from "./riskRepository";
 
 export const LIST_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries", "sync_queue"];
 const MAX_SEARCH_RESULT_COUNT = 50;

@@ -4,8 +4,8 @@ import { toIndiaDate } from "../domain/calendar";
 import { BENEFICIARY_TYPES } from "../domain/enums";
 import { findPreviousInspection } from "../domain/inspections";
 import { compareByDate } from "../domain/records";
+import { getCentreCounts } from "./centreCountRepository";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
-import { getCentreCounts } from "./centreOverviewRepository";
 import { selectInspectionScores } from "./inspectionRepository";
 import { queryRecordSets } from "./recordSelections";
 

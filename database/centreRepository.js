@@ -2,8 +2,8 @@ import sortBy from "lodash/sortBy";
 
 import { sortCentres } from "../domain/centres";
 import { getNameSortKey } from "../domain/nameOrder";
+import { getCentreCounts } from "./centreCountRepository";
 import { markCentreOpened, setCentresPulledAt } from "./centreDownloadRepository";
-import { getCentreCounts } from "./centreOverviewRepository";
 import { CENTRE_COLLECTIONS } from "./collections";
 import { getRecord, listRecords, queryRecords, saveRecord } from "./recordRepository";
 import { getSyncState } from "./syncStateRepository";

@@ -1,7 +1,8 @@
 import { getMonth, listMonths } from "../domain/calendar";
 import { getNextWorkingDay } from "../domain/registerCalendar";
 import { getSearchIndex } from "./beneficiaryListRepository";
-import { getCentreCounts, listFlaggedPeople } from "./centreOverviewRepository";
+import { getCentreCounts } from "./centreCountRepository";
+import { listFlaggedPeople } from "./riskRepository";
 import { getLocalSummaries } from "./summaryRepository";
 import { TREND_MONTH_COUNT } from "./trendRepository";
 import { listDueVisitRows } from "./visitListRepository";

@@ -3,10 +3,10 @@ import { buildRationEntries, DEFAULT_RATIONS, getHalfMonth, listRationRows } fro
 import { createRecord } from "../domain/recordDefaults";
 import { listRoster } from "../domain/roster";
 import { listWeighingRows } from "../domain/weighingRound";
-import { listRiskEntries } from "./centreOverviewRepository";
 import { getDraft, saveDraft } from "./draftRepository";
 import { saveRecords } from "./recordRepository";
 import { queryRecordSets, selectRecords } from "./recordSelections";
+import { listRiskEntries } from "./riskRepository";
 
 // The quantities of the last round stay on the phone as the draft of the next one.
 const getRationsKey = (centreId) => `rations:${centreId}`;

@@ -6,7 +6,7 @@ import CardList from "../../components/ui/CardList";
 import EmptyState from "../../components/ui/EmptyState";
 import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
-import { listFlaggedPeople, OVERVIEW_TABLES } from "../../database/centreOverviewRepository";
+import { listFlaggedPeople, RISK_TABLES } from "../../database/riskRepository";
 import { sortCentres } from "../../domain/centres";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useProfile } from "../../hooks/useSession";
@@ -27,7 +27,7 @@ function groupByCentre(rows) {
 
 export default function NeedsAttentionScreen() {
   const { centreIds } = useProfile();
-  const query = useLiveQuery(listFlaggedPeople, { centreIds, today: useToday() }, OVERVIEW_TABLES);
+  const query = useLiveQuery(listFlaggedPeople, { centreIds, today: useToday() }, RISK_TABLES);
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
-import { getCentreCounts } from "../../database/centreOverviewRepository";
+import { getCentreCounts } from "../../database/centreCountRepository";
 import { countCentreRecords } from "../../database/centreRepository";
 import { hasPermission } from "../../domain/permissions";
 import { useProfile } from "../../hooks/useSession";

@@ -1,9 +1,9 @@
 import { hasAnyBeneficiary } from "../../database/beneficiaryListRepository";
-import { listFlaggedPeople, OVERVIEW_TABLES } from "../../database/centreOverviewRepository";
 import { countCentres, listFirstCentres } from "../../database/centreRepository";
 import { DAILY_WORK_TABLES, listDailyProgress } from "../../database/dailyWorkRepository";
 import { getDueInspections } from "../../database/inspectionRepository";
 import { getReport, REPORT_TABLES } from "../../database/reportRepository";
+import { listFlaggedPeople, RISK_TABLES } from "../../database/riskRepository";
 import { listDueVisitRows, VISIT_LIST_TABLES } from "../../database/visitListRepository";
 import { getMonth } from "../../domain/calendar";
 import { hasPermission } from "../../domain/permissions";
@@ -16,7 +16,7 @@ import { useToday } from "../../hooks/useToday";
 // Home loads all of its sections in one query, so that they appear together and none moves another under a finger.
 
 const MAX_CENTRE_ROW_COUNT = 4;
-const STAFF_TABLES = [...OVERVIEW_TABLES, ...VISIT_LIST_TABLES, ...DAILY_WORK_TABLES, ...DUE_INSPECTION_TABLES];
+const STAFF_TABLES = [...RISK_TABLES, ...VISIT_LIST_TABLES, ...DAILY_WORK_TABLES, ...DUE_INSPECTION_TABLES];
 const ADMIN_TABLES = [...REPORT_TABLES, "centres", "beneficiaries"];
 
 async function loadStaffOverview(database, { role, centreIds, today }) {

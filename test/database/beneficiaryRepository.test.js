@@ -1,9 +1,10 @@
 import { getBeneficiaryList, searchBeneficiaries } from "../../database/beneficiaryListRepository";
 import { deriveStatusChanges, getBeneficiaryProfile, updateBeneficiary } from "../../database/beneficiaryRepository";
-import { getCentreCounts, listFlaggedPeople } from "../../database/centreOverviewRepository";
+import { getCentreCounts } from "../../database/centreCountRepository";
 import { listDailyProgress } from "../../database/dailyWorkRepository";
 import { countUnsynced } from "../../database/queueRepository";
 import { getRecord, saveRecord } from "../../database/recordRepository";
+import { listFlaggedPeople } from "../../database/riskRepository";
 import { listDueVisitRows } from "../../database/visitListRepository";
 import { buildChild, buildGrowthEntry, buildPregnantWoman, CENTRE_ID, createTestId, TODAY } from "../support/factories";
 import { openCentreDatabase } from "./openCentreDatabase";

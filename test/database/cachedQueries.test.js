@@ -1,10 +1,11 @@
 import { searchBeneficiaries } from "../../database/beneficiaryListRepository";
 import { clearCentreCache } from "../../database/centreCache";
-import { getCentreCounts, listFlaggedPeople } from "../../database/centreOverviewRepository";
+import { getCentreCounts } from "../../database/centreCountRepository";
 import { listDailyProgress } from "../../database/dailyWorkRepository";
 import { precomputeCentreValues } from "../../database/precomputeCentreValues";
 import { saveRecord } from "../../database/recordRepository";
 import { getReport } from "../../database/reportRepository";
+import { listFlaggedPeople } from "../../database/riskRepository";
 import { getTrends } from "../../database/trendRepository";
 import { listDueVisitRows } from "../../database/visitListRepository";
 import { listZScoreUpdates } from "../../database/zScoreRepository";

@@ -1,59 +1,20 @@
-import countBy from "lodash/countBy";
 import groupBy from "lodash/groupBy";
 import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
-import { addDays, getMonth, getMonthStart } from "../domain/calendar";
+import { addDays } from "../domain/calendar";
 import { getNameSortKey } from "../domain/nameOrder";
 import { assessRisks, needsOlderEntries, RISK_ENTRY_KINDS } from "../domain/risk";
-import { isActive } from "../domain/statusChanges";
 import { getDailyCentreValues } from "./centreCache";
 import { listDownloadedCentreIds } from "./centreDownloadRepository";
 import { listRecords } from "./recordRepository";
 import { queryRecordSets, selectRecords } from "./recordSelections";
 
-// Every exported query takes `{ centreIds, today }`, where `centreIds` defaults to the centres that the phone holds.
-// Its values are cached per centre and day, and hold ids instead of records to stay small.
-
 /** The tables that a live query of this module subscribes to. */
-export const OVERVIEW_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries", "home_visits"];
+export const RISK_TABLES = ["centres", "centre_downloads", "beneficiaries", "entries"];
 
 // Children are measured monthly, so this period holds the latest result of nearly everyone.
 const RECENT_ENTRY_DAYS = 45;
-
-async function getDailyValues(database, { name, computeValue }, { centreIds, today }) {
-  const params = { centreIds: centreIds ?? (await listDownloadedCentreIds(database)), today };
-  return getDailyCentreValues(database, { name, tables: ["beneficiaries", "entries"], computeValue }, params);
-}
-
-async function computeCounts(database, { centreId, today }) {
-  const { beneficiaries, measurements } = await queryRecordSets(database, {
-    beneficiaries: selectRecords("beneficiaries", { centreId }),
-    measurements: {
-      sql: `
-        SELECT DISTINCT json_object('beneficiaryId', beneficiary_id) AS body FROM entries
-        WHERE centre_id = ? AND kind = 'growth' AND date BETWEEN ? AND ? AND deleted = 0
-          AND entries.body ->> 'isEnteredInError' IS NOT 1`,
-      params: [centreId, getMonthStart(getMonth(today)), today],
-    },
-  });
-  const activePeople = beneficiaries.filter((beneficiary) => isActive(beneficiary, today));
-  const measuredIds = new Set(measurements.map(({ beneficiaryId }) => beneficiaryId));
-  return {
-    countsByType: { child: 0, pregnant: 0, lactating: 0, ...countBy(activePeople, "type") },
-    activeCount: activePeople.length,
-    measuredChildCount: activePeople.filter(({ id, type }) => type === "child" && measuredIds.has(id)).length,
-  };
-}
-
-/**
- * Returns `{ countsByType: { child, pregnant, lactating }, activeCount, measuredChildCount }` of the active
- * beneficiaries as a Map by centre id. `measuredChildCount` counts the children with any growth entry in the month of
- * `today`, as the weighing round and the reports do.
- */
-export function getCentreCounts(database, params) {
-  return getDailyValues(database, { name: "counts", computeValue: computeCounts }, params);
-}
 
 /** Returns the entries up to `today` that decide the result of assessRisk for `beneficiaries`. */
 export async function listRiskEntries(database, { centreId, beneficiaries, today }) {
@@ -85,8 +46,12 @@ async function computeRisks(database, { centreId, today }) {
   };
 }
 
-function getCentreRisks(database, params) {
-  return getDailyValues(database, { name: "risks", computeValue: computeRisks }, params);
+const RISKS = { name: "risks", tables: ["beneficiaries", "entries"], computeValue: computeRisks };
+
+/** Without `centreIds` it covers the centres that the phone holds. */
+async function getCentreRisks(database, { centreIds, today }) {
+  const params = { centreIds: centreIds ?? (await listDownloadedCentreIds(database)), today };
+  return getDailyCentreValues(database, RISKS, params);
 }
 
 /** Returns the `status` of assessRisk as a Map by beneficiary id. A beneficiary without a status has no key. */
