@@ -19,6 +19,7 @@ export async function markCentreOpened(database, centreId) {
      VALUES (?, (SELECT coalesce(max(open_order), 0) + 1 FROM centre_downloads))
      ON CONFLICT (centre_id) DO UPDATE SET open_order = excluded.open_order`,
     [centreId],
+    { isDurable: false },
   );
 }
 

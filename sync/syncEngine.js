@@ -8,7 +8,7 @@ import { pullChanges } from "./pullChanges";
 import { pushChanges } from "./pushChanges";
 import { runDerivations } from "./runDerivations";
 import { startSyncScheduler } from "./syncScheduler";
-import { COUNTED_TABLES, INITIAL_SYNC_STATUS, readStoredStatus } from "./syncStatus";
+import { INITIAL_SYNC_STATUS, readStoredStatus, STATUS_TABLES } from "./syncStatus";
 import { BACKGROUND_TASKS, DERIVATIONS } from "./syncSteps";
 
 // These indicate no defect in the app or the server, so they are not reported.
@@ -137,7 +137,7 @@ export function createSyncEngine({
     /** Resolves once the state is loaded from the database; the first sync continues after that. */
     async start() {
       if (abortController.signal.aborted) abortController = new AbortController();
-      unsubscribeFromDatabase = database.subscribe(COUNTED_TABLES, statusRunner.run);
+      unsubscribeFromDatabase = database.subscribe(STATUS_TABLES, statusRunner.run);
       await statusRunner.run();
       scheduler = startSyncScheduler({
         network: services.network,

@@ -1,3 +1,4 @@
+import { listDownloadedCentreIds } from "../database/centreDownloadRepository";
 import { countUnreviewedConflicts } from "../database/conflictRepository";
 import { countUnsynced } from "../database/queueRepository";
 import { getSyncState } from "../database/syncStateRepository";
@@ -13,6 +14,8 @@ export const INITIAL_SYNC_STATUS = {
   /** @type {string | null} A timestamp on the device clock. */
   lastSyncedAt: null,
   hasCompletedFirstSync: false,
+  /** The centres whose records the phone holds. */
+  downloadedCentreIds: [],
   isClockWrong: false,
   pendingCount: 0,
   refusedCount: 0,
@@ -20,7 +23,7 @@ export const INITIAL_SYNC_STATUS = {
   conflictCount: 0,
 };
 
-export const COUNTED_TABLES = ["sync_queue", "media", "conflicts", "reviewed_conflicts"];
+export const STATUS_TABLES = ["sync_queue", "media", "conflicts", "reviewed_conflicts", "centre_downloads"];
 
 /** Returns the members of the sync status that the database holds. */
 export async function readStoredStatus(database) {
@@ -28,6 +31,7 @@ export async function readStoredStatus(database) {
   return {
     ...(await countUnsynced(database)),
     conflictCount: await countUnreviewedConflicts(database),
+    downloadedCentreIds: await listDownloadedCentreIds(database),
     lastSyncedAt,
     hasCompletedFirstSync: lastSyncedAt !== null,
     isClockWrong: isClockWrong({ currentTime: database.getCurrentTime(), lastSyncedAt, lastServerTime }),
