@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue } from "react";
 
 import { FIGURE_TABLES, getCentreFigures } from "../database/centreFiguresRepository";
 import { getCentreRefusals } from "../database/centreRepository";
@@ -9,29 +9,32 @@ import { useLiveQuery } from "./useLiveQuery";
 import { useRegionTree } from "./useRegionTree";
 import { useToday } from "./useToday";
 
-const loadCentreIndex = async (database) => buildCentreIndex(await listRecords(database, "centres"));
+const LIST_TABLES = ["centres", "sync_queue", ...FIGURE_TABLES];
 
-/**
- * Returns the live `query` of all centres and the matching `rows`, each `{ id, centre, figures, isRefused }`.
- * The figures load separately, so the names show without waiting for them.
- */
+async function loadCentreList(database, { today }) {
+  const [centres, figuresById, refusalsById] = await Promise.all([
+    listRecords(database, "centres"),
+    getCentreFigures(database, { today }),
+    getCentreRefusals(database),
+  ]);
+  return { index: buildCentreIndex(centres), figuresById, refusalsById };
+}
+
+/** Returns the live `query` of all centres and the matching `rows`, each `{ id, centre, figures, isRefused }`. */
 export function useCentreList(searchText, { regionId, missingFacility, buildingCondition }) {
-  const query = useLiveQuery(loadCentreIndex, null, ["centres"]);
-  const figuresById = useLiveQuery(getCentreFigures, { today: useToday() }, FIGURE_TABLES).data;
-  const refusalsById = useLiveQuery(getCentreRefusals, null, ["sync_queue"]).data;
+  const query = useLiveQuery(loadCentreList, { today: useToday() }, LIST_TABLES);
   const tree = useRegionTree().data;
   const deferredSearchText = useDeferredValue(searchText);
+  const { index = [], figuresById, refusalsById } = query.data ?? {};
 
-  const rows = useMemo(() => {
-    const regionIds = regionId && tree ? getSubtreeIds(tree, regionId) : null;
-    const filters = { searchText: deferredSearchText, regionIds, missingFacility, buildingCondition };
-    return filterCentres(query.data ?? [], filters).map((centre) => ({
-      id: centre.id,
-      centre,
-      figures: figuresById?.get(centre.id),
-      isRefused: Boolean(refusalsById?.[centre.id]),
-    }));
-  }, [buildingCondition, deferredSearchText, figuresById, missingFacility, query.data, refusalsById, regionId, tree]);
+  const regionIds = regionId && tree ? getSubtreeIds(tree, regionId) : null;
+  const filters = { searchText: deferredSearchText, regionIds, missingFacility, buildingCondition };
+  const rows = filterCentres(index, filters).map((centre) => ({
+    id: centre.id,
+    centre,
+    figures: figuresById.get(centre.id),
+    isRefused: Boolean(refusalsById[centre.id]),
+  }));
 
-  return { query, rows, tree };
+  return { query, rows, totalCount: index.length, tree };
 }

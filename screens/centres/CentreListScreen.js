@@ -28,8 +28,7 @@ export default function CentreListScreen({ navigation }) {
   const profile = useProfile();
   const [searchText, setSearchText] = useState("");
   const [filters, changeFilters] = useFilters("centres", NO_FILTERS);
-  const { query, rows, tree } = useCentreList(searchText, filters);
-  const totalCount = query.data?.length ?? 0;
+  const { query, rows, totalCount, tree } = useCentreList(searchText, filters);
   const canCreate = hasPermission(profile, "createCentre");
 
   function clearFilters() {
