@@ -2,40 +2,50 @@ import { useFocusEffect } from "@react-navigation/native";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { useCallback, useState } from "react";
 
+import { findQueryResult, storeQueryResult } from "./queryResultCache";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 
 /**
  * Runs `queryFunction(database, params)`, and again whenever one of `tables` changes while the screen is focused.
- * `queryFunction` is declared outside the component and `params` is JSON. The previous data stays while new
- * `params` load. Returns `{ data, error, isLoading, retry }`.
+ * `queryFunction` is declared outside the component and `params` is JSON. The first render has the data of a recent
+ * identical query if `tables` have not changed since. The previous data stays while new `params` load.
+ * Returns `{ data, error, isLoading, retry }`.
  */
 export function useLiveQuery(queryFunction, params, tables) {
   const { database } = useWorkspace();
   const { crashReports } = useServices();
-  const [result, setResult] = useState({ data: undefined, error: null, isLoading: true });
+  const serializedParams = JSON.stringify(params);
+  const [result, setResult] = useState(() => {
+    const data = findQueryResult(database, { queryFunction, serializedParams });
+    return { data, error: null, isLoading: data === undefined };
+  });
   const [attemptCount, setAttemptCount] = useState(0);
   const serializedInputs = JSON.stringify({ params, tables, attemptCount });
 
   const startWatching = useCallback(() => {
     const inputs = JSON.parse(serializedInputs);
     return watchQuery(database, inputs.tables, () => queryFunction(database, inputs.params), {
-      // The unchanged parts of a result keep their identity, so that React skips the components that show them.
-      onData: (data) =>
-        setResult((previous) => copyWithStructuralSharing(previous, { data, error: null, isLoading: false })),
+      onData: (data, { isStale }) => {
+        if (!isStale) {
+          storeQueryResult(database, { queryFunction, serializedParams, tables: inputs.tables }, data);
+        }
+        // The unchanged parts of a result keep their identity, so that React skips the components that show them.
+        setResult((previous) => copyWithStructuralSharing(previous, { data, error: null, isLoading: false }));
+      },
       onError: (error) => {
         crashReports.report(error);
         setResult({ data: undefined, error, isLoading: false });
       },
     });
-  }, [crashReports, database, queryFunction, serializedInputs]);
+  }, [crashReports, database, queryFunction, serializedInputs, serializedParams]);
   // Unlike useIsFocused, this does not render the covered screen again while the next one opens.
   useFocusEffect(startWatching);
 
   return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
 }
 
-// Changes that arrive during a run cause one further run, not one each.
+// Changes that arrive during a run mark its data as `isStale` and cause one further run, not one each.
 function watchQuery(database, tables, runQuery, { onData, onError }) {
   let isWatching = true;
   let isRunning = false;
@@ -50,7 +60,7 @@ function watchQuery(database, tables, runQuery, { onData, onError }) {
     while (isStale && isWatching) {
       isStale = false;
       await runQuery().then(
-        (data) => isWatching && onData(data),
+        (data) => isWatching && onData(data, { isStale }),
         (error) => isWatching && onError(error),
       );
     }
