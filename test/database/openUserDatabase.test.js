@@ -28,6 +28,19 @@ test("keeps a concurrent statement out of a transaction that rolls back", async 
   expect(await getDraft(database, "second")).toBe(2);
 });
 
+test("hides the writes of an open transaction from a concurrent read", async () => {
+  let read;
+
+  await Promise.allSettled([
+    failAfter(async (tx) => {
+      await saveDraft(tx, "form", 1);
+      read = getDraft(database, "form");
+    }),
+  ]);
+
+  expect(await read).toBeNull();
+});
+
 test("notifies once per commit, and only the subscribers of a changed table", async () => {
   const [visitListener, entryListener] = [jest.fn(), jest.fn()];
   database.subscribe(["homeVisits", "sync_queue"], visitListener);
