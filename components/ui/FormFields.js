@@ -19,7 +19,7 @@ export default function FormFields({ form, scrollRef, children }) {
   useEffect(() => {
     if (invalidFields.size > 0) {
       Promise.all([...invalidFields].map((view) => measureTop(view, containerRef.current))).then((tops) =>
-        scrollRef?.current?.scrollTo({ y: Math.min(...tops), animated: true }),
+        scrollRef?.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.xl), animated: true }),
       );
     }
   }, [form.submitCount, invalidFields, scrollRef]);

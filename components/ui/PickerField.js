@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { spacing } from "../../theme";
+import { colors, spacing } from "../../theme";
 import Field from "./Field";
 import Icon from "./Icon";
 import InputFrame from "./InputFrame";
@@ -11,12 +11,17 @@ import Touchable from "./Touchable";
 export default function PickerField({ text, placeholder, icon, disabled, onPress, ...fieldProps }) {
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${text || placeholder}`} disabled={disabled} onPress={onPress}>
-        <InputFrame icon={icon} isInvalid={Boolean(fieldProps.error)}>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${text || placeholder}`}
+        disabled={disabled}
+        isDimmedWhenDisabled={false}
+        onPress={onPress}
+      >
+        <InputFrame icon={icon} isInvalid={Boolean(fieldProps.error)} style={disabled && styles.readOnly}>
           <Text variant="subheading" weight="regular" color={text ? "text" : "secondaryText"} style={styles.text}>
             {text || placeholder}
           </Text>
-          {!disabled && <Icon name="chevron-forward" size={20} color="secondaryText" />}
+          <Icon name={disabled ? "lock-closed-outline" : "chevron-forward"} size={20} color="secondaryText" />
         </InputFrame>
       </Touchable>
     </Field>
@@ -25,4 +30,5 @@ export default function PickerField({ text, placeholder, icon, disabled, onPress
 
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: spacing.sm },
+  readOnly: { borderColor: colors.border, backgroundColor: colors.background },
 });

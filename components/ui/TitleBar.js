@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
 import { sizes, spacing } from "../../theme";
+import { preventPartWrapping } from "../../utils/text";
 import IconButton from "./IconButton";
 import Text from "./Text";
 
@@ -24,7 +25,7 @@ export default function TitleBar({ title, subtitle, actions }) {
         )}
         {Boolean(subtitle) && (
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {subtitle}
+            {preventPartWrapping(subtitle)}
           </Text>
         )}
       </View>

@@ -1,12 +1,18 @@
 import { Pressable, StyleSheet } from "react-native";
 
 /** A Pressable with the app's pressed and disabled appearance. */
-export default function Touchable({ role = "button", disabled = false, style, ...pressableProps }) {
+export default function Touchable({
+  role = "button",
+  disabled = false,
+  isDimmedWhenDisabled = true,
+  style,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && isDimmedWhenDisabled && styles.disabled]}
       {...pressableProps}
     />
   );

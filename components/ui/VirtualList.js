@@ -16,7 +16,7 @@ export default function VirtualList(listProps) {
       // Anchoring would hide rows that a save or a filter inserts above the first visible one.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset + spacing.lg }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: bottomInset + spacing.lg }}
       {...listProps}
     />
   );

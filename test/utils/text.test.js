@@ -24,7 +24,7 @@ test("adds the year to a short date of another year", () => {
 });
 
 test("shows a timestamp in India's time zone", () => {
-  expect(formatTimestamp("2027-01-08T19:00:00.000Z", "2027-01-10")).toBe("9 January, 12:30 am");
+  expect(formatTimestamp("2027-01-08T19:00:00.000Z", "2027-01-10")).toBe("9 January, 12:30\u00A0am");
 });
 
 test("joins date parts typed with Devanagari digits and without leading zeros", () => {
