@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { groupCentresByRegion, toggleIds } from "../../domain/centreSelection";
@@ -31,7 +31,7 @@ function buildRows(groups) {
 export default function CentreSelectionSheet({ tree, centres, initialIds, onChange, onClose }) {
   const [selectedIds, setSelectedIds] = useState(initialIds);
   const [searchText, setSearchText] = useState("");
-  const rows = useMemo(() => buildRows(groupCentresByRegion(tree, centres, searchText)), [centres, searchText, tree]);
+  const rows = buildRows(groupCentresByRegion(tree, centres, searchText));
   const selectedIdSet = new Set(selectedIds);
   const selectedCount = centres.filter(({ id }) => selectedIdSet.has(id)).length;
 

@@ -81,7 +81,7 @@ export default function RegionMenuButton({ overview: { region, tree, countsById 
     });
   }
 
-  const openRename = () => openSheet(RegionNameSheet, { tree, region });
+  const openRename = () => openSheet(RegionNameSheet, { tree, region, parentId: region.parentId });
 
   if (id === profile.regionId) {
     return <IconButton icon="create-outline" label={t("admin.regions.rename")} onPress={openRename} />;

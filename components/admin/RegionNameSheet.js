@@ -11,8 +11,8 @@ import { t } from "../../i18n";
 import FormSheet from "../ui/FormSheet";
 import TextField from "../ui/TextField";
 
-/** Renames `region`, or without it adds a region inside `parentId`. */
-export default function RegionNameSheet({ tree, region, parentId = region.parentId, onClose }) {
+/** Renames `region`, or without it adds a region. Its parent is `parentId`. */
+export default function RegionNameSheet({ tree, region, parentId, onClose }) {
   const { database } = useWorkspace();
   const { showToast } = useToast();
   const [id] = useState(() => region?.id ?? database.createUuid());

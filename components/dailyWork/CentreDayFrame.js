@@ -1,4 +1,3 @@
-import { useRecord } from "../../hooks/useRecord";
 import { useSheets } from "../../hooks/useSheets";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
@@ -9,10 +8,9 @@ import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 
 /** A Screen that names its day and centre. Its calendar button chooses another day, or calls `onOpenCalendar`. */
-export default function CentreDayFrame({ centreId, date, onChangeDate, onOpenCalendar, ...screenProps }) {
+export default function CentreDayFrame({ centre, date, onChangeDate, onOpenCalendar, ...screenProps }) {
   const { openSheet } = useSheets();
   const today = useToday();
-  const centre = useRecord("centres", centreId).data;
 
   function openDateSheet() {
     openSheet(DateSheet, { value: date, onSelect: (chosenDate) => chosenDate !== date && onChangeDate(chosenDate) });
@@ -20,7 +18,7 @@ export default function CentreDayFrame({ centreId, date, onChangeDate, onOpenCal
 
   return (
     <Screen
-      subtitle={joinParts(formatRelativeDate(date, today), centre?.name)}
+      subtitle={joinParts(formatRelativeDate(date, today), centre.name)}
       actions={
         <IconButton
           icon="calendar-outline"

@@ -1,7 +1,4 @@
-import { listSummaries, SUMMARY_TABLES } from "../../database/summaryRepository";
-import { getMonth, listMonths } from "../../domain/calendar";
 import { METRICS } from "../../domain/summary/metrics";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { formatDate } from "../../utils/dateText";
@@ -19,11 +16,9 @@ const INDICATORS = [
   { metricName: "severeChildren", picture: "warning", tint: "red" },
 ];
 
-/** The centre's performance indicators of this month, each with last month's value. */
-export default function IndicatorSection({ centreId }) {
+/** The performance indicators of this month, each with last month's value. `query` has both summaries. */
+export default function IndicatorSection({ query }) {
   const today = useToday();
-  const months = listMonths(getMonth(today), 2);
-  const query = useLiveQuery(listSummaries, { centreIds: [centreId], months, today }, SUMMARY_TABLES);
 
   function renderRow({ metricName, picture, tint }, [previousSummary, currentSummary]) {
     const { getValue } = METRICS[metricName];

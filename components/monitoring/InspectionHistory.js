@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { getInspectionHistory, INSPECTION_TABLES } from "../../database/inspectionRepository";
 import { toIndiaDate } from "../../domain/calendar";
 import { hasPermission } from "../../domain/permissions";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
 import { formatDateWithYear } from "../../utils/dateText";
@@ -19,11 +17,10 @@ import Row from "../ui/Row";
 import IndicatorSection from "./IndicatorSection";
 import ScoreTrendCard from "./ScoreTrendCard";
 
-/** A centre's score trend, performance indicators and inspections. */
-export default function InspectionHistory({ centreId }) {
+/** A centre's score trend, performance indicators and inspections. `query` is that of getInspectionHistory. */
+export default function InspectionHistory({ centreId, query, summariesQuery }) {
   const navigation = useNavigation();
   const canInspect = hasPermission(useProfile(), "submitMonitoring");
-  const query = useLiveQuery(getInspectionHistory, { centreId }, [...INSPECTION_TABLES, "drafts"]);
 
   const renderRow = ({ inspection, template, authorName }) => (
     <Row
@@ -45,7 +42,7 @@ export default function InspectionHistory({ centreId }) {
             header={
               <>
                 <ScoreTrendCard inspections={rows.map(({ inspection }) => inspection)} />
-                <IndicatorSection centreId={centreId} />
+                <IndicatorSection query={summariesQuery} />
               </>
             }
             empty={

@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import { listCentresNeedingAttention } from "../../domain/summary/ranking";
 import { useReportNavigation } from "../../hooks/useReportNavigation";
 import { t } from "../../i18n";
@@ -14,7 +12,7 @@ const VISIBLE_CENTRE_COUNT = 3;
 /** The centres of `report` that most need attention, and a link to the whole ranking. */
 export default function AttentionSection({ report }) {
   const openReportRoute = useReportNavigation(report);
-  const rows = useMemo(() => listCentresNeedingAttention(report), [report]);
+  const rows = listCentresNeedingAttention(report);
 
   return (
     <Section title={t("reports.ranking.title")} note={rows.length > 0 && formatCount(rows.length)}>

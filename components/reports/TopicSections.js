@@ -3,7 +3,6 @@ import { Fragment } from "react";
 import { getFigure } from "../../domain/summary/figures";
 import { useTrends } from "../../hooks/useReport";
 import { t } from "../../i18n";
-import QueryResult from "../ui/QueryResult";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
 import FigureGroup from "./FigureGroup";
@@ -30,11 +29,9 @@ export default function TopicSections({ report, topic }) {
         {!isScreenTitle && <Section title={title} />}
         {group === "days" && !report.centre && <Text color="secondaryText">{t("reports.daysNote")}</Text>}
         <FigureGroup report={report} paths={visiblePaths} isDistribution={isDistribution} />
-        {metricNames.length > 0 && (
-          <QueryResult query={trendsQuery} isInset>
-            {(trends) => metricNames.map((name) => <TrendCard key={name} metricName={name} trend={trends[name]} />)}
-          </QueryResult>
-        )}
+        {metricNames.map((name) => (
+          <TrendCard key={name} metricName={name} query={trendsQuery} />
+        ))}
       </Fragment>
     );
   });

@@ -17,10 +17,10 @@ export default function DailyRegisterScreen({ navigation, route }) {
 
   return (
     <CentreDayLoader title={t("dailyWork.register.title")} centreId={centreId} date={date} loadDay={getRegisterDay}>
-      {(day) => (
+      {(day, centre) => (
         <RegisterForm
           key={reloadCount}
-          centreId={centreId}
+          centre={centre}
           day={day}
           onChangeDate={setDate}
           onReload={() => setReloadCount(reloadCount + 1)}

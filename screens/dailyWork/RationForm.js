@@ -25,7 +25,7 @@ import { t } from "../../i18n";
 import { formatHalfMonth } from "../../utils/dailyWorkText";
 
 /** The ration round of `round`, a result of getRationRound. */
-export default function RationForm({ centreId, round: { date, rows, rations }, onChangeDate }) {
+export default function RationForm({ centre, round: { date, rows, rations }, onChangeDate }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
   const { showToast } = useToast();
@@ -39,11 +39,11 @@ export default function RationForm({ centreId, round: { date, rows, rations }, o
     validate: (values) =>
       countSelected(values) > 0 ? {} : { selectedIds: { message: t("dailyWork.ration.required") } },
     onSubmit: async (values) => {
-      const entries = await saveRationRound(database, { centreId, date, ...values });
+      const entries = await saveRationRound(database, { centreId: centre.id, date, ...values });
       showToast(t("dailyWork.ration.saved", { count: entries.length }));
       navigation.goBack();
     },
-    draftKey: `rationRound:${centreId}:${date}`,
+    draftKey: `rationRound:${centre.id}:${date}`,
   });
   const confirmDiscard = useDiscardConfirmation(form);
 
@@ -56,7 +56,7 @@ export default function RationForm({ centreId, round: { date, rows, rations }, o
     if (rows.length === 0) {
       return (
         <EmptyRound
-          centreId={centreId}
+          centreId={centre.id}
           picture="ration"
           title={t("dailyWork.ration.emptyTitle")}
           message={t("dailyWork.ration.emptyMessage")}
@@ -106,7 +106,7 @@ export default function RationForm({ centreId, round: { date, rows, rations }, o
   return (
     <CentreDayFrame
       title={t("dailyWork.ration.title")}
-      centreId={centreId}
+      centre={centre}
       date={date}
       onChangeDate={(chosenDate) => confirmDiscard(() => onChangeDate(chosenDate))}
     >

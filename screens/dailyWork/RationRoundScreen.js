@@ -12,7 +12,7 @@ export default function RationRoundScreen({ route }) {
 
   return (
     <CentreDayLoader title={t("dailyWork.ration.title")} centreId={centreId} date={date} loadDay={getRationRound}>
-      {(round) => <RationForm centreId={centreId} round={round} onChangeDate={setDate} />}
+      {(round, centre) => <RationForm centre={centre} round={round} onChangeDate={setDate} />}
     </CentreDayLoader>
   );
 }

@@ -24,9 +24,9 @@ import { describeRosterPerson } from "../../utils/dailyWorkText";
 import { useRegisterForm } from "./useRegisterForm";
 
 /** The register of `day`, a result of getRegisterDay. */
-export default function RegisterForm({ centreId, day, onChangeDate, onReload, onSaved }) {
+export default function RegisterForm({ centre, day, onChangeDate, onReload, onSaved }) {
   const { openSheet } = useSheets();
-  const { form, isChangedElsewhere } = useRegisterForm({ centreId, day, onSaved });
+  const { form, isChangedElsewhere } = useRegisterForm({ centreId: centre.id, day, onSaved });
   const confirmDiscard = useDiscardConfirmation(form);
   const { date, children, presentByEntryIds, missingDayCount } = day;
   const { isOpen, presentChildIds } = form.values;
@@ -37,7 +37,7 @@ export default function RegisterForm({ centreId, day, onChangeDate, onReload, on
 
   function openCalendar() {
     const selectDate = (chosenDate) => confirmDiscard(() => onChangeDate(chosenDate));
-    openSheet(RegisterCalendarSheet, { centreId, date, onSelect: selectDate });
+    openSheet(RegisterCalendarSheet, { centreId: centre.id, date, onSelect: selectDate });
   }
 
   function renderChild(child) {
@@ -84,7 +84,7 @@ export default function RegisterForm({ centreId, day, onChangeDate, onReload, on
   );
 
   return (
-    <CentreDayFrame title={t("dailyWork.register.title")} centreId={centreId} date={date} onOpenCalendar={openCalendar}>
+    <CentreDayFrame title={t("dailyWork.register.title")} centre={centre} date={date} onOpenCalendar={openCalendar}>
       {form.isLoading ? (
         <QueryResult query={{ isLoading: true }} />
       ) : (

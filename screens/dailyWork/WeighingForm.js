@@ -17,7 +17,7 @@ import { spacing } from "../../theme";
 import { describeRosterPerson } from "../../utils/dailyWorkText";
 import { useWeighingForm } from "./useWeighingForm";
 
-export default function WeighingForm({ centreId, round, child, onNext, onSelectChild, onFinish, onChangeDate }) {
+export default function WeighingForm({ centre, round, child, onNext, onSelectChild, onFinish, onChangeDate }) {
   const { date, rows } = round;
   const { openSheet } = useSheets();
   const { form, entry } = useWeighingForm({ child, date, onSaved: onNext });
@@ -71,7 +71,7 @@ export default function WeighingForm({ centreId, round, child, onNext, onSelectC
   return (
     <CentreDayFrame
       title={t("dailyWork.weighing.title")}
-      centreId={centreId}
+      centre={centre}
       date={date}
       onChangeDate={(chosenDate) => leaveChild(() => onChangeDate(chosenDate))}
       toolbar={<WeighingProgress rows={rows} trailing={finishLink} />}

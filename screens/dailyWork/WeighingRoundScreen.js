@@ -12,7 +12,7 @@ export default function WeighingRoundScreen({ route }) {
 
   return (
     <CentreDayLoader title={t("dailyWork.weighing.title")} centreId={centreId} date={date} loadDay={getWeighingRound}>
-      {(round) => <WeighingRound centreId={centreId} round={round} onChangeDate={setDate} />}
+      {(round, centre) => <WeighingRound centre={centre} round={round} onChangeDate={setDate} />}
     </CentreDayLoader>
   );
 }

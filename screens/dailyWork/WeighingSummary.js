@@ -14,15 +14,15 @@ import { t } from "../../i18n";
 import { describeRosterPerson } from "../../utils/dailyWorkText";
 
 /** The end of a round: the children to refer, those not measured yet, and the others. */
-export default function WeighingSummary({ centreId, round: { date, rows }, onResume, onChangeDate }) {
+export default function WeighingSummary({ centre, round: { date, rows }, onResume, onChangeDate }) {
   const navigation = useNavigation();
-  const frameProps = { title: t("dailyWork.weighing.title"), centreId, date, onChangeDate };
+  const frameProps = { title: t("dailyWork.weighing.title"), centre, date, onChangeDate };
 
   if (rows.length === 0) {
     return (
       <CentreDayFrame {...frameProps}>
         <EmptyRound
-          centreId={centreId}
+          centreId={centre.id}
           picture="scale"
           title={t("dailyWork.weighing.emptyTitle")}
           message={t("dailyWork.weighing.emptyMessage")}

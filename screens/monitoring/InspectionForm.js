@@ -6,7 +6,6 @@ import FormContent from "../../components/ui/FormContent";
 import ProgressBar from "../../components/ui/ProgressBar";
 import Screen from "../../components/ui/Screen";
 import TextField from "../../components/ui/TextField";
-import { getCurrentTimestamp } from "../../domain/calendar";
 import { findPreviousInspection, getPreviousAnswers } from "../../domain/inspections";
 import { LIMITS } from "../../domain/limits";
 import { listUnansweredItems } from "../../domain/monitoringScore";
@@ -19,7 +18,7 @@ import { useInspectionForm } from "./useInspectionForm";
 export default function InspectionForm({ centre, template, storedRecord, inspections }) {
   const { form, fields, setAnswer } = useInspectionForm({ centre, template, storedRecord });
   const { items, answers, score } = fields;
-  const previousInspection = findPreviousInspection(inspections, { ...fields, updatedAt: getCurrentTimestamp() });
+  const previousInspection = findPreviousInspection(inspections, fields);
   const previousAnswers = getPreviousAnswers(items, previousInspection);
   const unansweredCount = listUnansweredItems(items, answers).length;
   const answeredCount = items.length - unansweredCount;

@@ -4,7 +4,7 @@ import pick from "lodash/pick";
 import { useState } from "react";
 
 import { getInspectionDraftKey, saveInspection } from "../../database/inspectionRepository";
-import { getCurrentTimestamp, getToday } from "../../domain/calendar";
+import { getCurrentTimestamp, getToday, toIndiaDate } from "../../domain/calendar";
 import { buildInspectionFields, getInitialInspectionValues } from "../../domain/inspections";
 import { validateRecord } from "../../domain/validation";
 import { useToast } from "../../hooks/useToast";
@@ -12,31 +12,34 @@ import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 
-/** Returns `{ form, fields, setAnswer }`; `fields` is the record as it would be saved now. */
+/** Returns `{ form, fields, setAnswer }`; `fields` is the record with the current values, timed at the form's opening. */
 export function useInspectionForm({ centre, template, storedRecord: openedRecord }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
   const { showToast } = useToast();
   const [storedRecord] = useState(openedRecord);
   const [recordId] = useState(() => storedRecord?.id ?? database.createUuid());
+  const [openedAt] = useState(getCurrentTimestamp);
   const identity = { centreId: centre.id, templateId: storedRecord?.templateId ?? template.id };
 
   const getChecklist = (values) => values.checklist ?? pick(template, "version", "items");
 
-  function buildFields(values) {
-    const context = { checklist: getChecklist(values), storedRecord, currentTimestamp: getCurrentTimestamp() };
+  function buildFields(values, currentTimestamp) {
+    const context = { checklist: getChecklist(values), storedRecord, currentTimestamp };
     return { id: recordId, ...identity, ...buildInspectionFields(values, context) };
   }
 
   function validate(values) {
-    const errors = validateRecord("monitoringRecords", buildFields(values), { today: getToday() });
+    const errors = validateRecord("monitoringRecords", buildFields(values, getCurrentTimestamp()), {
+      today: getToday(),
+    });
     return mapValues(errors, (error, fieldPath) =>
       fieldPath.startsWith("answers.") ? { ...error, message: t("monitoring.form.unanswered") } : error,
     );
   }
 
   async function submitInspection(values) {
-    await saveInspection(database, buildFields(values), storedRecord);
+    await saveInspection(database, buildFields(values, getCurrentTimestamp()), storedRecord);
     showToast(t("monitoring.form.saved"));
     if (storedRecord) {
       navigation.goBack();
@@ -46,7 +49,7 @@ export function useInspectionForm({ centre, template, storedRecord: openedRecord
   }
 
   const form = useValidatedForm({
-    initialValues: getInitialInspectionValues(storedRecord, getToday()),
+    initialValues: getInitialInspectionValues(storedRecord, toIndiaDate(openedAt)),
     draftKey: getInspectionDraftKey({ ...identity, recordId: storedRecord?.id }),
     validate,
     onSubmit: submitInspection,
@@ -58,5 +61,5 @@ export function useInspectionForm({ centre, template, storedRecord: openedRecord
     form.setValue("answers", { ...form.values.answers, [key]: answer });
   }
 
-  return { form, fields: buildFields(form.values), setAnswer };
+  return { form, fields: { ...buildFields(form.values, openedAt), updatedAt: openedAt }, setAnswer };
 }
