@@ -10,8 +10,8 @@ export default function WeighingRound({ round, ...dayProps }) {
   const [currentChild, setCurrentChild] = useState(() => findNextChild(round.rows, []));
   const [handledIds, setHandledIds] = useState([]);
 
-  function showNextChild() {
-    const ids = [...handledIds, currentChild.id];
+  function showNextChild(handledId) {
+    const ids = [...handledIds, handledId];
     setHandledIds(ids);
     setCurrentChild(findNextChild(round.rows, ids));
   }
@@ -28,7 +28,7 @@ export default function WeighingRound({ round, ...dayProps }) {
     <WeighingForm
       round={round}
       child={round.rows.find(({ child }) => child.id === currentChild.id)?.child ?? currentChild}
-      onNext={showNextChild}
+      onNext={() => showNextChild(currentChild.id)}
       onSelectChild={setCurrentChild}
       onFinish={() => setCurrentChild(null)}
       {...dayProps}
