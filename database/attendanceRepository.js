@@ -8,9 +8,9 @@ function selectRegistersOfChild({ id, centreId, dob }) {
     sql: `
       SELECT json_object(
         'date', date,
-        'isOpen', body ->> 'isOpen',
-        'hasSnack', body ->> 'hasSnack',
-        'hasHotMeal', body ->> 'hasHotMeal',
+        'isOpen', is_open,
+        'hasSnack', has_snack,
+        'hasHotMeal', has_hot_meal,
         'presentChildIds', json(iif(instr(body, json_quote(?)), json_array(?), '[]'))
       ) AS body
       FROM daily_registers WHERE centre_id = ? AND date >= ? AND deleted = 0`,

@@ -18,14 +18,33 @@ const CACHE_WRITE_OPTIONS = { isDurable: false };
  * @property {?string} [lastDate] Set if no entry, visit, inspection or register of a later date affects the value.
  */
 
+// The parsed value of each cache row that was read, as `{ computationId, value }`, by database, name and centre id.
+// It spares transferring and parsing a sector's values again at every keystroke or write.
+const parsedRowsByDatabase = new WeakMap();
+
+function getParsedRows(database, name) {
+  if (!parsedRowsByDatabase.has(database)) parsedRowsByDatabase.set(database, {});
+  return (parsedRowsByDatabase.get(database)[name] ??= {});
+}
+
 async function readCachedValues(database, { centreIds, name, cacheKey }) {
   if (centreIds.length === 0) return new Map();
+  const parsedRows = getParsedRows(database, name);
+  // A concurrent read may replace members of parsedRows before the statement returns.
+  const knownRows = { ...parsedRows };
+  const knownIdsByCentreId = Object.fromEntries(centreIds.map((id) => [id, knownRows[id]?.computationId ?? null]));
   const rows = await database.query(
-    `SELECT centre_id AS centreId, value FROM centre_cache
-     WHERE centre_id IN (SELECT value FROM json_each(?)) AND name = ? AND cache_key = ? AND value IS NOT NULL`,
-    [JSON.stringify(centreIds), name, cacheKey],
+    `SELECT centre_id AS centreId, computation_id AS computationId,
+            iif(computation_id = known.value, NULL, centre_cache.value) AS json
+     FROM json_each(?) AS known CROSS JOIN centre_cache ON centre_id = known.key
+     WHERE name = ? AND cache_key = ? AND centre_cache.value IS NOT NULL`,
+    [JSON.stringify(knownIdsByCentreId), name, cacheKey],
   );
-  return new Map(rows.map(({ centreId, value }) => [centreId, value]));
+  for (const { centreId, computationId, json } of rows.filter(({ json }) => json !== null)) {
+    knownRows[centreId] = { computationId, value: JSON.parse(json) };
+    parsedRows[centreId] = knownRows[centreId];
+  }
+  return new Map(rows.map(({ centreId }) => [centreId, knownRows[centreId].value]));
 }
 
 // A placeholder row precedes the computation. A write during the computation deletes the placeholder, so the
@@ -49,12 +68,13 @@ async function computeMissingValues(database, request, computeValue) {
     [JSON.stringify(Object.fromEntries(jsonByCentreId)), name, computationId],
     CACHE_WRITE_OPTIONS,
   );
-  return jsonByCentreId;
+  // Parsing gives a computed value the same form as a cached one.
+  return new Map([...jsonByCentreId].map(([centreId, json]) => [centreId, JSON.parse(json)]));
 }
 
 /**
  * Returns a Map from each of `centreIds` to its derived value, calling `computeValue(centreId)` only on a cache miss.
- * Values are stored as JSON.
+ * Values are stored as JSON. Callers share them, so treat them as read-only.
  *
  * @param {CacheRequest} request
  */
@@ -65,7 +85,8 @@ export async function getCachedCentreValues(database, { centreIds, cacheKey = ""
     missingIds.length > 0
       ? await computeMissingValues(database, { ...request, centreIds: missingIds, cacheKey }, computeValue)
       : new Map();
-  return new Map(centreIds.map((id) => [id, JSON.parse(cachedValues.get(id) ?? computedValues.get(id))]));
+  const valuesByCentreId = new Map([...cachedValues, ...computedValues]);
+  return new Map(centreIds.map((centreId) => [centreId, valuesByCentreId.get(centreId)]));
 }
 
 /**

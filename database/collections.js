@@ -35,7 +35,12 @@ const DECLARATIONS = [
     isDirectory: false,
     columnFields: ["centreId", "date", "templateId", "score", "updatedAt"],
   },
-  { name: "dailyRegisters", isWritable: true, isDirectory: false, columnFields: ["centreId", "date"] },
+  {
+    name: "dailyRegisters",
+    isWritable: true,
+    isDirectory: false,
+    columnFields: ["centreId", "date", "isOpen", "hasSnack", "hasHotMeal"],
+  },
   { name: "users", isWritable: false, isDirectory: true, columnFields: ["regionId", "role", "name"] },
   { name: "conflicts", isWritable: false, isDirectory: true, columnFields: ["recordId"] },
   { name: "centreSummaries", isWritable: false, isDirectory: true, columnFields: ["centreId", "month"] },

@@ -28,7 +28,7 @@ function selectPreviousOpenRegister(centreId, date) {
   return {
     sql: `
       SELECT body FROM daily_registers
-      WHERE centre_id = ? AND date < ? AND deleted = 0 AND body ->> 'isOpen' ORDER BY date DESC LIMIT 1`,
+      WHERE centre_id = ? AND date < ? AND deleted = 0 AND is_open ORDER BY date DESC LIMIT 1`,
     params: [centreId, date],
   };
 }
@@ -43,21 +43,26 @@ export async function getRegisterCalendar(database, { centreId, month, today }) 
   return { month, days: listMonthDays(monthRegisters, month, today) };
 }
 
+/** Returns the selections of the records that buildRegisterDay takes. */
+export function selectRegisterDay({ centreId, date }) {
+  return {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    educationEntries: selectRecords("entries", { centreId, kind: "education", date }),
+    previousOpenRegisters: selectPreviousOpenRegister(centreId, date),
+    ...selectMonthRegisters(centreId, getMonth(date)),
+  };
+}
+
 /**
  * Returns what the register of one day shows. `register` is null until the day is saved. `presentByEntryIds` are the
  * children whom an individual entry marks as present. `missingDayCount` covers the month of `date`.
  */
-export async function getRegisterDay(database, { centreId, date, today }) {
-  const { beneficiaries, entries, previousOpenRegisters, ...monthRegisters } = await queryRecordSets(database, {
-    beneficiaries: selectRecords("beneficiaries", { centreId, type: "child" }),
-    entries: selectRecords("entries", { centreId, kind: "education", date }),
-    previousOpenRegisters: selectPreviousOpenRegister(centreId, date),
-    ...selectMonthRegisters(centreId, getMonth(date)),
-  });
-  const register = monthRegisters.registers.find((candidate) => candidate.date === date) ?? null;
-  const { presentDatesById } = buildAttendance({ beneficiaries, entries, dailyRegisters: [] });
+export function buildRegisterDay(records, { date, today }) {
+  const { beneficiaries, educationEntries, previousOpenRegisters, registers } = records;
+  const register = registers.find((candidate) => candidate.date === date) ?? null;
+  const { presentDatesById } = buildAttendance({ beneficiaries, entries: educationEntries, dailyRegisters: [] });
   const presentByEntryIds = [...presentDatesById.keys()];
-  const days = listMonthDays(monthRegisters, getMonth(date), today);
+  const days = listMonthDays(records, getMonth(date), today);
   return {
     date,
     register,
@@ -67,6 +72,10 @@ export async function getRegisterDay(database, { centreId, date, today }) {
     status: days.find((day) => day.date === date).status,
     missingDayCount: countDaysWithStatus(days, "missing"),
   };
+}
+
+export async function getRegisterDay(database, params) {
+  return buildRegisterDay(await queryRecordSets(database, selectRegisterDay(params)), params);
 }
 
 /**

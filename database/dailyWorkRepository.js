@@ -1,24 +1,29 @@
 import { sortByName } from "../domain/nameOrder";
 import { listPendingRows } from "../domain/rationRound";
 import { isActive } from "../domain/statusChanges";
-import { listUnmeasuredChildren } from "../domain/weighingRound";
+import { listUnmeasuredChildren, listWeighingRows } from "../domain/weighingRound";
 import { getDailyCentreValues } from "./centreCache";
-import { getRegisterDay } from "./dailyRegisterRepository";
+import { buildRegisterDay, selectRegisterDay } from "./dailyRegisterRepository";
 import { listRecords } from "./recordRepository";
-import { getWeighingRound, loadRationRows } from "./roundRepository";
+import { queryRecordSets } from "./recordSelections";
+import { computeRationRows, selectRationEntries, selectWeighingEntries } from "./roundRepository";
 
 /** The tables that a live query of a register or a round subscribes to. */
 export const DAILY_WORK_TABLES = ["centres", "beneficiaries", "entries", "dailyRegisters"];
 
 async function computeProgress(database, { centreId, today }) {
-  const beneficiaries = await listRecords(database, "beneficiaries", { centreId });
-  if (!beneficiaries.some((beneficiary) => isActive(beneficiary, today))) return null;
-
   const params = { centreId, date: today, today };
-  const { register, children, presentByEntryIds, status, missingDayCount } = await getRegisterDay(database, params);
+  const records = await queryRecordSets(database, {
+    ...selectRegisterDay(params),
+    weighingEntries: selectWeighingEntries(params),
+    rationEntries: selectRationEntries(params),
+  });
+  if (!records.beneficiaries.some((beneficiary) => isActive(beneficiary, today))) return null;
+
+  const { register, children, presentByEntryIds, status, missingDayCount } = buildRegisterDay(records, params);
   const presentIds = new Set([...(register?.presentChildIds ?? []), ...presentByEntryIds]);
-  const weighing = await getWeighingRound(database, params);
-  const rationRows = await loadRationRows(database, params);
+  const weighingRows = listWeighingRows(records.beneficiaries, records.weighingEntries, today);
+  const rationRows = await computeRationRows(database, records, params);
   return {
     register: {
       status,
@@ -26,7 +31,7 @@ async function computeProgress(database, { centreId, today }) {
       presentCount: children.filter(({ id }) => presentIds.has(id)).length,
       totalCount: children.length,
     },
-    weighing: { remainingCount: listUnmeasuredChildren(weighing.rows).length, totalCount: weighing.rows.length },
+    weighing: { remainingCount: listUnmeasuredChildren(weighingRows).length, totalCount: weighingRows.length },
     ration: { remainingCount: listPendingRows(rationRows).length, totalCount: rationRows.length },
   };
 }

@@ -11,29 +11,38 @@ import { listRiskEntries } from "./riskRepository";
 // The quantities of the last round stay on the phone as the draft of the next one.
 const getRationsKey = (centreId) => `rations:${centreId}`;
 
+export function selectWeighingEntries({ centreId, date }) {
+  const from = getMonthStart(getMonth(date));
+  return selectRecords("entries", { centreId, kind: ["growth", "health"], date: { from } });
+}
+
 /** Returns `{ date, rows }`, with the rows of listWeighingRows. */
 export async function getWeighingRound(database, { centreId, date }) {
   const { children, entries } = await queryRecordSets(database, {
     children: selectRecords("beneficiaries", { centreId, type: "child" }),
-    entries: selectRecords("entries", {
-      centreId,
-      kind: ["growth", "health"],
-      date: { from: getMonthStart(getMonth(date)) },
-    }),
+    entries: selectWeighingEntries({ centreId, date }),
   });
   return { date, rows: listWeighingRows(children, entries, date) };
 }
 
-/** Returns the rows of listRationRows. */
-export async function loadRationRows(database, { centreId, date }) {
+export function selectRationEntries({ centreId, date }) {
   const { startDate, endDate } = getHalfMonth(date);
-  const { beneficiaries, nutritionEntries } = await queryRecordSets(database, {
-    beneficiaries: selectRecords("beneficiaries", { centreId }),
-    nutritionEntries: selectRecords("entries", { centreId, kind: "nutrition", date: { from: startDate, to: endDate } }),
-  });
+  return selectRecords("entries", { centreId, kind: "nutrition", date: { from: startDate, to: endDate } });
+}
+
+/** Returns the rows of listRationRows. It loads the measurements that decide each child's group. */
+export async function computeRationRows(database, { beneficiaries, rationEntries }, { centreId, date }) {
   const children = listRoster(beneficiaries, date).filter(({ type }) => type === "child");
   const growthEntries = await listRiskEntries(database, { centreId, beneficiaries: children, today: date });
-  return listRationRows(beneficiaries, [...growthEntries, ...nutritionEntries], date);
+  return listRationRows(beneficiaries, [...growthEntries, ...rationEntries], date);
+}
+
+async function loadRationRows(database, { centreId, date }) {
+  const records = await queryRecordSets(database, {
+    beneficiaries: selectRecords("beneficiaries", { centreId }),
+    rationEntries: selectRationEntries({ centreId, date }),
+  });
+  return computeRationRows(database, records, { centreId, date });
 }
 
 /** Returns `{ date, rows, rations }`: the rows of listRationRows, and the `{ quantity, unit }` to offer by group. */

@@ -74,7 +74,10 @@ function scheduleFamilyVisits({ birthDate, members, babies }, visitsByBeneficiar
   });
 }
 
-/** Returns the owed newborn visits of every family. See listScheduledVisits. */
-export function scheduleNewbornVisits(beneficiaries, visitsByBeneficiaryId) {
-  return groupFamilies(beneficiaries).flatMap((family) => scheduleFamilyVisits(family, visitsByBeneficiaryId));
+/** Returns the owed newborn visits of every family, or of those whose last window ends on or after `fromDate`. */
+export function scheduleNewbornVisits(beneficiaries, visitsByBeneficiaryId, fromDate) {
+  const firstBirthDate = fromDate ? addDays(fromDate, -NEWBORN_PERIOD_DAYS) : "";
+  return groupFamilies(beneficiaries)
+    .filter(({ birthDate }) => birthDate >= firstBirthDate)
+    .flatMap((family) => scheduleFamilyVisits(family, visitsByBeneficiaryId));
 }

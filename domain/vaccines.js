@@ -1,5 +1,4 @@
 import groupBy from "lodash/groupBy";
-import max from "lodash/max";
 import min from "lodash/min";
 import sortBy from "lodash/sortBy";
 
@@ -24,6 +23,8 @@ import { isActive } from "./statusChanges";
 const OVERDUE_AFTER_DAYS = 28;
 const DUE_STATES = ["due", "overdue"];
 const PENDING_STATES = [...DUE_STATES, "upcoming"];
+
+const getLaterDate = (left, right) => (left > right ? left : right);
 
 function addDuration(date, { days, months }) {
   return months === undefined ? addDays(date, days) : addMonths(date, months);
@@ -61,16 +62,15 @@ function getSchedule(beneficiary, givenDoses) {
   };
 }
 
-function getDueDate(rule, previous, { startDate, today }) {
-  const ageDate = addDuration(startDate, rule.dueAge);
-  if (previous?.givenDate) return max([ageDate, addDuration(previous.givenDate, rule.gap)]);
+function getDueDate(rule, { previous, ageDate }, today) {
+  if (previous?.givenDate) return getLaterDate(ageDate, addDuration(previous.givenDate, rule.gap));
   if (!PENDING_STATES.includes(previous?.state)) return ageDate;
-  return max([ageDate, addDuration(max([previous.dueDate, today]), rule.gap)]);
+  return getLaterDate(ageDate, addDuration(getLaterDate(previous.dueDate, today), rule.gap));
 }
 
 function isPossible(rule, { previous, dueDate }, { startDate, endDate, today }) {
   if (endDate && endDate <= today) return false;
-  if (rule.lastAge) return max([today, dueDate]) <= addDuration(startDate, rule.lastAge);
+  if (rule.lastAge) return getLaterDate(today, dueDate) <= addDuration(startDate, rule.lastAge);
   return previous?.state !== "noLongerPossible";
 }
 
@@ -99,13 +99,14 @@ export function getVaccineCard(beneficiary, entries, today) {
   const card = new Map();
   for (const rule of rules) {
     const previous = card.get(rule.previousDose);
-    const dueDate = getDueDate(rule, previous, context);
+    const ageDate = addDuration(startDate, rule.dueAge);
+    const dueDate = getDueDate(rule, { previous, ageDate }, today);
     const given = givenDoses.get(rule.dose);
     card.set(rule.dose, {
       dose: rule.dose,
       state: given ? "given" : getMissingDoseState(rule, { previous, dueDate }, context),
       dueAge: rule.dueAge,
-      ageDate: addDuration(startDate, rule.dueAge),
+      ageDate,
       dueDate,
       givenDate: given?.givenDate ?? null,
       entryId: given?.entryId ?? null,

@@ -32,12 +32,14 @@ export const OPEN_VISIT_STATES = ["overdue", "today", "upcoming"];
 
 /**
  * Returns every past and open scheduled visit of whole centres' `beneficiaries` and `visits`, by due date.
+ * `fromDate` leaves out the newborn schedules that ended before it, which are most of the work.
+ *
  * @returns {ScheduledVisit[]}
  */
-export function listScheduledVisits(beneficiaries, visits) {
+export function listScheduledVisits(beneficiaries, visits, { fromDate } = {}) {
   const countedBeneficiaries = beneficiaries.filter(isCounted);
   const visitsByBeneficiaryId = groupBy(visits.filter(isCounted).sort(compareByDate), "beneficiaryId");
-  const newbornVisits = scheduleNewbornVisits(countedBeneficiaries, visitsByBeneficiaryId);
+  const newbornVisits = scheduleNewbornVisits(countedBeneficiaries, visitsByBeneficiaryId, fromDate);
   const followUpVisits = countedBeneficiaries.flatMap((beneficiary) =>
     scheduleFollowUpVisits(beneficiary, visitsByBeneficiaryId[beneficiary.id] ?? []),
   );
@@ -82,7 +84,7 @@ export function getNewbornStrip(beneficiaryId, { beneficiaries, visits, today })
  */
 export function listDueVisits(beneficiaries, visits, today) {
   const beneficiariesById = keyBy(beneficiaries, "id");
-  const scheduledVisits = listScheduledVisits(beneficiaries, visits);
+  const scheduledVisits = listScheduledVisits(beneficiaries, visits, { fromDate: today });
   const openVisits = scheduledVisits.filter((visit) => OPEN_VISIT_STATES.includes(getVisitState(visit, today)));
   const newbornVisitsByFamily = groupBy(
     scheduledVisits.filter(({ purpose }) => purpose === "newborn"),

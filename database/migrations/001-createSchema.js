@@ -1,4 +1,11 @@
-const TYPES_BY_COLUMN = { is_entered_in_error: "INTEGER", score: "REAL" };
+// Every other generated column is TEXT.
+const TYPES_BY_COLUMN = {
+  has_hot_meal: "INTEGER",
+  has_snack: "INTEGER",
+  is_entered_in_error: "INTEGER",
+  is_open: "INTEGER",
+  score: "REAL",
+};
 
 // `body` is the record's JSON. `base_updated_at` is the `updatedAt` of the server version that `body` derives from.
 function createRecordTable(table, fieldsByColumn) {
@@ -75,7 +82,13 @@ export default `
   })}
   CREATE INDEX monitoring_records_by_centre ON monitoring_records (centre_id, date);
 
-  ${createRecordTable("daily_registers", { centre_id: "centreId", date: "date" })}
+  ${createRecordTable("daily_registers", {
+    centre_id: "centreId",
+    date: "date",
+    is_open: "isOpen",
+    has_snack: "hasSnack",
+    has_hot_meal: "hasHotMeal",
+  })}
   CREATE INDEX daily_registers_by_centre ON daily_registers (centre_id, date);
 
   ${createRecordTable("users", { region_id: "regionId", role: "role", name: "name" })}

@@ -8,7 +8,7 @@ function wasOverdueAtStart(visit, { startDate }) {
 }
 
 export function countVisits(tally, { beneficiariesById, visits, period }) {
-  const scheduledVisits = listScheduledVisits([...beneficiariesById.values()], visits);
+  const scheduledVisits = listScheduledVisits([...beneficiariesById.values()], visits, { fromDate: period.startDate });
   for (const visit of scheduledVisits) {
     const state = getVisitState(visit, period.endDate);
     if (state === "cancelled" || !(isInPeriod(visit.dueDate, period) || wasOverdueAtStart(visit, period))) continue;

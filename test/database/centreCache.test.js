@@ -24,6 +24,24 @@ test("computes each centre once", async () => {
   expect(countBeneficiaries).toHaveBeenCalledTimes(2);
 });
 
+test("parses an unchanged value once", async () => {
+  const computeValue = async () => ({ count: 1 });
+  await getCounts({ computeValue });
+
+  const [firstRead, secondRead] = [await getCounts({ computeValue }), await getCounts({ computeValue })];
+
+  expect(secondRead.a).toBe(firstRead.a);
+});
+
+test("replaces a parsed value once its row is recomputed", async () => {
+  await getCounts();
+  await getCounts();
+  await saveRecord(database, "beneficiaries", { centreId: "a" });
+  await getCounts();
+
+  expect(await getCounts()).toEqual({ a: 1, b: 0 });
+});
+
 test("recomputes for another cacheKey", async () => {
   await getCounts();
 

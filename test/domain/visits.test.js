@@ -117,6 +117,13 @@ describe("newborn visits", () => {
     expect(scheduled.find(({ completedDate }) => completedDate)?.newbornDay).toBe(expectedDay);
   });
 
+  test.each([
+    ["2026-07-13", 1],
+    ["2026-07-14", 0],
+  ])("on %s have %i rows in the due list", (today, expectedCount) => {
+    expect(listDueVisits([mother], [], today)).toHaveLength(expectedCount);
+  });
+
   test("are shared: a visit to the baby counts for the mother", () => {
     const baby = buildBaby(mother);
 
