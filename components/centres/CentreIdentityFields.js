@@ -1,4 +1,3 @@
-import { useRegionTree } from "../../hooks/useRegionTree";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { formatRegionPath, formatState, getStateOptions } from "../../utils/centreText";
@@ -8,9 +7,8 @@ import TextField from "../ui/TextField";
 import RegionPickerSheet from "./RegionPickerSheet";
 
 /** The name, code, region and address of the centre form. */
-export default function CentreIdentityFields({ form, canEditCodeAndRegion }) {
+export default function CentreIdentityFields({ form, regionTree, canEditCodeAndRegion }) {
   const { openSheet } = useSheets();
-  const tree = useRegionTree().data;
   const { code, regionId, state } = form.values;
 
   const chooseRegion = () =>
@@ -39,7 +37,7 @@ export default function CentreIdentityFields({ form, canEditCodeAndRegion }) {
       <PickerField
         label={t("centres.fields.region")}
         icon={canEditCodeAndRegion ? null : "lock-closed-outline"}
-        text={tree && formatRegionPath(tree, regionId)}
+        text={regionTree && formatRegionPath(regionTree, regionId)}
         placeholder={t("centres.form.choose")}
         hint={!canEditCodeAndRegion && t("centres.form.adminOnly")}
         error={form.getError("regionId")}

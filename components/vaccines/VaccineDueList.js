@@ -1,10 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { getCentreVaccines } from "../../database/vaccineRepository";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSheets } from "../../hooks/useSheets";
-import { useToday } from "../../hooks/useToday";
 import { t } from "../../i18n";
 import { describeBeneficiary } from "../../utils/beneficiaryText";
 import { formatDoses } from "../../utils/entryText";
@@ -16,15 +13,12 @@ import CardList from "../ui/CardList";
 import ChipBar from "../ui/ChipBar";
 import EmptyState from "../ui/EmptyState";
 import Notice from "../ui/Notice";
-import QueryResult from "../ui/QueryResult";
 import DoseTotals from "./DoseTotals";
 
 /** Who is due for a dose at the centre, and whose paper card has yet to be copied. */
-export default function VaccineDueList({ centreId }) {
+export default function VaccineDueList({ dueRows, uncopiedPeople, today }) {
   const navigation = useNavigation();
   const { openSheet } = useSheets();
-  const today = useToday();
-  const query = useLiveQuery(getCentreVaccines, { centreId, today }, ["beneficiaries", "entries"]);
   const [chosenTab, setChosenTab] = useState("due");
 
   function renderDueRow({ beneficiary, doses }) {
@@ -44,50 +38,44 @@ export default function VaccineDueList({ centreId }) {
     return <BeneficiaryRow beneficiary={beneficiary} onPress={copyCard} />;
   }
 
-  function renderList({ dueRows, uncopiedPeople }) {
-    const tabOptions = [
-      { value: "due", label: t("vaccines.dueList.dueTab", { count: dueRows.length }) },
-      { value: "uncopied", label: t("vaccines.dueList.uncopiedTab", { count: uncopiedPeople.length }) },
-    ];
-    const tabs = uncopiedPeople.length > 0 && (
-      <ChipBar options={tabOptions} value={chosenTab} onChange={setChosenTab} />
-    );
+  const tabOptions = [
+    { value: "due", label: t("vaccines.dueList.dueTab", { count: dueRows.length }) },
+    { value: "uncopied", label: t("vaccines.dueList.uncopiedTab", { count: uncopiedPeople.length }) },
+  ];
+  const tabs = uncopiedPeople.length > 0 && <ChipBar options={tabOptions} value={chosenTab} onChange={setChosenTab} />;
 
-    if (tabs && chosenTab === "uncopied") {
-      return (
-        <CardList
-          items={uncopiedPeople}
-          renderRow={renderUncopiedRow}
-          key="uncopied"
-          header={
-            <>
-              {tabs}
-              <Notice message={t("vaccines.dueList.uncopiedHint")} />
-            </>
-          }
-        />
-      );
-    }
+  if (tabs && chosenTab === "uncopied") {
     return (
       <CardList
-        sections={["overdue", "due"].map((state) => ({
-          title: t(`vaccines.states.${state}`),
-          items: dueRows.filter((row) => row.state === state),
-        }))}
-        getKey={({ beneficiary }) => beneficiary.id}
-        renderRow={renderDueRow}
+        items={uncopiedPeople}
+        renderRow={renderUncopiedRow}
+        key="uncopied"
         header={
           <>
             {tabs}
-            {dueRows.length > 0 && <DoseTotals dueRows={dueRows} />}
+            <Notice message={t("vaccines.dueList.uncopiedHint")} />
           </>
-        }
-        empty={
-          <EmptyState picture="syringe" title={t("vaccines.noneDue")} message={t("vaccines.dueList.emptyMessage")} />
         }
       />
     );
   }
-
-  return <QueryResult query={query}>{renderList}</QueryResult>;
+  return (
+    <CardList
+      sections={["overdue", "due"].map((state) => ({
+        title: t(`vaccines.states.${state}`),
+        items: dueRows.filter((row) => row.state === state),
+      }))}
+      getKey={({ beneficiary }) => beneficiary.id}
+      renderRow={renderDueRow}
+      header={
+        <>
+          {tabs}
+          {dueRows.length > 0 && <DoseTotals dueRows={dueRows} />}
+        </>
+      }
+      empty={
+        <EmptyState picture="syringe" title={t("vaccines.noneDue")} message={t("vaccines.dueList.emptyMessage")} />
+      }
+    />
+  );
 }

@@ -14,7 +14,7 @@ import { useToast } from "../../hooks/useToast";
 import { t } from "../../i18n";
 
 /** The fields of a new centre, or of `centre`. */
-export default function CentreForm({ centre }) {
+export default function CentreForm({ centre, regionTree }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const canEditCodeAndRegion = hasPermission(useProfile(), "createCentre");
@@ -43,7 +43,7 @@ export default function CentreForm({ centre }) {
         value={compact([form.values.photoKey])}
         onChange={([photoKey = null]) => form.setValue("photoKey", photoKey)}
       />
-      <CentreIdentityFields form={form} canEditCodeAndRegion={canEditCodeAndRegion} />
+      <CentreIdentityFields form={form} regionTree={regionTree} canEditCodeAndRegion={canEditCodeAndRegion} />
       <LocationField
         lat={form.values.lat}
         lng={form.values.lng}

@@ -21,21 +21,23 @@ const ADMIN_TABLES = [...REPORT_TABLES, "centres", "beneficiaries"];
 
 async function loadStaffOverview(database, { role, centreIds, today }) {
   const scope = { centreIds, today };
-  return {
-    flaggedPeople: await listFlaggedPeople(database, scope),
-    dueInspections: hasPermission({ role }, "submitMonitoring") ? await getDueInspections(database, scope) : null,
-    dueVisits: selectUrgentVisits(await listDueVisitRows(database, scope)),
-    dailyProgress: role === "worker" ? await listDailyProgress(database, scope) : [],
-    centres: await listFirstCentres(database, { limit: MAX_CENTRE_ROW_COUNT, today }),
-  };
+  const [flaggedPeople, dueInspections, openVisits, dailyProgress, centres] = await Promise.all([
+    listFlaggedPeople(database, scope),
+    hasPermission({ role }, "submitMonitoring") ? getDueInspections(database, scope) : null,
+    listDueVisitRows(database, scope),
+    role === "worker" ? listDailyProgress(database, scope) : [],
+    listFirstCentres(database, { limit: MAX_CENTRE_ROW_COUNT, today }),
+  ]);
+  return { flaggedPeople, dueInspections, dueVisits: selectUrgentVisits(openVisits), dailyProgress, centres };
 }
 
 async function loadAdminOverview(database, { regionId, today }) {
-  return {
-    hasBeneficiaries: await hasAnyBeneficiary(database),
-    report: await getReport(database, { scope: { regionId }, month: getMonth(today), today }),
-    centreCount: await countCentres(database),
-  };
+  const [hasBeneficiaries, report, centreCount] = await Promise.all([
+    hasAnyBeneficiary(database),
+    getReport(database, { scope: { regionId }, month: getMonth(today), today }),
+    countCentres(database),
+  ]);
+  return { hasBeneficiaries, report, centreCount };
 }
 
 /** A live query of what Home shows a worker or a supervisor about her assigned centres. */

@@ -62,7 +62,7 @@ defineScreenshots("beneficiaries", "Home, search and list", async ({ openPhone, 
 
 defineScreenshots("beneficiaries", "a worker's Home", async ({ openPhone, capture }) => {
   const phone = await openPhone(accounts.worker);
-  await phone.getText(t("centres.home.weighed")).first().waitFor();
+  await phone.getText(t("centres.home.measured")).first().waitFor();
   await capture(phone, "workerHome", { height: 1400 });
 });
 
