@@ -35,7 +35,7 @@ function renderFacility(facility, isAvailable) {
           />
         </View>
       </View>
-      <Text variant="small" weight="regular" color="secondaryText" align="center">
+      <Text variant="small" weight="regular" color="secondaryText" align="center" maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
     </View>

@@ -18,7 +18,9 @@ export default function EntryKindTile({ kind, hint, onPress }) {
       style={[styles.tile, { backgroundColor: tints[tint] }]}
     >
       <Picture name={picture} size={48} style={styles.picture} />
-      <Text variant="subheading">{label}</Text>
+      <Text variant="subheading" maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
       <Text variant="caption" color="secondaryText">
         {hint}
       </Text>

@@ -40,7 +40,7 @@ export default function MeasurementInput({ ref, label, unit, previousValue, erro
         style={styles.input}
         {...inputProps}
       />
-      <Text variant="small" weight="regular" color="secondaryText" align="center">
+      <Text variant="small" weight="regular" color="secondaryText" align="center" maxFontSizeMultiplier={1.1}>
         {previousValue ? t("entries.previousValue", { unit, value: previousValue }) : unit}
       </Text>
     </Pressable>

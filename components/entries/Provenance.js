@@ -13,7 +13,7 @@ export default function Provenance({ authorName, syncStatus }) {
   return (
     <View style={styles.line}>
       {Boolean(authorName) && (
-        <Text variant="small" weight="regular" color="secondaryText" numberOfLines={1}>
+        <Text variant="small" weight="regular" color="secondaryText" numberOfLines={2}>
           {t("entries.author", { name: authorName })}
         </Text>
       )}

@@ -11,6 +11,8 @@ import Notice from "../ui/Notice";
 import Text from "../ui/Text";
 import ResultGauge from "./ResultGauge";
 
+// The three columns of a result fit 320 dp only up to this scale.
+const MAX_CELL_FONT_SCALE = 1.1;
 const ICON_BY_STATUS = { severe: "alert-circle", moderate: "warning", normal: "checkmark-circle" };
 
 /** What the measurements of the growth `entry`, saved or not, mean for `child` as she is recorded now. */
@@ -50,13 +52,20 @@ export default function GrowthResult({ entry, child }) {
         <View>
           {results.map((result) => (
             <View key={result.indicator} accessible style={styles.line}>
-              <Text variant="small" style={styles.fill}>
+              <Text variant="small" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.fill}>
                 {formatEnum("growthIndicator", result.condition)}
               </Text>
-              <Text variant="small" weight="regular">
+              <Text variant="small" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} weight="regular">
                 {formatResultValue(result)}
               </Text>
-              <Text variant="small" weight="bold" color={result.status} align="right" style={styles.status}>
+              <Text
+                variant="small"
+                maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+                weight="bold"
+                color={result.status}
+                align="right"
+                style={styles.status}
+              >
                 {formatEnum("nutritionStatus", result.status)}
               </Text>
             </View>
@@ -71,5 +80,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md + 2, borderRadius: radii.control },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
-  status: { minWidth: 64 },
+  status: { minWidth: 66 },
 });

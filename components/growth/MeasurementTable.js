@@ -15,6 +15,8 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 const INITIAL_ROW_COUNT = 6;
+// Four columns fit 320 dp only up to this scale.
+const MAX_CELL_FONT_SCALE = 1.1;
 const COLUMNS = [
   { field: "weightKg", unit: "kg", flex: 1 },
   { field: "heightCm", unit: "cm", flex: 1 },
@@ -35,11 +37,18 @@ export default function MeasurementTable({ child, growthEntries }) {
     >
       <RowGroup>
         <View aria-hidden style={styles.row}>
-          <Text variant="small" color="secondaryText" style={styles.date}>
+          <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} variant="small" color="secondaryText" style={styles.date}>
             {t("common.date")}
           </Text>
           {COLUMNS.map(({ field, unit, flex }) => (
-            <Text key={field} variant="small" color="secondaryText" align="right" style={{ flex }}>
+            <Text
+              key={field}
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              variant="small"
+              color="secondaryText"
+              align="right"
+              style={{ flex }}
+            >
               {`${t(`entries.fields.${field}`)}\n${t(`common.units.${unit}`)}`}
             </Text>
           ))}
@@ -51,11 +60,17 @@ export default function MeasurementTable({ child, growthEntries }) {
             onPress={() => openSheet(EntryDetailSheet, { beneficiary: child, entryId: entry.id })}
             style={styles.row}
           >
-            <Text variant="caption" style={styles.date}>
+            <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} variant="caption" style={styles.date}>
               {formatDate(entry.date, "D MMM YYYY")}
             </Text>
             {COLUMNS.map(({ field, flex }) => (
-              <Text key={field} variant="label" align="right" style={{ flex }}>
+              <Text
+                key={field}
+                maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+                variant="label"
+                align="right"
+                style={{ flex }}
+              >
                 {entry.data[field] ? formatReading(entry.data[field]) : NO_VALUE}
               </Text>
             ))}

@@ -1,19 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
+import ButtonPair from "../../components/app/ButtonPair";
 import BeneficiaryHeader from "../../components/beneficiaries/BeneficiaryHeader";
 import Timeline from "../../components/entries/Timeline";
 import GrowthPanel from "../../components/growth/GrowthPanel";
 import Button from "../../components/ui/Button";
-import Columns from "../../components/ui/Columns";
 import Footer from "../../components/ui/Footer";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import VaccinePanel from "../../components/vaccines/VaccinePanel";
 import { ENTRY_KINDS } from "../../domain/enums";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
-import { spacing } from "../../theme";
 import AddEntrySheet from "../entries/AddEntrySheet";
 import EnrolmentCard from "./EnrolmentCard";
 
@@ -55,27 +53,21 @@ export default function BeneficiaryProfile({ profile, today }) {
       />
       {beneficiary.status === "active" && (
         <Footer>
-          <Columns gap={spacing.sm}>
+          <ButtonPair>
             <Button
               variant="secondary"
               icon="walk-outline"
               label={t("beneficiaries.detail.visit")}
               onPress={() => navigation.navigate("VisitForm", { beneficiaryId: beneficiary.id })}
-              style={styles.button}
             />
             <Button
               icon="add"
               label={t("beneficiaries.detail.addEntry")}
               onPress={() => openSheet(AddEntrySheet, { beneficiary })}
-              style={styles.button}
             />
-          </Columns>
+          </ButtonPair>
         </Footer>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

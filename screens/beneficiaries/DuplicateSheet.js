@@ -6,7 +6,7 @@ import ConfirmationSheet from "../../components/ui/ConfirmationSheet";
 import { t } from "../../i18n";
 import { describeBeneficiary } from "../../utils/beneficiaryText";
 import { formatEnum } from "../../utils/enumText";
-import { joinParts } from "../../utils/text";
+import { joinLines, joinParts } from "../../utils/text";
 
 /** Warns about the `duplicates` of findLikelyDuplicates. Opening one leaves the form underneath as it is. */
 export default function DuplicateSheet({ duplicates, today, onConfirm, onClose }) {
@@ -33,9 +33,11 @@ export default function DuplicateSheet({ duplicates, today, onConfirm, onClose }
           <BeneficiaryRow
             key={beneficiary.id}
             beneficiary={beneficiary}
-            subtitle={joinParts(
-              describeBeneficiary(beneficiary, today),
-              beneficiary.status !== "active" && formatEnum("beneficiaryStatus", beneficiary.status),
+            subtitle={joinLines(
+              joinParts(
+                describeBeneficiary(beneficiary, today),
+                beneficiary.status !== "active" && formatEnum("beneficiaryStatus", beneficiary.status),
+              ),
               t(`beneficiaries.duplicate.reasons.${reason}`),
             )}
             onPress={() => openRecord(beneficiary.id)}

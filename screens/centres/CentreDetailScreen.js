@@ -1,3 +1,4 @@
+import ButtonPair from "../../components/app/ButtonPair";
 import CentreDownloadNotice from "../../components/centres/CentreDownloadNotice";
 import CentreHeaderCard from "../../components/centres/CentreHeaderCard";
 import CentreLocationSection from "../../components/centres/CentreLocationSection";
@@ -8,7 +9,6 @@ import FacilitiesSection from "../../components/centres/FacilitiesSection";
 import LatestScoreCard from "../../components/centres/LatestScoreCard";
 import ProfileGapsNotice from "../../components/centres/ProfileGapsNotice";
 import Button from "../../components/ui/Button";
-import Columns from "../../components/ui/Columns";
 import Footer from "../../components/ui/Footer";
 import IconButton from "../../components/ui/IconButton";
 import QueryResult from "../../components/ui/QueryResult";
@@ -16,7 +16,6 @@ import Screen from "../../components/ui/Screen";
 import ScrollContent from "../../components/ui/ScrollContent";
 import { useCentreRecords } from "../../hooks/useCentreRecords";
 import { t } from "../../i18n";
-import { spacing } from "../../theme";
 import { joinParts } from "../../utils/text";
 import CentreManagementRows from "./CentreManagementRows";
 import { useCentreProfile } from "./useCentreProfile";
@@ -53,10 +52,10 @@ export default function CentreDetailScreen({ navigation, route }) {
               <CentreManagementRows centre={centre} hasRecords={records.status === "ready"} />
             </ScrollContent>
             <Footer>
-              <Columns gap={spacing.sm}>
+              <ButtonPair>
                 <Button variant="secondary" label={t("centres.detail.monitoring")} onPress={openMonitoring} />
                 <Button label={t("centres.detail.beneficiaries")} onPress={() => openBeneficiaries()} />
-              </Columns>
+              </ButtonPair>
             </Footer>
           </>
         )}
