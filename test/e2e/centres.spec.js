@@ -111,7 +111,7 @@ test("acceptance 8: a worker sees only her centres, and a forged push is refused
 
   await phone.openTab("Centres");
   await expect(phone.getRow(centres[0].code)).toBeVisible();
-  await expect(phone.getText(/^1 centre$/)).toBeVisible();
+  await expect(phone.getText(/^1\scentre$/)).toBeVisible();
   await expect(phone.getText("Devipur")).toHaveCount(0);
   await expect(phone.getButton("New centre")).toHaveCount(0);
 

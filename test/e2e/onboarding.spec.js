@@ -69,7 +69,7 @@ test("from an empty database to an invited worker who sees only her centre", asy
   const secondPhone = await openPhone(WORKER);
   await secondPhone.openTab("Centres");
 
-  await expect(secondPhone.getText(/^1 centre$/)).toBeVisible();
+  await expect(secondPhone.getText(/^1\scentre$/)).toBeVisible();
   await expect(secondPhone.getRow("0101").last()).toContainText("Rampur 1");
   await expect(secondPhone.getText("Devipur")).toHaveCount(0);
 });
