@@ -30,7 +30,13 @@ test("a complete card is copied without dates in two taps", async () => {
   expect(await app.listStoredEntries()).toMatchObject([{ data: { isDateUnknown: true, doses: { length: 8 } } }]);
 });
 
-test("doses left unticked become due", async () => {
+test("offers no Tick all once every dose is selected", async () => {
+  await pressButton(app.user, "The card shows every dose");
+
+  expect(screen.queryByText("Tick all")).toBeNull();
+});
+
+test("doses left unselected become due", async () => {
   await selectDose("BCG");
 
   await pressButton(app.user, "Save");
