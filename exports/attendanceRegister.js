@@ -1,7 +1,6 @@
-import sortBy from "lodash/sortBy";
-
 import { buildAttendance, listAttendanceMonths } from "../domain/attendance";
 import { listMonthDates } from "../domain/calendar";
+import { sortByName } from "../domain/nameOrder";
 import { t } from "../i18n";
 import { formatDate, formatMonth } from "../utils/dateText";
 import { listCentreDetails } from "./centreDetails";
@@ -12,7 +11,7 @@ const MARKS = { present: "✓", absent: "×", closed: "–" };
 
 /** Returns `[{ child, presentDates, absentDates }]` by name, for the children who came or were expected. */
 function listChildAttendance(beneficiaries, attendance) {
-  const children = sortBy(beneficiaries, ({ name }) => name.toLowerCase()).filter(({ type }) => type === "child");
+  const children = sortByName(beneficiaries).filter(({ type }) => type === "child");
   return children.flatMap((child) => listAttendanceMonths(child, attendance).map((days) => ({ child, ...days })));
 }
 
