@@ -41,8 +41,7 @@ export default function IssuedCodeSheet({ issuedCode: { user, code, expiresAt },
           variant="display"
           color="primary"
           align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
           style={styles.code}
         >
           {values.code}

@@ -28,37 +28,39 @@ export default function MonthGrid({ month, days, legendStatuses, selectedDate, o
   const fullWeek = weeks[1];
 
   return (
-    <View style={{ marginHorizontal: -getSideOverflow(width) }}>
-      <View aria-hidden style={styles.week}>
-        {fullWeek.map((date) => (
-          <Text
-            key={date}
-            variant="small"
-            color="secondaryText"
-            align="center"
-            maxFontSizeMultiplier={1.1}
-            style={styles.cell}
-          >
-            {formatDate(date, "ddd")}
-          </Text>
-        ))}
-      </View>
-      {weeks.map((week) => (
-        <View key={week.find(Boolean)} style={styles.week}>
-          {week.map((date, index) => (
-            <View key={index} style={styles.cell}>
-              {date && (
-                <DayCell
-                  date={date}
-                  status={statusesByDate.get(date)}
-                  isSelected={date === selectedDate}
-                  onPress={onSelectDate && (() => onSelectDate(date))}
-                />
-              )}
-            </View>
+    <>
+      <View style={{ marginHorizontal: -getSideOverflow(width) }}>
+        <View aria-hidden style={styles.week}>
+          {fullWeek.map((date) => (
+            <Text
+              key={date}
+              variant="small"
+              color="secondaryText"
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              style={styles.cell}
+            >
+              {formatDate(date, "ddd")}
+            </Text>
           ))}
         </View>
-      ))}
+        {weeks.map((week) => (
+          <View key={week.find(Boolean)} style={styles.week}>
+            {week.map((date, index) => (
+              <View key={index} style={styles.cell}>
+                {date && (
+                  <DayCell
+                    date={date}
+                    status={statusesByDate.get(date)}
+                    isSelected={date === selectedDate}
+                    onPress={onSelectDate && (() => onSelectDate(date))}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
       <View style={styles.legend}>
         {legendStatuses.map((status) => (
           <Badge
@@ -68,12 +70,12 @@ export default function MonthGrid({ month, days, legendStatuses, selectedDate, o
           />
         ))}
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   week: { flexDirection: "row" },
   cell: { flex: 1 },
-  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm, marginTop: spacing.md },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
 });

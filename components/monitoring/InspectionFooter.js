@@ -32,6 +32,6 @@ export default function InspectionFooter({ form, score, unansweredCount, submitL
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  score: { flex: 1 },
-  button: { flex: 2 },
+  score: { minWidth: "30%" },
+  button: { flex: 1 },
 });

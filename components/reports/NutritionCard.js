@@ -51,9 +51,9 @@ export default function NutritionCard({ results, onPress }) {
           </RingChart>
           <View style={styles.legend}>
             {slices.map(({ label, value, color }) => (
-              <View key={label} style={styles.row}>
+              <View key={label} style={styles.legendRow}>
                 <LegendDot color={color} />
-                <Text variant="caption" style={styles.fill}>
+                <Text variant="caption" style={styles.legendLabel}>
                   {label}
                 </Text>
                 <Text variant="label" weight="bold">
@@ -71,6 +71,16 @@ export default function NutritionCard({ results, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
-  body: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginLeft: -spacing.xs },
-  legend: { flex: 1, gap: spacing.sm },
+  // The legend wraps below the ring when enlarged text or long numbers do not fit beside it.
+  body: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    marginLeft: -spacing.xs,
+  },
+  legend: { flexGrow: 1, gap: spacing.sm },
+  legendRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs + 2 },
+  legendLabel: { flexGrow: 1 },
 });

@@ -28,7 +28,7 @@ export default function DueVisitRow({ dueVisit, today, hasCentreName, hasNewborn
         title={memberNames.join(", ")}
         subtitle={[
           `${formatDueVisitName(dueVisit)} · `,
-          state === "overdue" ? daysLateText : formatRelativeDate(dueDate, today),
+          state === "overdue" ? daysLateText : preventPartWrapping(formatRelativeDate(dueDate, today)),
           hasCentreName && `\n${centreName}`,
         ]}
         action={contact && <CallButton beneficiary={contact} />}
