@@ -1,13 +1,16 @@
 import sortBy from "lodash/sortBy";
 import accounts from "../../dev/accounts.json";
 import { generateSeed } from "../../dev/generator/seed";
+import { getToday } from "../../domain/calendar";
 import { signInToApi } from "../support/apiSession";
 import { startDjangoServer } from "../support/djangoServer";
 
 describe("a seeded Django server", () => {
   let server;
+  let seedDate;
 
   beforeAll(async () => {
+    seedDate = getToday();
     server = await startDjangoServer();
   });
   afterAll(() => server?.stop());
@@ -22,7 +25,7 @@ describe("a seeded Django server", () => {
     "sends the worker's %s exactly as they were generated",
     async (collection) => {
       const worker = await signInToApi(server, accounts.worker);
-      const generatedRecords = [...generateSeed()]
+      const generatedRecords = [...generateSeed({ today: seedDate })]
         .flatMap((recordSet) => recordSet[collection] ?? [])
         .filter(({ id, centreId = id }) => worker.profile.centreIds.includes(centreId))
         // The pull itself advances the centre's lastSyncAt.

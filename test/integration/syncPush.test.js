@@ -6,6 +6,8 @@ import { setUpSyncScenario } from "../support/syncScenario";
 
 const scenario = setUpSyncScenario();
 
+const HOUR_MS = 3_600_000;
+
 const isPush = (config) => config.url === "/sync/push";
 
 async function loseEveryResponse(config, send) {
@@ -156,11 +158,11 @@ describe("two phones", () => {
 
   const editPhone = (device, phone, options) => device.updateRecord("beneficiaries", child.id, { phone }, options);
 
-  // Five seconds is below the skew that the server corrects, so it orders two edits without a wait.
+  // The clock is restored before the sync, so the server does not correct the edit's time as a skew.
   async function editPhoneEarlier(device, phone) {
-    device.clockOffsetMs -= 5000;
+    device.clockOffsetMs -= HOUR_MS;
     await editPhone(device, phone);
-    device.clockOffsetMs += 5000;
+    device.clockOffsetMs += HOUR_MS;
   }
 
   async function syncInOrder(...devices) {

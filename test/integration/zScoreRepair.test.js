@@ -1,5 +1,5 @@
 import { saveEntry } from "../../database/entryRepository";
-import { addDays, getToday } from "../../domain/calendar";
+import { addDays } from "../../domain/calendar";
 import { signInToApi } from "../support/apiSession";
 import { failWithNetworkError } from "../support/fakeAdapter";
 import { setUpSyncScenario } from "../support/syncScenario";
@@ -7,7 +7,6 @@ import { setUpSyncScenario } from "../support/syncScenario";
 // WHO's median weights: 11.5 kg for a girl of 24 months, 12.2 kg for a boy of 24 months, 8.9 kg for a girl of 12 months.
 const scenario = setUpSyncScenario();
 const isRepair = (config) => config.url === "/sync/z-scores";
-const getFirstBirthdayDob = () => addDays(getToday(), -365);
 
 let child, entry, workerDevice, coworkerDevice;
 
@@ -23,7 +22,7 @@ async function getServerEntry() {
   return (await signInToApi(scenario.server, scenario.accounts.supervisor)).pullRecord("entries", entry.id);
 }
 
-const correctDob = () => workerDevice.updateRecord("beneficiaries", child.id, { dob: getFirstBirthdayDob() });
+const correctDob = () => workerDevice.updateRecord("beneficiaries", child.id, { dob: addDays(entry.date, -365) });
 
 test("a corrected date of birth repairs the server's z-score within one sync", async () => {
   await correctDob();
@@ -44,7 +43,7 @@ test("a corrected sex repairs the server's z-score", async () => {
 });
 
 test("a date of birth corrected to under 6 months clears the server's nutrition status", async () => {
-  await workerDevice.updateRecord("beneficiaries", child.id, { dob: addDays(getToday(), -120) });
+  await workerDevice.updateRecord("beneficiaries", child.id, { dob: addDays(entry.date, -120) });
 
   await workerDevice.sync();
 
