@@ -5,7 +5,7 @@ import RegionOverview from "../../components/home/RegionOverview";
 import QueryResult from "../../components/ui/QueryResult";
 import { useAdminOverview } from "./useHomeOverview";
 
-/** The sections of Home for an administrator. She can search only after downloading a centre. */
+/** The sections of Home for an administrator. */
 export default function AdminOverview() {
   const query = useAdminOverview();
 

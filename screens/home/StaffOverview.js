@@ -21,19 +21,17 @@ export default function StaffOverview() {
   }
 
   return (
-    <>
-      <BeneficiarySearchButton />
-      <QueryResult query={query} isInset>
-        {({ flaggedPeople, dueInspections, dueVisits, dailyProgress, centres }) => (
-          <>
-            {dailyProgress.length > 0 && <TodaySection dailyProgress={dailyProgress} hasCentreName={hasCentreName} />}
-            {flaggedPeople.length > 0 && <NeedsAttentionSection rows={flaggedPeople} hasCentreName={hasCentreName} />}
-            {dueInspections?.rows.length > 0 && <DueInspectionsSection {...dueInspections} />}
-            {dueVisits.length > 0 && <DueVisitsSection dueVisits={dueVisits} hasCentreName={hasCentreName} />}
-            <AssignedCentresSection {...centres} />
-          </>
-        )}
-      </QueryResult>
-    </>
+    <QueryResult query={query} isInset>
+      {({ hasBeneficiaries, flaggedPeople, dueInspections, dueVisits, dailyProgress, centres }) => (
+        <>
+          {hasBeneficiaries && <BeneficiarySearchButton />}
+          {dailyProgress.length > 0 && <TodaySection dailyProgress={dailyProgress} hasCentreName={hasCentreName} />}
+          {flaggedPeople.length > 0 && <NeedsAttentionSection rows={flaggedPeople} hasCentreName={hasCentreName} />}
+          {dueInspections?.rows.length > 0 && <DueInspectionsSection {...dueInspections} />}
+          {dueVisits.length > 0 && <DueVisitsSection dueVisits={dueVisits} hasCentreName={hasCentreName} />}
+          <AssignedCentresSection {...centres} />
+        </>
+      )}
+    </QueryResult>
   );
 }

@@ -21,14 +21,22 @@ const ADMIN_TABLES = [...REPORT_TABLES, "centres", "beneficiaries"];
 
 async function loadStaffOverview(database, { role, centreIds, today }) {
   const scope = { centreIds, today };
-  const [flaggedPeople, dueInspections, openVisits, dailyProgress, centres] = await Promise.all([
+  const [hasBeneficiaries, flaggedPeople, dueInspections, openVisits, dailyProgress, centres] = await Promise.all([
+    hasAnyBeneficiary(database),
     listFlaggedPeople(database, scope),
     hasPermission({ role }, "submitMonitoring") ? getDueInspections(database, scope) : null,
     listDueVisitRows(database, scope),
     role === "worker" ? listDailyProgress(database, scope) : [],
     listFirstCentres(database, { limit: MAX_CENTRE_ROW_COUNT, today }),
   ]);
-  return { flaggedPeople, dueInspections, dueVisits: selectUrgentVisits(openVisits), dailyProgress, centres };
+  return {
+    hasBeneficiaries,
+    flaggedPeople,
+    dueInspections,
+    dueVisits: selectUrgentVisits(openVisits),
+    dailyProgress,
+    centres,
+  };
 }
 
 async function loadAdminOverview(database, { regionId, today }) {

@@ -59,9 +59,15 @@ test("leads a supervisor to all of her 25 centres", async () => {
   expect(await screen.findByText("25 centres")).toBeOnTheScreen();
 });
 
-test("offers no search to a worker without a centre", async () => {
+test("offers no search while there is no beneficiary", async () => {
+  await renderCentre();
+
+  await screen.findByRole("heading", { name: "Your centre" });
+  expect(screen.queryByText("Find a child or mother")).toBeNull();
+});
+
+test("tells a worker that no centre is assigned to her", async () => {
   await renderApp({ profile: { centreIds: [] } });
 
   expect(await screen.findByText("No centre is assigned to you")).toBeOnTheScreen();
-  expect(screen.queryByText("Find a child or mother")).toBeNull();
 });
