@@ -77,5 +77,5 @@ export default function MonthGrid({ month, days, legendStatuses, selectedDate, o
 const styles = StyleSheet.create({
   week: { flexDirection: "row" },
   cell: { flex: 1 },
-  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.xs },
 });

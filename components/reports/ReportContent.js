@@ -1,6 +1,7 @@
 import { isEmptyFigures } from "../../domain/summary/figures";
 import { t } from "../../i18n";
 import { formatMonth } from "../../utils/dateText";
+import { NO_BREAK_SPACE } from "../../utils/text";
 import EmptyState from "../ui/EmptyState";
 import ScrollContent from "../ui/ScrollContent";
 import DownloadNotice from "./DownloadNotice";
@@ -18,7 +19,7 @@ function ReportBody({ report, onChooseMonth }) {
   return (
     <EmptyState
       picture="chart"
-      title={t(`${textKey}.title`, { month: formatMonth(report.month) })}
+      title={t(`${textKey}.title`, { month: formatMonth(report.month).replace(" ", NO_BREAK_SPACE) })}
       message={t(`${textKey}.message`)}
       actionLabel={t("reports.empty.action")}
       onAction={onChooseMonth}

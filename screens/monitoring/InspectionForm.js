@@ -2,6 +2,7 @@ import InspectionFooter from "../../components/monitoring/InspectionFooter";
 import QuestionCard from "../../components/monitoring/QuestionCard";
 import PhotoField from "../../components/photos/PhotoField";
 import DateChipField from "../../components/ui/DateChipField";
+import Deferred from "../../components/ui/Deferred";
 import FormContent from "../../components/ui/FormContent";
 import ProgressBar from "../../components/ui/ProgressBar";
 import Screen from "../../components/ui/Screen";
@@ -14,6 +15,8 @@ import { formatTemplateName } from "../../utils/monitoringText";
 import { joinParts } from "../../utils/text";
 import { useInspectionForm } from "./useInspectionForm";
 
+const FIRST_SCREEN_ITEM_COUNT = 5;
+
 /** A new inspection on `template`, or the correction of `storedRecord`. `inspections` are the centre's. */
 export default function InspectionForm({ centre, template, storedRecord, inspections }) {
   const { form, fields, setAnswer } = useInspectionForm({ centre, template, storedRecord });
@@ -24,6 +27,17 @@ export default function InspectionForm({ centre, template, storedRecord, inspect
   const answeredCount = items.length - unansweredCount;
   const progressText = t("monitoring.form.progress", { answeredCount, itemCount: items.length });
   const submitLabel = t(storedRecord ? "common.save" : "monitoring.form.submit");
+
+  const renderQuestion = (item) => (
+    <QuestionCard
+      key={item.key}
+      item={item}
+      answer={answers[item.key]}
+      previousAnswer={previousAnswers[item.key]}
+      error={form.getError(`answers.${item.key}`)}
+      onChange={(answer) => setAnswer(item.key, answer)}
+    />
+  );
 
   return (
     <Screen
@@ -37,28 +51,22 @@ export default function InspectionForm({ centre, template, storedRecord, inspect
           <InspectionFooter form={form} score={score} unansweredCount={unansweredCount} submitLabel={submitLabel} />
         }
       >
-        {items.map((item) => (
-          <QuestionCard
-            key={item.key}
-            item={item}
-            answer={answers[item.key]}
-            previousAnswer={previousAnswers[item.key]}
-            error={form.getError(`answers.${item.key}`)}
-            onChange={(answer) => setAnswer(item.key, answer)}
+        {items.slice(0, FIRST_SCREEN_ITEM_COUNT).map(renderQuestion)}
+        <Deferred>
+          {items.slice(FIRST_SCREEN_ITEM_COUNT).map(renderQuestion)}
+          <TextField
+            multiline
+            label={t("monitoring.observations")}
+            placeholder={t("monitoring.form.observationsPlaceholder")}
+            {...form.getFieldProps("observations")}
           />
-        ))}
-        <TextField
-          multiline
-          label={t("monitoring.observations")}
-          placeholder={t("monitoring.form.observationsPlaceholder")}
-          {...form.getFieldProps("observations")}
-        />
-        <PhotoField
-          label={t("monitoring.photos")}
-          maxCount={LIMITS.photoKeys.max}
-          {...form.getFieldProps("photoKeys")}
-        />
-        <DateChipField label={t("monitoring.form.date")} {...form.getFieldProps("date")} />
+          <PhotoField
+            label={t("monitoring.photos")}
+            maxCount={LIMITS.photoKeys.max}
+            {...form.getFieldProps("photoKeys")}
+          />
+          <DateChipField label={t("monitoring.form.date")} {...form.getFieldProps("date")} />
+        </Deferred>
       </FormContent>
     </Screen>
   );
