@@ -1179,6 +1179,7 @@ components:
           minLength: 2
         phone:
           type: string
+          pattern: ^[0-9]{10}$
           nullable: true
         idType:
           enum:
@@ -2448,6 +2449,7 @@ components:
           minLength: 2
         phone:
           type: string
+          pattern: ^[0-9]{10}$
         email:
           type: string
           nullable: true
@@ -2695,6 +2697,7 @@ components:
           minLength: 2
         phone:
           type: string
+          pattern: ^[0-9]{10}$
         email:
           type: string
           nullable: true
@@ -3211,6 +3214,7 @@ components:
           minLength: 2
         phone:
           type: string
+          pattern: ^[0-9]{10}$
         email:
           type: string
           nullable: true

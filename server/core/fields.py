@@ -46,6 +46,7 @@ class NameField(TextField):
         super().__init__(min_length=2, max_length=80, **kwargs)
 
 
+@extend_schema_field({"type": "string", "pattern": f"^{PHONE_PATTERN.pattern}$"})
 class PhoneField(TextField):
     default_error_messages = {"invalidPhone": "Expected 10 digits."}
 
