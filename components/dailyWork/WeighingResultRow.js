@@ -3,7 +3,7 @@ import { t } from "../../i18n";
 import { formatFinding } from "../../utils/beneficiaryText";
 import { formatEntrySummary } from "../../utils/entryText";
 import { formatEnum } from "../../utils/enumText";
-import { joinParts } from "../../utils/text";
+import { joinLines } from "../../utils/text";
 import BeneficiaryRow from "../beneficiaries/BeneficiaryRow";
 import EntryDetailSheet from "../entries/EntryDetailSheet";
 import EntrySheet from "../entries/EntrySheet";
@@ -31,7 +31,8 @@ export default function WeighingResultRow({ row: { child, entry, status, flags, 
   return (
     <BeneficiaryRow
       beneficiary={child}
-      subtitle={joinParts(...flags.map(formatFinding))}
+      subtitle={joinLines(...flags.map(formatFinding))}
+      canTruncateSubtitle={false}
       trailing={isReferred && <Badge tone="information" label={t("dailyWork.weighing.referred")} />}
       action={
         !isReferred && (
