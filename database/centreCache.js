@@ -1,13 +1,11 @@
 import snakeCase from "lodash/snakeCase";
 
 import { getWeekdayIndex } from "../domain/calendar";
+import { isDiskFullError } from "../utils/isDiskFullError";
 
 // When a centre or one of its records is written or removed, triggers delete the cache rows that depend on it.
 
 const SOURCE_TABLES = ["centres", "beneficiaries", "entries", "home_visits", "monitoring_records", "daily_registers"];
-
-// A lost cache row is computed again, so a query need not wait for the disk.
-const CACHE_WRITE_OPTIONS = { isDurable: false };
 
 /**
  * @typedef {object} CacheRequest
@@ -47,26 +45,35 @@ async function readCachedValues(database, { centreIds, name, cacheKey }) {
   return new Map(rows.map(({ centreId }) => [centreId, knownRows[centreId].value]));
 }
 
+// A lost cache row is computed again, so a query neither waits for the disk nor fails when the disk is full.
+async function writeCacheRows(database, sql, params) {
+  try {
+    await database.run(sql, params, { isDurable: false });
+  } catch (error) {
+    if (!isDiskFullError(error)) throw error;
+  }
+}
+
 // A placeholder row precedes the computation. A write during the computation deletes the placeholder, so the
 // outdated result finds no row to fill.
 async function computeMissingValues(database, request, computeValue) {
   const { centreIds, name, cacheKey, tables = SOURCE_TABLES, lastDate = null } = request;
   const computationId = database.createUuid();
-  await database.run(
+  await writeCacheRows(
+    database,
     `REPLACE INTO centre_cache (centre_id, name, cache_key, source_tables, last_date, computation_id)
      SELECT value, ?, ?, ?, ?, ? FROM json_each(?)`,
     [name, cacheKey, JSON.stringify(tables.map(snakeCase)), lastDate, computationId, JSON.stringify(centreIds)],
-    CACHE_WRITE_OPTIONS,
   );
   const jsonByCentreId = new Map();
   for (const centreId of centreIds) {
     jsonByCentreId.set(centreId, JSON.stringify((await computeValue(centreId)) ?? null));
   }
-  await database.run(
+  await writeCacheRows(
+    database,
     `UPDATE centre_cache SET value = computed.value FROM json_each(?) AS computed
      WHERE centre_id = computed.key AND name = ? AND computation_id = ?`,
     [JSON.stringify(Object.fromEntries(jsonByCentreId)), name, computationId],
-    CACHE_WRITE_OPTIONS,
   );
   // Parsing gives a computed value the same form as a cached one.
   return new Map([...jsonByCentreId].map(([centreId, json]) => [centreId, JSON.parse(json)]));

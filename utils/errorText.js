@@ -1,4 +1,5 @@
 import { findTranslation, hasTranslation, t } from "../i18n";
+import { isDiskFullError } from "./isDiskFullError";
 
 /**
  * Returns the message for a validation `error` of the field at `fieldPath`: its own `message`, else
@@ -13,7 +14,7 @@ export function formatFieldError(fieldPath, { code, message, ...limits }) {
 /** Returns the message for a failure that users can act on, or null for a defect, which the caller reports. */
 export function formatExpectedFailure(error) {
   // SQLite's SQLITE_FULL text and the file system's ENOSPC text.
-  if (/disk is full|no space left/i.test(error.message)) {
+  if (isDiskFullError(error)) {
     return t("common.errors.storageFull");
   }
   return findTranslation(`common.errors.${error.code}`);

@@ -24,6 +24,13 @@ test("computes each centre once", async () => {
   expect(countBeneficiaries).toHaveBeenCalledTimes(2);
 });
 
+test("returns the computed values when the disk is too full to store them", async () => {
+  const largeValue = "x".repeat(100_000);
+  await database.query("PRAGMA max_page_count = 1");
+
+  expect(await getCounts({ computeValue: async () => largeValue })).toEqual({ a: largeValue, b: largeValue });
+});
+
 test("parses an unchanged value once", async () => {
   const computeValue = async () => ({ count: 1 });
   await getCounts({ computeValue });
