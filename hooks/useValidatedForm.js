@@ -3,6 +3,7 @@ import get from "lodash/get";
 import isEmpty from "lodash/isEmpty";
 import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
+import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { createContext, useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -29,6 +30,7 @@ function createResolver(validate) {
  * - `validate(values)` returns `{ [fieldPath]: { code, min?, max? } | { message } }`, as `validateRecord` does.
  * - `onSubmit(values)` saves. It returns false when it stopped to ask the user, so the form stays open and unsaved.
  * - `draftKey` keeps the typed values across a restart of the app.
+ * - `draftContextFields` are kept with every draft even if unchanged, for an initial value that depends on the route.
  * - `isRepeatable` returns the form to `initialValues` after a save, for the next record.
  * - `formatError(error)` supplies messages for the caller's own error codes.
  * - `getSubmitErrors(error)` turns a failure of `onSubmit` into errors like those of `validate`, shown by their fields.
@@ -38,6 +40,7 @@ export function useValidatedForm({
   validate = () => ({}),
   onSubmit,
   draftKey,
+  draftContextFields = [],
   isRepeatable = false,
   formatError,
   getSubmitErrors = () => ({}),
@@ -49,10 +52,11 @@ export function useValidatedForm({
   const { errors, submitCount } = hookForm.formState;
   const values = useWatch({ control: hookForm.control });
   const changedValues = pickBy(values, (value, name) => !isEqual(value, defaultValues[name]));
+  const isDirty = !isEmpty(changedValues);
 
   const draft = useFormDraft({
     draftKey,
-    changedValues,
+    changedValues: isDirty ? { ...pick(values, draftContextFields), ...changedValues } : {},
     onRestore: (draftValues) => {
       hookForm.reset({ ...defaultValues, ...draftValues });
       setIsDraftRestored(true);
@@ -123,7 +127,7 @@ export function useValidatedForm({
     submitError: submission.errorMessage,
     isSubmitting: submission.isRunning,
     isSubmitStarted: () => isSubmitStartedRef.current,
-    isDirty: !isEmpty(changedValues),
+    isDirty,
     isLoading: draft.isLoading,
     draftKey,
     isDraftRestored,

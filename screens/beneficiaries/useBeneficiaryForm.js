@@ -74,6 +74,7 @@ export function useBeneficiaryForm({ record, beneficiaries, today }) {
     validate: (values) => addAgeMessage(validateBeneficiaryForm(values, record, today), values),
     onSubmit: saveValues,
     draftKey: isNew ? `newBeneficiary:${record.previousRecordId ?? record.centreId}` : `beneficiary:${record.id}`,
+    draftContextFields: isNew ? ["type"] : [],
   });
   return form;
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDraft } from "../../database/draftRepository";
 import { setClockToToday } from "../support/clock";
 import { buildChild, buildLactatingWoman, CENTRE_ID } from "../support/factories";
-import { openRoute, startApp } from "../support/renderApp";
+import { openRoute, remountApp, startApp } from "../support/renderApp";
 import { renderCentre } from "../support/renderCentre";
 import { fillDate, fillField, pressButton, pressRadio } from "../support/screenActions";
 
@@ -66,6 +66,19 @@ test("restores a draft after a restart", async () => {
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Aarav Singh");
   expect(screen.getByLabelText("Date of birth: Year")).toHaveDisplayValue("2024");
   expect(screen.getByRole("radio", { name: "Boy" })).toBeChecked();
+});
+
+test("restores a draft with the type that its form was opened for", async () => {
+  const { user, database } = await renderCentre({
+    route: ["BeneficiaryForm", { centreId: CENTRE_ID, prefill: { type: "pregnant" } }],
+  });
+  await fillField(user, "Name", "Meena Devi");
+  await waitFor(async () => expect(await getDraft(database, `newBeneficiary:${CENTRE_ID}`)).not.toBeNull());
+
+  await remountApp();
+  await openRoute(...NEW_FORM_ROUTE);
+
+  expect(await screen.findByRole("radio", { name: /Pregnant/ })).toBeChecked();
 });
 
 test("warns about a twin and then saves it", async () => {
