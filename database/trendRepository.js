@@ -65,12 +65,14 @@ export async function getTrends(database, { scope, month, today, metricNames }) 
   const { heldIds, remoteIds } = await partitionCentreIds(database, centreIds);
   const groups = metricNames.flatMap((name) => METRICS[name].groups);
 
-  const trends = Object.fromEntries(metricNames.map((name) => [name, []]));
-  for (const trendMonth of listMonths(month, TREND_MONTH_COUNT)) {
-    const figures = await sumMonth(database, { heldIds, remoteIds, month: trendMonth, today, groups });
-    for (const name of metricNames) {
-      trends[name].push({ month: trendMonth, value: figures && METRICS[name].getValue(figures) });
-    }
-  }
-  return trends;
+  const months = listMonths(month, TREND_MONTH_COUNT);
+  const monthlyFigures = await Promise.all(
+    months.map((trendMonth) => sumMonth(database, { heldIds, remoteIds, month: trendMonth, today, groups })),
+  );
+  const buildTrend = (name) =>
+    monthlyFigures.map((figures, index) => ({
+      month: months[index],
+      value: figures && METRICS[name].getValue(figures),
+    }));
+  return Object.fromEntries(metricNames.map((name) => [name, buildTrend(name)]));
 }
