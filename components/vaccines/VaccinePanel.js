@@ -10,6 +10,7 @@ import { spacing } from "../../theme";
 import { formatDueAge } from "../../utils/vaccineText";
 import EntryDetailSheet from "../entries/EntryDetailSheet";
 import EntrySheet from "../entries/EntrySheet";
+import Deferred from "../ui/Deferred";
 import EmptyState from "../ui/EmptyState";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
@@ -46,15 +47,17 @@ export default function VaccinePanel({ beneficiary, entries, today }) {
       {isEnrolled && (
         <VaccineSummary card={card} today={today} onRecord={() => recordDoses([])} onCopy={canCopy ? copyCard : null} />
       )}
-      {groupDosesByAge(card).map(({ key, dueAge, doses }) => (
-        <Section key={key} title={formatDueAge(dueAge, beneficiary)}>
-          <RowGroup>
-            {doses.map((cardDose) => (
-              <DoseRow key={cardDose.dose} cardDose={cardDose} today={today} onPress={() => openDose(cardDose)} />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
+      <Deferred>
+        {groupDosesByAge(card).map(({ key, dueAge, doses }) => (
+          <Section key={key} title={formatDueAge(dueAge, beneficiary)}>
+            <RowGroup>
+              {doses.map((cardDose) => (
+                <DoseRow key={cardDose.dose} cardDose={cardDose} today={today} onPress={() => openDose(cardDose)} />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+      </Deferred>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import FacilitiesSection from "../../components/centres/FacilitiesSection";
 import LatestScoreCard from "../../components/centres/LatestScoreCard";
 import ProfileGapsNotice from "../../components/centres/ProfileGapsNotice";
 import Button from "../../components/ui/Button";
+import Deferred from "../../components/ui/Deferred";
 import Footer from "../../components/ui/Footer";
 import IconButton from "../../components/ui/IconButton";
 import QueryResult from "../../components/ui/QueryResult";
@@ -45,11 +46,13 @@ export default function CentreDetailScreen({ navigation, route }) {
               <CentreDownloadNotice {...records} />
               {figures && <LatestScoreCard figures={figures} onPress={openMonitoring} />}
               <FacilitiesSection centre={centre} />
-              <ProfileGapsNotice centre={centre} onComplete={openForm} />
-              <CentreWorkSection centreId={centreId} />
-              <CentreLocationSection centre={centre} regionTree={regionTree} />
-              <CentreStaffSection centre={centre} staff={staff} editorName={editorName} />
-              <CentreManagementRows centre={centre} hasRecords={records.status === "ready"} />
+              <Deferred>
+                <ProfileGapsNotice centre={centre} onComplete={openForm} />
+                <CentreWorkSection centreId={centreId} />
+                <CentreLocationSection centre={centre} regionTree={regionTree} />
+                <CentreStaffSection centre={centre} staff={staff} editorName={editorName} />
+                <CentreManagementRows centre={centre} hasRecords={records.status === "ready"} />
+              </Deferred>
             </ScrollContent>
             <Footer>
               <ButtonPair>

@@ -5,6 +5,7 @@ import CentreIdentityFields from "../../components/centres/CentreIdentityFields"
 import FacilityFields from "../../components/centres/FacilityFields";
 import LocationField from "../../components/location/LocationField";
 import PhotoField from "../../components/photos/PhotoField";
+import Deferred from "../../components/ui/Deferred";
 import FormContent from "../../components/ui/FormContent";
 import { hasPermission } from "../../domain/permissions";
 import { useCentreForm } from "../../hooks/useCentreForm";
@@ -44,13 +45,15 @@ export default function CentreForm({ centre, regionTree }) {
         onChange={([photoKey = null]) => form.setValue("photoKey", photoKey)}
       />
       <CentreIdentityFields form={form} regionTree={regionTree} canEditCodeAndRegion={canEditCodeAndRegion} />
-      <LocationField
-        lat={form.values.lat}
-        lng={form.values.lng}
-        location={location}
-        onRemove={() => setPosition({ lat: null, lng: null })}
-      />
-      <FacilityFields form={form} />
+      <Deferred>
+        <LocationField
+          lat={form.values.lat}
+          lng={form.values.lng}
+          location={location}
+          onRemove={() => setPosition({ lat: null, lng: null })}
+        />
+        <FacilityFields form={form} />
+      </Deferred>
     </FormContent>
   );
 }
