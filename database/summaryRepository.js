@@ -90,9 +90,8 @@ export async function listMonthSummaries(database, { centreIds, month, today }) 
 
 /** Returns the results of listMonthSummaries for each of `months` as one list, with every figure present. */
 export async function listSummaries(database, { centreIds, months, today }) {
-  const summaries = [];
-  for (const month of months) summaries.push(...(await listMonthSummaries(database, { centreIds, month, today })));
-  return summaries.map((summary) => ({ ...summary, figures: fillFigures(summary.figures) }));
+  const summaries = await Promise.all(months.map((month) => listMonthSummaries(database, { centreIds, month, today })));
+  return summaries.flat().map((summary) => ({ ...summary, figures: fillFigures(summary.figures) }));
 }
 
 /**

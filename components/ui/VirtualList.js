@@ -4,6 +4,9 @@ import { useBottomInset } from "../../hooks/useBottomInset";
 import { spacing } from "../../theme";
 import SyncRefreshControl from "./SyncRefreshControl";
 
+// In dp. FlashList mounts twice this height of rows beyond the window as soon as the first rows show.
+const DRAW_DISTANCE = 250;
+
 /** A FlashList with the screen's margins and pull to sync. */
 export default function VirtualList(listProps) {
   const bottomInset = useBottomInset();
@@ -11,6 +14,7 @@ export default function VirtualList(listProps) {
   return (
     <FlashList
       keyExtractor={(item) => item.id}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Anchoring would hide rows that a save or a filter inserts above the first visible one.
