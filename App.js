@@ -9,7 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { Provider as StoreProvider } from "react-redux";
 
 import { createSessionManager } from "./auth/sessionManager";
-import ToastHost from "./components/ui/ToastHost";
+import SnackbarHost from "./components/ui/SnackbarHost";
 import { restoreLanguage } from "./hooks/useLanguage";
 import { ServicesContext } from "./hooks/useServices";
 import { SessionManagerContext } from "./hooks/useSession";
@@ -66,9 +66,9 @@ function App({ services, sessionManager, store }) {
                   onError={(error) => services.crashReports.report(error)}
                   fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRetry={resetErrorBoundary} />}
                 >
-                  <ToastHost>
+                  <SnackbarHost>
                     <RootNavigator />
-                  </ToastHost>
+                  </SnackbarHost>
                 </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { listDueVaccines, listPeopleWithUncopiedCard } from "../domain/vaccines";
+import { listDueVaccines, listPeopleWithUncopiedCard } from "../domain/vaccineDoses";
 import { saveEntry } from "./entryRepository";
 import { updateRecord } from "./recordRepository";
 import { queryRecordSets, selectRecords } from "./recordSelections";

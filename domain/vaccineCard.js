@@ -1,6 +1,6 @@
 import groupBy from "lodash/groupBy";
 
-import { getVaccineCard } from "./vaccines";
+import { getVaccineCard } from "./vaccineDoses";
 
 /** Groups the doses of `card` as a paper card does: `[{ key, dueAge, doses }]`, in schedule order. */
 export function groupDosesByAge(card) {

@@ -26,13 +26,13 @@ export function usePhotoCapture(onCaptured) {
     onCaptured(await storePickedPhoto({ database, services }, uri));
   }
 
-  async function pickPhoto(openPicker) {
+  async function pickPhoto(launchPicker) {
     setProblem(null);
     if (formKey) {
       await form.saveDraft();
       await saveOpenCapture(database, { formKey, route: route && pick(route, "name", "params") });
     }
-    const uri = await openPicker().finally(() => removeOpenCapture(database));
+    const uri = await launchPicker().finally(() => removeOpenCapture(database));
     if (uri) {
       await addPhoto(uri);
     }

@@ -1,5 +1,5 @@
 import { useServices } from "./useServices";
-import { useToastAction } from "./useToastAction";
+import { useSnackbarAction } from "./useSnackbarAction";
 import { useToday } from "./useToday";
 import { useWorkspace } from "./useWorkspace";
 
@@ -9,5 +9,5 @@ export function useShareExport(exportFile, subject) {
   const { printing, sharing } = useServices();
   const today = useToday();
 
-  return useToastAction(async () => sharing.shareFile(await exportFile({ database, printing, today }, subject)));
+  return useSnackbarAction(async () => sharing.shareFile(await exportFile({ database, printing, today }, subject)));
 }

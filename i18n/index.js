@@ -5,7 +5,7 @@ import "moment/locale/hi";
 
 import { translations } from "../locales";
 
-export const LANGUAGES = [
+export const LANGUAGE_OPTIONS = [
   { value: "en", label: "English" },
   { value: "hi", label: "हिन्दी" },
 ];

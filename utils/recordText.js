@@ -134,8 +134,8 @@ export function formatFieldValue(field, record, names) {
   if (value === "") return t("common.notSet");
   if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
   if (isEqual(value, [])) return t("sync.values.none");
-  const formatValue = FORMATTER_BY_FIELD[field] ?? FORMATTER_BY_FIELD[field.replace(/\.[^.]+$/, ".*")] ?? String;
-  return formatValue(value, { field, record, names }) || t("sync.values.none");
+  const formatter = FORMATTER_BY_FIELD[field] ?? FORMATTER_BY_FIELD[field.replace(/\.[^.]+$/, ".*")] ?? String;
+  return formatter(value, { field, record, names }) || t("sync.values.none");
 }
 
 const COUNT_KEY_BY_LONG_LIST = { presentChildIds: "sync.values.presentCount", items: "sync.values.questionCount" };

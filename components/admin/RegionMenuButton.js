@@ -4,7 +4,7 @@ import { updateRecord } from "../../database/recordRepository";
 import { getSubtreeIds, hasSiblingWithName } from "../../domain/regionTree";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatRegionCounts } from "../../utils/adminText";
@@ -20,7 +20,7 @@ export default function RegionMenuButton({ overview: { region, tree, countsById 
   const profile = useProfile();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const { id, name } = region;
 
   function showRefusal(title, message) {
@@ -48,7 +48,7 @@ export default function RegionMenuButton({ overview: { region, tree, countsById 
       confirmLabel: t("admin.regions.move"),
       async onConfirm() {
         await updateRecord(database, "regions", id, { parentId });
-        showToast(t("admin.regions.moved"));
+        showSnackbar(t("admin.regions.moved"));
       },
     });
   }
@@ -75,7 +75,7 @@ export default function RegionMenuButton({ overview: { region, tree, countsById 
       confirmLabel: t("common.delete"),
       async onConfirm() {
         await updateRecord(database, "regions", id, { deleted: true });
-        showToast(t("admin.regions.deleted"));
+        showSnackbar(t("admin.regions.deleted"));
         navigation.goBack();
       },
     });

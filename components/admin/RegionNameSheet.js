@@ -4,7 +4,7 @@ import { saveRecord, updateRecord } from "../../database/recordRepository";
 import { normalizeText } from "../../domain/normalization";
 import { hasSiblingWithName } from "../../domain/regionTree";
 import { validateRecord } from "../../domain/validation";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -14,7 +14,7 @@ import TextField from "../ui/TextField";
 /** Renames `region`, or without it adds a region. Its parent is `parentId`. */
 export default function RegionNameSheet({ tree, region, parentId, onClose }) {
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [id] = useState(() => region?.id ?? database.createUuid());
   const buildRegion = ({ name }) => ({ id, parentId, name: normalizeText(name) });
 
@@ -31,7 +31,7 @@ export default function RegionNameSheet({ tree, region, parentId, onClose }) {
     } else {
       await saveRecord(database, "regions", record);
     }
-    showToast(t("common.saved"));
+    showSnackbar(t("common.saved"));
     onClose();
   }
 

@@ -2,7 +2,7 @@ import { listUserActions } from "../../domain/users";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
 import { useSyncState } from "../../hooks/useSyncState";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useUserActions } from "../../hooks/useUserActions";
 import { t } from "../../i18n";
 import { formatAdminError } from "../../utils/adminText";
@@ -26,14 +26,14 @@ export default function UserActionList({ user }) {
   const profile = useProfile();
   const isOnline = useSyncState((state) => state.isOnline);
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
 
   async function runAction(action) {
     const issuedCode = await userActions[action](user.id);
     if (issuedCode) {
       openSheet(IssuedCodeSheet, { issuedCode });
     } else {
-      showToast(t(`admin.actions.${action}.done`));
+      showSnackbar(t(`admin.actions.${action}.done`));
     }
   }
 

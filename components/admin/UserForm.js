@@ -4,7 +4,7 @@ import { buildUserDetails } from "../../domain/users";
 import { validateUserDetails } from "../../domain/validation/accounts";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useUserActions } from "../../hooks/useUserActions";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { t } from "../../i18n";
@@ -25,13 +25,13 @@ export default function UserForm({ user, tree, centres }) {
   const profile = useProfile();
   const userActions = useUserActions();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
 
   async function saveUser(values) {
     const details = buildUserDetails(values);
     if (user) {
       await userActions.updateUser(user.id, details);
-      showToast(t("common.saved"));
+      showSnackbar(t("common.saved"));
     } else {
       openSheet(IssuedCodeSheet, { issuedCode: await userActions.inviteUser(details) });
     }

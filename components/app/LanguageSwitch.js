@@ -1,14 +1,14 @@
 import { useLanguage } from "../../hooks/useLanguage";
-import { LANGUAGES, t } from "../../i18n";
-import SegmentedControl from "../ui/SegmentedControl";
+import { LANGUAGE_OPTIONS, t } from "../../i18n";
+import SegmentBar from "../ui/SegmentBar";
 
 export default function LanguageSwitch({ style }) {
   const { language, changeLanguage } = useLanguage();
 
   return (
-    <SegmentedControl
+    <SegmentBar
       label={t("auth.language")}
-      options={LANGUAGES}
+      options={LANGUAGE_OPTIONS}
       value={language}
       onChange={changeLanguage}
       style={style}

@@ -1,17 +1,17 @@
 import { Linking } from "react-native";
 
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { t } from "../../i18n";
 import { formatPhone } from "../../utils/text";
 import IconButton from "../ui/IconButton";
 
 /** Opens the dialler with the phone number of `beneficiary`. It renders nothing without a number. */
 export default function CallButton({ beneficiary: { name, phone } }) {
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
 
   function openDialler() {
     Linking.openURL(`tel:${phone}`).catch(() =>
-      showToast(t("beneficiaries.cannotCall", { phone: formatPhone(phone) }), "warning"),
+      showSnackbar(t("beneficiaries.cannotCall", { phone: formatPhone(phone) }), "warning"),
     );
   }
 

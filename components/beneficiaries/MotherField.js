@@ -23,7 +23,7 @@ export default function MotherField({ form, beneficiaries, today }) {
     }
   }
 
-  function openPicker() {
+  function openMotherSheet() {
     const options = listPossibleMothers(beneficiaries).map((woman) => ({
       value: woman.id,
       label: woman.name,
@@ -54,7 +54,7 @@ export default function MotherField({ form, beneficiaries, today }) {
       icon="link-outline"
       text={mother?.name}
       placeholder={t("beneficiaries.form.chooseMother")}
-      onPress={openPicker}
+      onPress={openMotherSheet}
     />
   );
 }

@@ -17,10 +17,10 @@ const MIN_BAR_HEIGHT = 2;
  * Bars with their values, the last one emphasized, inside a full-width Card. `points` is `[{ label, value }]`; a null
  * value leaves a gap. The scale ends at `maxValue`, or at the largest value if that is higher.
  */
-export default function TrendChart({ points, formatValue, maxValue = 1 }) {
+export default function TrendChart({ points, formatBarValue, maxValue = 1 }) {
   const width = useWindowDimensions().width - 2 * (CARD_INSET - SIDE_OVERFLOW);
   const descriptions = points.map(
-    ({ label, value }) => `${label}: ${value === null ? t("reports.noData") : formatValue(value)}`,
+    ({ label, value }) => `${label}: ${value === null ? t("reports.noData") : formatBarValue(value)}`,
   );
   const { fontFamily, fontSize } = getFontStyle(descriptions.join(), "small");
 
@@ -46,7 +46,7 @@ export default function TrendChart({ points, formatValue, maxValue = 1 }) {
           fontSize={fontSize}
           fill={isLast ? colors.text : colors.secondaryText}
         >
-          {formatValue(bar.value)}
+          {formatBarValue(bar.value)}
         </SvgText>
       </>
     );

@@ -8,7 +8,7 @@ import { getEnumOptions } from "../../utils/enumText";
 import ChipField from "../ui/ChipField";
 import Notice from "../ui/Notice";
 import PictureOption from "../ui/PictureOption";
-import SegmentedControl from "../ui/SegmentedControl";
+import SegmentBar from "../ui/SegmentBar";
 
 const PICTURE_BY_SERVICE = { hasSnack: "snack", hasHotMeal: "meal", hasPreschoolActivity: "palette" };
 
@@ -18,7 +18,7 @@ export default function RegisterDayFields({ form, isSavedAsOpen }) {
 
   return (
     <>
-      <SegmentedControl
+      <SegmentBar
         label={t("dailyWork.register.centreState")}
         options={[
           { value: true, label: t("dailyWork.register.open") },

@@ -11,7 +11,7 @@ import { RESULT_DELAY_MS } from "../entries/MeasurementInputGroup";
 import GrowthInputs from "../growth/GrowthInputs";
 import GrowthResult from "../growth/GrowthResult";
 import RowGroup from "../ui/RowGroup";
-import SegmentedControl from "../ui/SegmentedControl";
+import SegmentBar from "../ui/SegmentBar";
 import SwitchRow from "../ui/SwitchRow";
 import WeighingChildCard from "./WeighingChildCard";
 
@@ -35,7 +35,7 @@ export default function WeighingFields({ form, child, entry, onChooseChild }) {
     <>
       <WeighingChildCard child={child} date={entry.date} status={status} onPress={onChooseChild} />
       <GrowthInputs ref={inputsRef} autoFocus form={form} entry={entry} entries={entries} onSubmit={form.submit} />
-      <SegmentedControl
+      <SegmentBar
         label={t("growth.position")}
         options={getEnumOptions("measurementPosition", MEASUREMENT_POSITIONS)}
         value={getMeasurementPosition({ ...form.values, date: entry.date }, child)}

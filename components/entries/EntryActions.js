@@ -4,8 +4,8 @@ import { deleteEntry, setEnteredInError } from "../../database/entryRepository";
 import { hasPermission } from "../../domain/permissions";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbar } from "../../hooks/useSnackbar";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatDateWithYear } from "../../utils/dateText";
@@ -20,12 +20,12 @@ export default function EntryActions({ entry, beneficiary, onClose }) {
   const profile = useProfile();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const names = { title: formatEntryTitle(entry), date: formatDateWithYear(entry.date), name: beneficiary.name };
 
-  const restoration = useToastAction(async () => {
+  const restoration = useSnackbarAction(async () => {
     await setEnteredInError(database, entry.id, false);
-    showToast(t("entries.restored"));
+    showSnackbar(t("entries.restored"));
     onClose();
   });
 
@@ -43,7 +43,7 @@ export default function EntryActions({ entry, beneficiary, onClose }) {
       confirmLabel: t(`${textKey}.action`),
       onConfirm: async () => {
         await changeEntry();
-        showToast(t(`${textKey}.done`));
+        showSnackbar(t(`${textKey}.done`));
       },
     });
   }

@@ -4,7 +4,7 @@ import { saveEntry } from "../../database/entryRepository";
 import { assessGrowthEntry } from "../../domain/growth";
 import { validateRecord } from "../../domain/validation";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -16,7 +16,7 @@ import ImplausibleSheet from "../growth/ImplausibleSheet";
 export function useEntryForm({ beneficiary, kind, initialData, originalEntry, onClose }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
   const [id] = useState(() => originalEntry?.id ?? database.createUuid());
 
@@ -26,7 +26,7 @@ export function useEntryForm({ beneficiary, kind, initialData, originalEntry, on
 
   async function saveAndClose(entry) {
     await saveEntry(database, entry, { originalRecord: originalEntry });
-    showToast(t(originalEntry ? "entries.corrected" : "entries.saved"));
+    showSnackbar(t(originalEntry ? "entries.corrected" : "entries.saved"));
     onClose();
   }
 

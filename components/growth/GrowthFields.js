@@ -7,7 +7,7 @@ import { spacing } from "../../theme";
 import { getMeasurementPosition } from "../../utils/entryValues";
 import { getEnumOptions } from "../../utils/enumText";
 import { RESULT_DELAY_MS } from "../entries/MeasurementInputGroup";
-import SegmentedControl from "../ui/SegmentedControl";
+import SegmentBar from "../ui/SegmentBar";
 import SwitchRow from "../ui/SwitchRow";
 import GrowthInputs from "./GrowthInputs";
 import GrowthResult from "./GrowthResult";
@@ -20,7 +20,7 @@ export default function GrowthFields({ form, beneficiary, entry, entries, isNew 
       <GrowthInputs form={form} entry={entry} entries={entries.data ?? []} autoFocus={isNew} />
       {beneficiary.type === "child" && (
         <>
-          <SegmentedControl
+          <SegmentBar
             label={t("growth.position")}
             options={getEnumOptions("measurementPosition", MEASUREMENT_POSITIONS)}
             value={getMeasurementPosition(form.values, beneficiary)}

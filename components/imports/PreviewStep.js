@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { countImportItems, selectImportItems } from "../../domain/centreImport";
 import { useAction } from "../../hooks/useAction";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { createCentreImport } from "../../sync/centreImport";
@@ -18,7 +18,7 @@ import PreviewList from "./PreviewList";
 
 export default function PreviewStep({ preview, onImported, onChooseFile, onBack }) {
   const workspace = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [shouldReissueCodes, setShouldReissueCodes] = useState(false);
   const [startedImport, setStartedImport] = useState(null);
   const [savedCount, setSavedCount] = useState(0);
@@ -35,7 +35,7 @@ export default function PreviewStep({ preview, onImported, onChooseFile, onBack 
 
   // The invitation codes are returned once, so the screen must stay mounted until a running import has its result.
   usePreventRemove(true, () =>
-    importing.isRunning ? showToast(t("imports.preview.stillRunning"), "warning") : onBack(),
+    importing.isRunning ? showSnackbar(t("imports.preview.stillRunning"), "warning") : onBack(),
   );
 
   const header = (

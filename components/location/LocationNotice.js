@@ -16,12 +16,17 @@ export default function LocationNotice({ location: { isLocating, position, failu
     return null;
   }
 
-  const openSettings = { blocked: systemApps.openAppSettings, switchedOff: systemApps.openLocationSettings }[failure];
+  const openSystemSettings = { blocked: systemApps.openAppSettings, switchedOff: systemApps.openLocationSettings }[
+    failure
+  ];
   return (
     <Notice tone="moderate" title={t(`location.failures.${failure}`)} message={t("location.savesWithout")}>
       <NoticeActions>
-        {openSettings && (
-          <TextLink label={t("location.openSettings")} onPress={() => openSettings().catch(crashReports.report)} />
+        {openSystemSettings && (
+          <TextLink
+            label={t("location.openSettings")}
+            onPress={() => openSystemSettings().catch(crashReports.report)}
+          />
         )}
         <TextLink label={t("common.tryAgain")} onPress={locate} />
       </NoticeActions>

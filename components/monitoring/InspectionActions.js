@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { updateRecord } from "../../database/recordRepository";
 import { toIndiaDate } from "../../domain/calendar";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatDateWithYear } from "../../utils/dateText";
@@ -16,7 +16,7 @@ export default function InspectionActions({ inspection, centre }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const { id: recordId, centreId, date } = inspection;
 
   function confirmDeletion() {
@@ -26,7 +26,7 @@ export default function InspectionActions({ inspection, centre }) {
       confirmLabel: t("monitoring.deletion.action"),
       onConfirm: async () => {
         await updateRecord(database, "monitoringRecords", recordId, { deleted: true });
-        showToast(t("monitoring.deletion.done"));
+        showSnackbar(t("monitoring.deletion.done"));
         navigation.goBack();
       },
     });

@@ -7,6 +7,7 @@ import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
 import PhotoStrip from "../photos/PhotoStrip";
 import Card from "../ui/Card";
+import Deferred from "../ui/Deferred";
 import Notice from "../ui/Notice";
 import ScrollContent from "../ui/ScrollContent";
 import Section from "../ui/Section";
@@ -38,12 +39,14 @@ export default function InspectionResult({ result }) {
           </Card>
         </Section>
       )}
-      <AnswerSection
-        title={t(failedItems.length > 0 ? "monitoring.result.otherAnswers" : "monitoring.result.answers")}
-        items={difference(items, failedItems)}
-        {...answerProps}
-      />
-      {canChange && <InspectionActions inspection={inspection} centre={centre} />}
+      <Deferred>
+        <AnswerSection
+          title={t(failedItems.length > 0 ? "monitoring.result.otherAnswers" : "monitoring.result.answers")}
+          items={difference(items, failedItems)}
+          {...answerProps}
+        />
+        {canChange && <InspectionActions inspection={inspection} centre={centre} />}
+      </Deferred>
     </ScrollContent>
   );
 }

@@ -25,7 +25,7 @@ export default function ScoreTrendCard({ inspections }) {
       <Text role="heading" variant="subheading">
         {t("monitoring.history.trend", { count: points.length })}
       </Text>
-      <TrendChart points={points} formatValue={formatPercentage} maxValue={100} />
+      <TrendChart points={points} formatBarValue={formatPercentage} maxValue={100} />
     </Card>
   );
 }

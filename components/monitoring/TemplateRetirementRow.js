@@ -1,6 +1,6 @@
 import { updateTemplate } from "../../database/templateRepository";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatTemplateName } from "../../utils/monitoringText";
@@ -11,7 +11,7 @@ import Row from "../ui/Row";
 export default function TemplateRetirementRow({ template }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const { textKey, icon, tone } = template.isRetired
     ? { textKey: "monitoring.templates.restoration", icon: "arrow-undo-outline", tone: "primary" }
     : { textKey: "monitoring.templates.retirement", icon: "archive-outline", tone: "severe" };
@@ -25,7 +25,7 @@ export default function TemplateRetirementRow({ template }) {
       confirmLabel: t(`${textKey}.action`),
       onConfirm: async () => {
         await updateTemplate(database, template, { isRetired: !template.isRetired });
-        showToast(t(`${textKey}.done`));
+        showSnackbar(t(`${textKey}.done`));
       },
     });
   }

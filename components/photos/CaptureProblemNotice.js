@@ -7,7 +7,7 @@ import TextLink from "../ui/TextLink";
 /** Why `capture`, from usePhotoCapture, has no photo, with the recovery actions. */
 export default function CaptureProblemNotice({ capture: { problem, takePhoto, choosePhoto } }) {
   const { systemApps, crashReports } = useServices();
-  const openSettings = () => systemApps.openAppSettings().catch(crashReports.report);
+  const openSystemSettings = () => systemApps.openAppSettings().catch(crashReports.report);
 
   return (
     <Notice
@@ -18,7 +18,7 @@ export default function CaptureProblemNotice({ capture: { problem, takePhoto, ch
       <NoticeActions>
         {problem === "interrupted" && <TextLink label={t("photos.retake")} onPress={takePhoto} />}
         <TextLink label={t("photos.gallery")} onPress={choosePhoto} />
-        {problem === "blocked" && <TextLink label={t("photos.openSettings")} onPress={openSettings} />}
+        {problem === "blocked" && <TextLink label={t("photos.openSettings")} onPress={openSystemSettings} />}
       </NoticeActions>
     </Notice>
   );

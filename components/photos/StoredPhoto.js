@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { getUploadStatus } from "../../database/mediaRepository";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePhoto } from "../../hooks/usePhoto";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { t } from "../../i18n";
 import { colors } from "../../theme";
 import Icon from "../ui/Icon";
@@ -17,7 +17,7 @@ import PhotoViewer from "./PhotoViewer";
 export default function StoredPhoto({ photoKey, fallback, canOpen, isLarge, style }) {
   const photo = usePhoto(photoKey);
   const uploadStatus = useLiveQuery(getUploadStatus, photoKey, ["media"]).data;
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [isOpen, setIsOpen] = useState(false);
 
   // A thumbnail shows no badge while it loads, which would flicker in a scrolling list.
@@ -28,7 +28,7 @@ export default function StoredPhoto({ photoKey, fallback, canOpen, isLarge, styl
     if (photo.uri) {
       setIsOpen(true);
     } else if (photo.status !== "loading") {
-      showToast(t(`photos.status.${status}`), "warning");
+      showSnackbar(t(`photos.status.${status}`), "warning");
       photo.retry();
     }
   }

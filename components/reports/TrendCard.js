@@ -26,7 +26,7 @@ export default function TrendCard({ metricName, query }) {
     return (
       <TrendChart
         points={trend.map(({ month, value }) => ({ label: formatDate(month, "MMM"), value }))}
-        formatValue={(value) => formatMetricValue(metricName, value)}
+        formatBarValue={(value) => formatMetricValue(metricName, value)}
         maxValue={METRICS[metricName].scale}
       />
     );

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { LANGUAGES, t } from "../../i18n";
+import { LANGUAGE_OPTIONS, t } from "../../i18n";
 import { formatEnum } from "../../utils/enumText";
 import RoleTile from "../admin/RoleTile";
 import OptionSheet from "../ui/OptionSheet";
@@ -22,7 +22,7 @@ export default function PreferencesSection() {
   function chooseLanguage() {
     openSheet(OptionSheet, {
       title: t("settings.language"),
-      options: LANGUAGES,
+      options: LANGUAGE_OPTIONS,
       value: language,
       onSelect: changeLanguage,
     });
@@ -40,7 +40,7 @@ export default function PreferencesSection() {
         <Row
           icon="language-outline"
           title={t("settings.language")}
-          value={LANGUAGES.find(({ value }) => value === language).label}
+          value={LANGUAGE_OPTIONS.find(({ value }) => value === language).label}
           onPress={chooseLanguage}
         />
         <Row

@@ -1,6 +1,6 @@
 import { countUnsynced } from "../../database/queueRepository";
 import { useSheets } from "../../hooks/useSheets";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import Row from "../ui/Row";
@@ -11,7 +11,7 @@ export default function SignOutRow() {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
 
-  const signOutRequest = useToastAction(async () => {
+  const signOutRequest = useSnackbarAction(async () => {
     const unsyncedCounts = await countUnsynced(database);
     if (Object.values(unsyncedCounts).some((count) => count > 0)) openSheet(SignOutBlockedSheet, unsyncedCounts);
     else openSheet(SignOutSheet);

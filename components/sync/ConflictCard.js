@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import { markConflictReviewed } from "../../database/conflictRepository";
 import { useProfile } from "../../hooks/useSession";
-import { useToast } from "../../hooks/useToast";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbar } from "../../hooks/useSnackbar";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { listDifferingFields, listLinkedFields, listRestorableFields, restoreLosingFields } from "../../sync/conflicts";
@@ -23,7 +23,7 @@ import ConflictHeadings from "./ConflictHeadings";
 export default function ConflictCard({ conflict, names }) {
   const { database } = useWorkspace();
   const profile = useProfile();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [chosenFields, setChosenFields] = useState([]);
   const { collection, currentRecord } = conflict;
   const fields = listDifferingFields(conflict).map(({ field }) => field);
@@ -31,11 +31,11 @@ export default function ConflictCard({ conflict, names }) {
   const canChoose = fields.length > 1 && restorableFields.length > 0;
   const isOwnVersionLost = conflict.losingUserId === profile.id && conflict.winningUserId !== profile.id;
 
-  const resolution = useToastAction(async (fieldsToRestore) => {
+  const resolution = useSnackbarAction(async (fieldsToRestore) => {
     const hasRestored = fieldsToRestore.length > 0;
     if (hasRestored) await restoreLosingFields(database, conflict, fieldsToRestore);
     else await markConflictReviewed(database, conflict.id);
-    showToast(t(hasRestored ? "sync.conflicts.restored" : "sync.conflicts.reviewed"));
+    showSnackbar(t(hasRestored ? "sync.conflicts.restored" : "sync.conflicts.reviewed"));
   });
 
   function chooseField(field, isRestored) {

@@ -1,5 +1,5 @@
 import { useSessionManager } from "../../hooks/useSession";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { t } from "../../i18n";
 import { formatSessionError } from "../../utils/errorText";
@@ -11,13 +11,13 @@ import Text from "../ui/Text";
 /** Obtains tokens after an offline sign-in. */
 export default function PasswordSheet({ onClose }) {
   const sessionManager = useSessionManager();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const form = useValidatedForm({
     initialValues: { password: "" },
     validate: ({ password }) => (password ? {} : { password: { message: t("auth.passwordRequired") } }),
     async onSubmit({ password }) {
       await sessionManager.confirmPassword(password);
-      showToast(t("sync.password.accepted"));
+      showSnackbar(t("sync.password.accepted"));
       onClose();
     },
     formatError: (error) => (error.code === "wrongCredentials" ? t("sync.password.wrong") : formatSessionError(error)),

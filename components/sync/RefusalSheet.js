@@ -2,7 +2,7 @@ import { discardRefusedPhoto } from "../../database/mediaRepository";
 import { discardRefusedRecord } from "../../database/unsyncedRecordRepository";
 import { useRetryRefused } from "../../hooks/useRetryRefused";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatItemKind, formatItemTitle, formatRefusalReason, listRefusedFieldMessages } from "../../utils/syncText";
@@ -20,7 +20,7 @@ const CORRECTABLE_CODES = ["invalid", "duplicateCode", "regionCycle"];
 export default function RefusalSheet({ item, names, onClose }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const retry = useRetryRefused({ onQueued: onClose });
   const { id, collection, record, isPhoto, isNew, error } = item;
   const name = formatItemTitle(item, names);
@@ -29,7 +29,7 @@ export default function RefusalSheet({ item, names, onClose }) {
 
   async function discardItem() {
     await (isPhoto ? discardRefusedPhoto(database, id) : discardRefusedRecord(database, collection, id));
-    showToast(t("sync.refusal.discarded"));
+    showSnackbar(t("sync.refusal.discarded"));
     onClose();
   }
 

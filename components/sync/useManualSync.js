@@ -1,6 +1,6 @@
 import { useSessionState } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import PasswordSheet from "./PasswordSheet";
@@ -10,12 +10,12 @@ export function useManualSync() {
   const { syncEngine } = useWorkspace();
   const { needsPassword } = useSessionState();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
 
   return async () => {
     if (needsPassword) return openSheet(PasswordSheet);
     await syncEngine.syncNow();
     const { failure } = syncEngine.getState();
-    showToast(t(failure ? `sync.failures.${failure}` : "sync.finished"), failure ? "warning" : "success");
+    showSnackbar(t(failure ? `sync.failures.${failure}` : "sync.finished"), failure ? "warning" : "success");
   };
 }

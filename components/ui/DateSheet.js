@@ -7,7 +7,7 @@ import ChipField from "./ChipField";
 import DatePartsField from "./DatePartsField";
 import FormSheet from "./FormSheet";
 
-function validateDate(date, minDate, today) {
+function validateChosenDate(date, minDate, today) {
   if (!isValidDate(date)) {
     return { date: { code: "invalid" } };
   }
@@ -22,7 +22,7 @@ export default function DateSheet({ value, minDate, onSelect, onClose }) {
   const today = useToday();
   const form = useValidatedForm({
     initialValues: { date: value },
-    validate: ({ date }) => validateDate(date, minDate, today),
+    validate: ({ date }) => validateChosenDate(date, minDate, today),
     onSubmit: ({ date }) => {
       onSelect(date);
       onClose();

@@ -1,10 +1,10 @@
 import Field from "./Field";
-import SegmentedControl from "./SegmentedControl";
+import SegmentBar from "./SegmentBar";
 
 export default function SegmentedField({ options, value, onChange, ...fieldProps }) {
   return (
     <Field {...fieldProps}>
-      <SegmentedControl label={fieldProps.label} options={options} value={value} onChange={onChange} />
+      <SegmentBar label={fieldProps.label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }

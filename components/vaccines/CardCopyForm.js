@@ -6,7 +6,7 @@ import union from "lodash/union";
 import { saveCopiedCard } from "../../database/vaccineRepository";
 import { buildCopiedEntries, groupDosesByAge, listCopyableDoses } from "../../domain/vaccineCard";
 import { validateRecord } from "../../domain/validation";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -26,7 +26,7 @@ const listRoutineDoses = (group) => group.doses.filter(({ isOptional }) => !isOp
 export default function CardCopyForm({ beneficiary, entries }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
   const groups = groupDosesByAge(listCopyableDoses(beneficiary, entries, today));
 
@@ -52,7 +52,7 @@ export default function CardCopyForm({ beneficiary, entries }) {
     onSubmit: async (values) => {
       const copiedGroups = groups.map((group) => readGroup(values, group));
       await saveCopiedCard(database, beneficiary.id, buildCopiedEntries(beneficiary.id, copiedGroups, today));
-      showToast(t("vaccines.copy.saved"));
+      showSnackbar(t("vaccines.copy.saved"));
       navigation.goBack();
     },
   });

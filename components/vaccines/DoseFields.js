@@ -2,7 +2,7 @@ import difference from "lodash/difference";
 import union from "lodash/union";
 import { useState } from "react";
 
-import { getVaccineCard, isDoseDue } from "../../domain/vaccines";
+import { getVaccineCard, isDoseDue } from "../../domain/vaccineDoses";
 import { t } from "../../i18n";
 import { formatDoses } from "../../utils/entryText";
 import { getEnumOptions } from "../../utils/enumText";

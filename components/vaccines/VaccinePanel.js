@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { isActive } from "../../domain/statusChanges";
 import { groupDosesByAge, listCopyableDoses } from "../../domain/vaccineCard";
-import { getVaccineCard } from "../../domain/vaccines";
+import { getVaccineCard } from "../../domain/vaccineDoses";
 import { useSheets } from "../../hooks/useSheets";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";

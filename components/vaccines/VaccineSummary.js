@@ -1,7 +1,7 @@
 import minBy from "lodash/minBy";
 import { StyleSheet, View } from "react-native";
 
-import { isDoseDue, needsCardCopy } from "../../domain/vaccines";
+import { isDoseDue, needsCardCopy } from "../../domain/vaccineDoses";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import { formatBriefDate } from "../../utils/dateText";

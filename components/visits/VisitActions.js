@@ -5,8 +5,8 @@ import { toIndiaDate } from "../../domain/calendar";
 import { hasPermission } from "../../domain/permissions";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbar } from "../../hooks/useSnackbar";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatDateWithYear } from "../../utils/dateText";
@@ -19,15 +19,15 @@ export default function VisitActions({ visit, beneficiary }) {
   const profile = useProfile();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const names = { name: beneficiary.name, date: formatDateWithYear(toIndiaDate(visit.date)) };
 
   async function updateVisit(fields, message) {
     await updateRecord(database, "homeVisits", visit.id, fields);
-    showToast(message);
+    showSnackbar(message);
   }
 
-  const restoration = useToastAction(() => updateVisit({ isEnteredInError: false }, t("visits.restored")));
+  const restoration = useSnackbarAction(() => updateVisit({ isEnteredInError: false }, t("visits.restored")));
 
   function confirmErrorMark() {
     openSheet(ConfirmationSheet, {

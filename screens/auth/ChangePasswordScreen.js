@@ -7,7 +7,7 @@ import PasswordField from "../../components/ui/PasswordField";
 import Screen from "../../components/ui/Screen";
 import { validateNewPassword } from "../../domain/validation/accounts";
 import { useSessionManager } from "../../hooks/useSession";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -23,7 +23,7 @@ function validateValues(values) {
 export default function ChangePasswordScreen({ navigation }) {
   const sessionManager = useSessionManager();
   const { apiClient } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const form = useValidatedForm({
     initialValues: { currentPassword: "", password: "", repeatedPassword: "" },
     validate: validateValues,
@@ -31,7 +31,7 @@ export default function ChangePasswordScreen({ navigation }) {
     formatError: formatAdminError,
     async onSubmit(values) {
       await sessionManager.adoptSession(await requestPasswordChange(apiClient, values), values.password);
-      showToast(t("admin.password.changed"));
+      showSnackbar(t("admin.password.changed"));
       navigation.goBack();
     },
   });

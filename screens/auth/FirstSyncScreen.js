@@ -9,7 +9,7 @@ import Text from "../../components/ui/Text";
 import { useSessionManager, useSessionState } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
 import { useSyncState } from "../../hooks/useSyncState";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { colors, spacing } from "../../theme";
@@ -21,7 +21,7 @@ export default function FirstSyncScreen() {
   const { openSheet } = useSheets();
   const { syncEngine } = useWorkspace();
   const { isSyncing, isOnline, failure, downloadedRecordCount } = useSyncState();
-  const signOut = useToastAction(() => sessionManager.signOut({ removeData: false }));
+  const signOut = useSnackbarAction(() => sessionManager.signOut({ removeData: false }));
   const isPaused = !isSyncing && (Boolean(failure) || !isOnline || needsPassword);
   const progress = (
     <Text variant="subheading" color="primary" align="center" aria-live="polite">

@@ -14,7 +14,7 @@ import { SEXES } from "../../domain/enums";
 import { normalizeText } from "../../domain/normalization";
 import { validateRecord } from "../../domain/validation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -36,7 +36,7 @@ function getDefaultName(mother, registeredCount, otherBabies) {
 /** Registers the babies of the delivery of `mother`, of whom `registeredCount` already have a record. */
 export default function BabySheet({ mother, registeredCount, onClose }) {
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
   const profileQuery = useLiveQuery(getBeneficiaryProfile, { beneficiaryId: mother.id, today }, PROFILE_TABLES);
 
@@ -54,7 +54,7 @@ export default function BabySheet({ mother, registeredCount, onClose }) {
     validate: (values) => Object.assign({}, ...values.babies.map(validateBaby)),
     onSubmit: async (values) => {
       await registerBeneficiaries(database, values.babies.map(toFields), today);
-      showToast(t("beneficiaries.baby.registered", { count: values.babies.length }));
+      showSnackbar(t("beneficiaries.baby.registered", { count: values.babies.length }));
       onClose();
     },
   });

@@ -7,7 +7,7 @@ import Timeline from "../../components/entries/Timeline";
 import GrowthPanel from "../../components/growth/GrowthPanel";
 import Button from "../../components/ui/Button";
 import Footer from "../../components/ui/Footer";
-import SegmentedControl from "../../components/ui/SegmentedControl";
+import SegmentBar from "../../components/ui/SegmentBar";
 import VaccinePanel from "../../components/vaccines/VaccinePanel";
 import { ENTRY_KINDS } from "../../domain/enums";
 import { useSheets } from "../../hooks/useSheets";
@@ -33,7 +33,7 @@ export default function BeneficiaryProfile({ profile, today }) {
     <>
       <BeneficiaryHeader profile={profile} today={today} />
       <EnrolmentCard profile={profile} today={today} />
-      <SegmentedControl
+      <SegmentBar
         label={t("beneficiaries.detail.sections")}
         options={tabs.map((value) => ({ value, label: t(`beneficiaries.detail.tabs.${value}`) }))}
         value={tab}

@@ -5,7 +5,7 @@ import Notice from "../../components/ui/Notice";
 import { updateBeneficiary } from "../../database/beneficiaryRepository";
 import { PREGNANCY_OUTCOMES } from "../../domain/enums";
 import { validateRecord } from "../../domain/validation";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -15,14 +15,14 @@ import { getEnumOptions } from "../../utils/enumText";
 /** Ends the pregnancy of `woman` and passes her updated record to `onSaved`. */
 export default function DeliverySheet({ woman, onSaved, onClose }) {
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
   const form = useValidatedForm({
     initialValues: { deliveryDate: today, pregnancyOutcome: "liveBirth" },
     validate: (values) => validateRecord("beneficiaries", { ...woman, ...values, type: "lactating" }, { today }),
     onSubmit: async (values) => {
       const savedWoman = await updateBeneficiary(database, woman, values, today);
-      showToast(t("common.saved"));
+      showSnackbar(t("common.saved"));
       onClose();
       onSaved(savedWoman);
     },

@@ -5,7 +5,7 @@ import Notice from "../../components/ui/Notice";
 import SegmentedField from "../../components/ui/SegmentedField";
 import { updateBeneficiary } from "../../database/beneficiaryRepository";
 import { EXIT_REASONS_BY_STATUS, listExitReasons, validateExit } from "../../domain/enrolment";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -15,7 +15,7 @@ import { getEnumOptions } from "../../utils/enumText";
 /** Ends the enrolment of `beneficiary` as exited or transferred or, with `isDeath`, as deceased. */
 export default function ExitSheet({ beneficiary, isDeath, onClose }) {
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
   const form = useValidatedForm({
     initialValues: {
@@ -26,7 +26,7 @@ export default function ExitSheet({ beneficiary, isDeath, onClose }) {
     validate: (values) => validateExit(values, beneficiary, today),
     onSubmit: async (values) => {
       await updateBeneficiary(database, beneficiary, values, today);
-      showToast(t("common.saved"));
+      showSnackbar(t("common.saved"));
       onClose();
     },
   });

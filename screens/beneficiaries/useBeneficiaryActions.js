@@ -12,7 +12,7 @@ import { hasPermission } from "../../domain/permissions";
 import { hasLiveBirth } from "../../domain/pregnancy";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import AddEntrySheet from "../entries/AddEntrySheet";
@@ -26,7 +26,7 @@ export function useBeneficiaryActions({ beneficiary, centre, family }, today) {
   const user = useProfile();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const { id, centreId, name } = beneficiary;
   const isActive = beneficiary.status === "active";
   const options = getEnrolmentOptions(beneficiary, { nextRecord: family.nextRecord, user, today });
@@ -41,7 +41,7 @@ export function useBeneficiaryActions({ beneficiary, centre, family }, today) {
       confirmLabel: t("beneficiaries.undo.confirm"),
       onConfirm: async () => {
         await updateBeneficiary(database, beneficiary, ACTIVE_STATUS_FIELDS, today);
-        showToast(t("common.saved"));
+        showSnackbar(t("common.saved"));
       },
     });
   }
@@ -53,7 +53,7 @@ export function useBeneficiaryActions({ beneficiary, centre, family }, today) {
       confirmLabel: t("beneficiaries.deletion.confirm"),
       onConfirm: async () => {
         await updateBeneficiary(database, beneficiary, { deleted: true }, today);
-        showToast(t("beneficiaries.deletion.done"));
+        showSnackbar(t("beneficiaries.deletion.done"));
         navigation.goBack();
       },
     });

@@ -5,7 +5,7 @@ import { registerBeneficiaries, updateBeneficiary } from "../../database/benefic
 import { toBeneficiaryFields, toFormValues, validateBeneficiaryForm } from "../../domain/beneficiaryForm";
 import { findLikelyDuplicates } from "../../domain/duplicates";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -25,7 +25,7 @@ export function useBeneficiaryForm({ record, beneficiaries, today }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const dismissedDuplicateIds = useRef([]);
   const isNew = !record.updatedAt;
 
@@ -60,7 +60,7 @@ export function useBeneficiaryForm({ record, beneficiaries, today }) {
     } else {
       await updateBeneficiary(database, record, fields, today);
     }
-    showToast(isNew ? t("beneficiaries.form.registered", { name: fields.name }) : t("common.saved"));
+    showSnackbar(isNew ? t("beneficiaries.form.registered", { name: fields.name }) : t("common.saved"));
     if (isNew && record.previousRecordId) {
       navigation.replace("BeneficiaryDetail", { beneficiaryId: record.id });
     } else {

@@ -11,13 +11,13 @@ import { hasPermission } from "../../domain/permissions";
 import { useCentreForm } from "../../hooks/useCentreForm";
 import { useLocation } from "../../hooks/useLocation";
 import { useProfile } from "../../hooks/useSession";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { t } from "../../i18n";
 
 /** The fields of a new centre, or of `centre`. */
 export default function CentreForm({ centre, regionTree }) {
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const canEditCodeAndRegion = hasPermission(useProfile(), "createCentre");
   const form = useCentreForm({ centre, onSaved: showSavedCentre });
   const location = useLocation({ onPosition: setPosition });
@@ -30,9 +30,9 @@ export default function CentreForm({ centre, regionTree }) {
   function showSavedCentre({ id, lat }) {
     const failure = location.isLocating ? "timedOut" : location.failure;
     if (failure && lat === null) {
-      showToast(t("location.savedWithout", { reason: t(`location.failures.${failure}`) }), "warning");
+      showSnackbar(t("location.savedWithout", { reason: t(`location.failures.${failure}`) }), "warning");
     } else {
-      showToast(t("centres.form.saved"));
+      showSnackbar(t("centres.form.saved"));
     }
     navigation.popTo("CentreDetail", { centreId: id });
   }

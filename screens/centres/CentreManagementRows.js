@@ -7,8 +7,8 @@ import { countCentreRecords } from "../../database/centreRepository";
 import { hasPermission } from "../../domain/permissions";
 import { useProfile } from "../../hooks/useSession";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbar } from "../../hooks/useSnackbar";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -21,11 +21,11 @@ export default function CentreManagementRows({ centre, hasRecords }) {
   const today = useToday();
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
 
   async function confirmDeletion() {
     if (!hasRecords) {
-      showToast(t("centres.download.offline"), "warning");
+      showSnackbar(t("centres.download.offline"), "warning");
       return;
     }
     const { activeCount } = (await getCentreCounts(database, { centreIds: [centre.id], today })).get(centre.id);
@@ -33,7 +33,7 @@ export default function CentreManagementRows({ centre, hasRecords }) {
     openSheet(DeleteCentreSheet, { centre, activeCount, recordCounts, onDeleted: () => navigation.goBack() });
   }
 
-  const deletion = useToastAction(confirmDeletion);
+  const deletion = useSnackbarAction(confirmDeletion);
   const canViewHistory = hasPermission(profile, "viewHistory");
   const canDelete = hasPermission(profile, "deleteRecords");
   const openHistory = () => navigation.navigate("RecordHistory", { collection: "centres", recordId: centre.id });

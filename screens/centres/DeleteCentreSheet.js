@@ -3,7 +3,7 @@ import { View } from "react-native";
 import ConfirmationSheet from "../../components/ui/ConfirmationSheet";
 import Row from "../../components/ui/Row";
 import { updateRecord } from "../../database/recordRepository";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
 import { formatCount } from "../../utils/text";
@@ -11,12 +11,12 @@ import { formatCount } from "../../utils/text";
 /** `recordCounts` is by collection. With active beneficiaries it only explains why the centre stays. */
 export default function DeleteCentreSheet({ centre, activeCount, recordCounts, onDeleted, onClose }) {
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const contents = Object.entries(recordCounts).filter(([, count]) => count > 0);
 
   async function deleteCentre() {
     await updateRecord(database, "centres", centre.id, { deleted: true });
-    showToast(t("centres.deletion.done"));
+    showSnackbar(t("centres.deletion.done"));
     onDeleted();
   }
 

@@ -17,7 +17,7 @@ import { useDiscardConfirmation, useLeaveConfirmation } from "../../components/u
 import { saveRationRound } from "../../database/roundRepository";
 import { listPendingRows } from "../../domain/rationRound";
 import { listExpectedPeople } from "../../domain/roster";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -28,7 +28,7 @@ import { formatHalfMonth } from "../../utils/dailyWorkText";
 export default function RationForm({ centre, round: { date, rows, rations }, onChangeDate }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
   const pendingPeople = listPendingRows(rows).map(({ beneficiary }) => beneficiary);
   const pendingIds = pendingPeople.map(({ id }) => id);
@@ -40,7 +40,7 @@ export default function RationForm({ centre, round: { date, rows, rations }, onC
       countSelected(values) > 0 ? {} : { selectedIds: { message: t("dailyWork.ration.required") } },
     onSubmit: async (values) => {
       const entries = await saveRationRound(database, { centreId: centre.id, date, ...values });
-      showToast(t("dailyWork.ration.saved", { count: entries.length }));
+      showSnackbar(t("dailyWork.ration.saved", { count: entries.length }));
       navigation.goBack();
     },
     draftKey: `rationRound:${centre.id}:${date}`,

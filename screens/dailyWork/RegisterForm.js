@@ -40,7 +40,7 @@ export default function RegisterForm({ centre, day, onChangeDate, onReload, onSa
     openSheet(RegisterCalendarSheet, { centreId: centre.id, date, onSelect: selectDate });
   }
 
-  function renderChild(child) {
+  function renderChildRow(child) {
     const isPresentByEntry = presentByEntryIds.includes(child.id);
     return (
       <PersonCheckboxRow
@@ -91,7 +91,7 @@ export default function RegisterForm({ centre, day, onChangeDate, onReload, onSa
         <>
           <CardList
             items={isOpen ? children : []}
-            renderRow={renderChild}
+            renderRow={renderChildRow}
             header={header}
             empty={isOpen ? emptyRoster : null}
           />

@@ -5,7 +5,7 @@ import ConfirmationSheet from "../../components/ui/ConfirmationSheet";
 import { saveRegister } from "../../database/dailyRegisterRepository";
 import { getRegisterValues, toRegisterFields, validateRegisterValues } from "../../domain/dailyRegister";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -16,7 +16,7 @@ const hasSameContent = (left, right) => isEqual(left && toRegisterFields(left), 
 export function useRegisterForm({ centreId, day, onSaved }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [originalRegister] = useState(day.register);
   const isEmptyDayConfirmedRef = useRef(false);
   const { date, children, presentByEntryIds } = day;
@@ -30,7 +30,7 @@ export function useRegisterForm({ centreId, day, onSaved }) {
     if (!hasSameContent(values, day.register)) {
       await saveRegister(database, { centreId, date, fields: toRegisterFields(values), originalRegister });
     }
-    showToast(t("dailyWork.register.saved"));
+    showSnackbar(t("dailyWork.register.saved"));
     onSaved();
     return true;
   }

@@ -4,7 +4,7 @@ import { assessGrowthEntry } from "../../domain/growth";
 import { assessRisk } from "../../domain/risk";
 import { validateRecord } from "../../domain/validation";
 import { useSheets } from "../../hooks/useSheets";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useToday } from "../../hooks/useToday";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -15,7 +15,7 @@ import { omitInvalidData, toEntryData, toFormData } from "../../utils/entryValue
 export function useWeighingForm({ child, date, onSaved }) {
   const { database } = useWorkspace();
   const { openSheet } = useSheets();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const today = useToday();
 
   function buildEntry({ data }) {
@@ -27,9 +27,9 @@ export function useWeighingForm({ child, date, onSaved }) {
   async function saveChild(entry) {
     const savedEntry = await saveEntry(database, entry);
     if (assessRisk(child, [savedEntry], date).flags.length > 0) {
-      showToast(t("dailyWork.weighing.savedSevere", { name: child.name }), "warning");
+      showSnackbar(t("dailyWork.weighing.savedSevere", { name: child.name }), "warning");
     } else {
-      showToast(t("dailyWork.weighing.saved", { name: child.name }));
+      showSnackbar(t("dailyWork.weighing.saved", { name: child.name }));
     }
     onSaved();
   }

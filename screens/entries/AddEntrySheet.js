@@ -5,7 +5,7 @@ import EntrySheet from "../../components/entries/EntrySheet";
 import Sheet from "../../components/ui/Sheet";
 import { listEntryKinds } from "../../domain/entryKinds";
 import { listEntriesOfKind } from "../../domain/records";
-import { getVaccineCard, isDoseDue } from "../../domain/vaccines";
+import { getVaccineCard, isDoseDue } from "../../domain/vaccineDoses";
 import { useEntries } from "../../hooks/useEntries";
 import { useSheets } from "../../hooks/useSheets";
 import { useToday } from "../../hooks/useToday";

@@ -10,7 +10,7 @@ import { createTemplate, updateTemplate } from "../../database/templateRepositor
 import { normalizeText } from "../../domain/normalization";
 import { validateRecord } from "../../domain/validation";
 import { useProfile } from "../../hooks/useSession";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -34,7 +34,7 @@ export default function TemplateForm({ template, isCopy }) {
   const navigation = useNavigation();
   const { regionId } = useProfile();
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [originalRecord] = useState(isCopy ? undefined : template);
   const [newTemplateId] = useState(() => database.createUuid());
 
@@ -46,7 +46,7 @@ export default function TemplateForm({ template, isCopy }) {
       await createTemplate(database, { id: newTemplateId, regionId, ...buildFields(values) });
       navigation.popTo("TemplateList");
     }
-    showToast(t("monitoring.templates.saved"));
+    showSnackbar(t("monitoring.templates.saved"));
   }
 
   const form = useValidatedForm({

@@ -7,7 +7,7 @@ import { getInspectionDraftKey, saveInspection } from "../../database/inspection
 import { getCurrentTimestamp, getToday, toIndiaDate } from "../../domain/calendar";
 import { buildInspectionFields, getInitialInspectionValues } from "../../domain/inspections";
 import { validateRecord } from "../../domain/validation";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -16,7 +16,7 @@ import { t } from "../../i18n";
 export function useInspectionForm({ centre, template, storedRecord: openedRecord }) {
   const navigation = useNavigation();
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [storedRecord] = useState(openedRecord);
   const [recordId] = useState(() => storedRecord?.id ?? database.createUuid());
   const [openedAt] = useState(getCurrentTimestamp);
@@ -40,7 +40,7 @@ export function useInspectionForm({ centre, template, storedRecord: openedRecord
 
   async function submitInspection(values) {
     await saveInspection(database, buildFields(values, getCurrentTimestamp()), storedRecord);
-    showToast(t("monitoring.form.saved"));
+    showSnackbar(t("monitoring.form.saved"));
     if (storedRecord) {
       navigation.goBack();
     } else {

@@ -7,7 +7,7 @@ import { getMonth } from "../../domain/calendar";
 import { useFilters } from "../../hooks/useFilters";
 import { useReport } from "../../hooks/useReport";
 import { useSheets } from "../../hooks/useSheets";
-import { useToastAction } from "../../hooks/useToastAction";
+import { useSnackbarAction } from "../../hooks/useSnackbarAction";
 import { useToday } from "../../hooks/useToday";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -55,7 +55,7 @@ export default function ReportsScreen() {
       onSelect: (id) => changeFilters({ scope: getScope(id, scopes.tree) }),
     });
   }
-  const chooseScope = useToastAction(openScopeSheet);
+  const chooseScope = useSnackbarAction(openScopeSheet);
 
   const scopeChip = query.data && (
     <Chip

@@ -1,4 +1,3 @@
-import sortBy from "lodash/sortBy";
 import { StyleSheet, View } from "react-native";
 
 import RoleTile from "../../components/admin/RoleTile";
@@ -11,6 +10,7 @@ import RowGroup from "../../components/ui/RowGroup";
 import Screen from "../../components/ui/Screen";
 import Text from "../../components/ui/Text";
 import { listRecords } from "../../database/recordRepository";
+import { sortByName } from "../../domain/nameOrder";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useRegionTree } from "../../hooks/useRegionTree";
 import { useProfile } from "../../hooks/useSession";
@@ -21,7 +21,7 @@ import { formatEnum } from "../../utils/enumText";
 import { formatPhone } from "../../utils/text";
 
 const listCentres = async (database, centreIds) =>
-  sortBy(await listRecords(database, "centres", { id: centreIds }), "name");
+  sortByName(await listRecords(database, "centres", { id: centreIds }));
 
 export default function ProfileScreen({ navigation }) {
   const { name, role, phone, email, regionId, centreIds } = useProfile();

@@ -5,7 +5,7 @@ import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
 import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
-import SegmentedControl from "../../components/ui/SegmentedControl";
+import SegmentBar from "../../components/ui/SegmentBar";
 import CentreFilterChip from "../../components/visits/CentreFilterChip";
 import DoneVisitList from "../../components/visits/DoneVisitList";
 import DueVisitList from "../../components/visits/DueVisitList";
@@ -28,7 +28,7 @@ export default function VisitsScreen({ navigation }) {
 
   const toolbar = (
     <>
-      <SegmentedControl
+      <SegmentBar
         label={t("common.tabs.Visits")}
         options={[
           { value: "due", label: t("visits.views.due", { count: urgentVisits.length }) },

@@ -7,7 +7,7 @@ import { validateRecord } from "../../domain/validation";
 import { buildVisitFields, getInitialVisitValues } from "../../domain/visitForm";
 import { suggestNextDueDate } from "../../domain/visitSuggestions";
 import { useLocation } from "../../hooks/useLocation";
-import { useToast } from "../../hooks/useToast";
+import { useSnackbar } from "../../hooks/useSnackbar";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { t } from "../../i18n";
@@ -17,7 +17,7 @@ export function useVisitForm(formData, today) {
   const { beneficiary, isFlagged } = formData;
   const navigation = useNavigation();
   const { database } = useWorkspace();
-  const { showToast } = useToast();
+  const { showSnackbar } = useSnackbar();
   const [storedVisit] = useState(formData.storedVisit);
   const [visitId] = useState(() => storedVisit?.id ?? database.createUuid());
   const location = useLocation({ isAutomatic: !storedVisit });
@@ -31,9 +31,9 @@ export function useVisitForm(formData, today) {
     const isPositionMissing = !storedVisit && visit.lat === null && toIndiaDate(visit.date) === getToday();
     if (isPositionMissing) {
       const reason = t(`location.failures.${location.failure ?? "timedOut"}`);
-      showToast(t("location.savedWithout", { reason }), "warning");
+      showSnackbar(t("location.savedWithout", { reason }), "warning");
     } else {
-      showToast(t("visits.form.saved"));
+      showSnackbar(t("visits.form.saved"));
     }
   }
 

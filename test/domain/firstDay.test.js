@@ -1,7 +1,7 @@
 import times from "lodash/times";
 
 import { addDays } from "../../domain/calendar";
-import { listDueVaccines } from "../../domain/vaccines";
+import { listDueVaccines } from "../../domain/vaccineDoses";
 import { listDueVisits } from "../../domain/visits";
 import { buildChild, buildLactatingWoman, buildPregnantWoman, TODAY } from "../support/factories";
 

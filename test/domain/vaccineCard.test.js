@@ -1,5 +1,5 @@
 import { buildCopiedEntries, listCopyableDoses } from "../../domain/vaccineCard";
-import { listPeopleWithUncopiedCard } from "../../domain/vaccines";
+import { listPeopleWithUncopiedCard } from "../../domain/vaccineDoses";
 import { BENEFICIARY_ID, buildChild, buildImmunizationEntry, TODAY } from "../support/factories";
 
 test("offers for copying the missing doses whose age has been reached", () => {

@@ -1,6 +1,6 @@
 import { addDays, getToday } from "../../domain/calendar";
 import {
-  buildChildren,
+  buildNumberedChildren,
   createCentreWithPeople,
   getCheckbox,
   getTodayTile,
@@ -48,7 +48,7 @@ async function measureChild(phone, name, { weight = "11.5", muac = "14.5" } = {}
 }
 
 test("a day with 23 of 25 children present takes at most 6 taps from Home", async ({ openPhone, server }) => {
-  const { accounts, beneficiaries, pullRecords } = await createCentreWithPeople(server, buildChildren(25, 48));
+  const { accounts, beneficiaries, pullRecords } = await createCentreWithPeople(server, buildNumberedChildren(25, 48));
   const phone = await openOfflinePhone(openPhone, accounts.worker);
   const getTapCount = await startTapCount(phone);
 
@@ -64,7 +64,7 @@ test("a day with 23 of 25 children present takes at most 6 taps from Home", asyn
 });
 
 test("a weighing round takes at most 3 taps per child and ends with the referrals", async ({ openPhone, server }) => {
-  const { accounts, pullRecords } = await createCentreWithPeople(server, buildChildren(3, 24));
+  const { accounts, pullRecords } = await createCentreWithPeople(server, buildNumberedChildren(3, 24));
   const phone = await openOfflinePhone(openPhone, accounts.worker);
   await getTodayTile(phone, "weighing").click();
   const getTapCount = await startTapCount(phone);
@@ -88,7 +88,7 @@ test("ration for 40 people takes at most 5 taps from Home", async ({ openPhone, 
     dob: addDays(getToday(), -9000),
     lmpDate: addDays(getToday(), -100),
   }));
-  const { accounts, pullRecords } = await createCentreWithPeople(server, [...buildChildren(30, 18), ...women]);
+  const { accounts, pullRecords } = await createCentreWithPeople(server, [...buildNumberedChildren(30, 18), ...women]);
   const phone = await openOfflinePhone(openPhone, accounts.worker);
   const getTapCount = await startTapCount(phone);
 
@@ -104,7 +104,7 @@ test("ration for 40 people takes at most 5 taps from Home", async ({ openPhone, 
 });
 
 test("a weighing round interrupted by a restart loses no saved child", async ({ openPhone, server }) => {
-  const { accounts, pullRecords } = await createCentreWithPeople(server, buildChildren(3, 24));
+  const { accounts, pullRecords } = await createCentreWithPeople(server, buildNumberedChildren(3, 24));
   const phone = await openOfflinePhone(openPhone, accounts.worker);
   await getTodayTile(phone, "weighing").click();
   await measureChild(phone, "Child 01", { weight: "11.1" });
@@ -120,7 +120,7 @@ test("a weighing round interrupted by a restart loses no saved child", async ({ 
 });
 
 test("two phones marking the same day give one record and a readable conflict", async ({ openPhone, server }) => {
-  const { accounts, beneficiaries, pullRecords } = await createCentreWithPeople(server, buildChildren(3, 48));
+  const { accounts, beneficiaries, pullRecords } = await createCentreWithPeople(server, buildNumberedChildren(3, 48));
   const firstPhone = await openOfflinePhone(openPhone, accounts.worker);
   const secondPhone = await openOfflinePhone(openPhone, accounts.coworker);
   await markDay(firstPhone, ["Child 01"]);

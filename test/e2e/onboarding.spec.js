@@ -1,7 +1,7 @@
 import { startDjangoServer } from "../support/djangoServer";
 import { startSmtpServer } from "../support/smtpServer";
 import {
-  acceptInvitation,
+  redeemInvitation,
   CODE_PATTERN,
   fillInvitation,
   openAdministration,
@@ -43,7 +43,7 @@ test("from an empty database to an invited worker who sees only her centre", asy
   const options = ["--name", ADMIN.name, "--phone", ADMIN.phone, "--region", "Sitapur"];
   const [adminCode] = (await server.runCommand(["create_first_administrator", ...options])).match(CODE_PATTERN);
   const adminPhone = await openPhone();
-  await acceptInvitation(adminPhone, { identifier: ADMIN.phone, code: adminCode, password: ADMIN.password });
+  await redeemInvitation(adminPhone, { identifier: ADMIN.phone, code: adminCode, password: ADMIN.password });
 
   await openImport(adminPhone);
   await importFile(adminPhone, "centres.csv", "Centre code,Centre name\n0101,Rampur 1\n0102,Devipur");
@@ -65,7 +65,7 @@ test("from an empty database to an invited worker who sees only her centre", asy
     ]);
 
   const workerPhone = await openPhone();
-  await acceptInvitation(workerPhone, { identifier: WORKER.email, code: shownCode, password: WORKER.password });
+  await redeemInvitation(workerPhone, { identifier: WORKER.email, code: shownCode, password: WORKER.password });
   const secondPhone = await openPhone(WORKER);
   await secondPhone.openTab("Centres");
 

@@ -1,17 +1,17 @@
 import { t } from "../../i18n";
 import { expect, test } from "../e2e/support/fixtures";
 
-const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "en,hi").split(",");
-const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? "320,412").split(",").map(Number);
+const CAPTURED_LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "en,hi").split(",");
+const CAPTURED_WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? "320,412").split(",").map(Number);
 const HEIGHT_TO_WIDTH_RATIO = 2.1;
-// Sheets, toasts and images give no signal when they have finished animating or loading.
+// Sheets, snackbars and images give no signal when they have finished animating or loading.
 const ANIMATION_WAIT_MS = 500;
 
 async function captureAtEveryWidth({ page }, filePrefix, height) {
   await expect(page.getByRole("progressbar", { name: t("common.loading"), exact: true })).toHaveCount(0);
   // A sheet that is still animating when the viewport is resized stops at its position for the previous size.
   await page.waitForTimeout(ANIMATION_WAIT_MS);
-  for (const width of WIDTHS) {
+  for (const width of CAPTURED_WIDTHS) {
     await page.setViewportSize({ width, height: height ?? Math.round(width * HEIGHT_TO_WIDTH_RATIO) });
     await page.waitForTimeout(ANIMATION_WAIT_MS);
     await page.screenshot({ path: `${filePrefix}-${width}.png` });
@@ -23,7 +23,7 @@ async function captureAtEveryWidth({ page }, filePrefix, height) {
  * build/screenshots/<group>/<name>-<language>-<width>.png; a large `height` shows a whole scrolling screen.
  */
 export function defineScreenshots(group, title, visitScreens) {
-  for (const language of LANGUAGES) {
+  for (const language of CAPTURED_LANGUAGES) {
     test.describe(language, () => {
       test.use({ language });
       test(`${group}: ${title}`, async ({ openPhone, server }) => {

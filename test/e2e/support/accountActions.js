@@ -43,7 +43,7 @@ export async function submitCode(phone, { identifier, code, password }) {
   await phone.getButton(t("admin.setPassword.submit")).click();
 }
 
-export async function acceptInvitation(phone, credentials) {
+export async function redeemInvitation(phone, credentials) {
   await phone.getButton(t("auth.haveInvitation")).click();
   await submitCode(phone, credentials);
   await phone.page.getByRole("tablist").waitFor();

@@ -31,9 +31,9 @@ function openDetail(options) {
   return renderCentre({ route, beneficiaries: [woman], homeVisits: [storedVisit], ...options });
 }
 
-async function saveVisit({ user, database }, toastText = "Visit saved") {
+async function saveVisit({ user, database }, snackbarText = "Visit saved") {
   await pressButton(user, "Save visit");
-  await screen.findByText(toastText);
+  await screen.findByText(snackbarText);
   return listRecords(database, "homeVisits");
 }
 

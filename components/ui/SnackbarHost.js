@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ToastContext } from "../../hooks/useToast";
+import { SnackbarContext } from "../../hooks/useSnackbar";
 import { colors, radii, shadows, spacing } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -16,44 +16,44 @@ const APPEARANCE_BY_TYPE = {
   error: { icon: "alert-circle", color: "chartSevere", feedback: Failure, milliseconds: 6000 },
 };
 
-export default function ToastHost({ children }) {
+export default function SnackbarHost({ children }) {
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState(null);
+  const [snackbar, setSnackbar] = useState(null);
   const host = useMemo(
-    () => ({ showToast: (message, type = "success") => setToast({ message, ...APPEARANCE_BY_TYPE[type] }) }),
+    () => ({ showSnackbar: (message, type = "success") => setSnackbar({ message, ...APPEARANCE_BY_TYPE[type] }) }),
     [],
   );
 
   useEffect(() => {
-    if (!toast) {
+    if (!snackbar) {
       return undefined;
     }
-    Haptics.notificationAsync(toast.feedback);
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.milliseconds);
+    Haptics.notificationAsync(snackbar.feedback);
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const timer = setTimeout(() => setSnackbar(null), snackbar.milliseconds);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [snackbar]);
 
   return (
-    <ToastContext value={host}>
+    <SnackbarContext value={host}>
       {children}
-      {toast && (
+      {snackbar && (
         <View style={[styles.layer, { top: insets.top + spacing.md }]}>
-          <Animated.View role="status" entering={FadeInUp.duration(180)} style={styles.toast}>
-            <Icon name={toast.icon} color={toast.color} />
+          <Animated.View role="status" entering={FadeInUp.duration(180)} style={styles.snackbar}>
+            <Icon name={snackbar.icon} color={snackbar.color} />
             <Text variant="label" color="inverseText" style={styles.message}>
-              {toast.message}
+              {snackbar.message}
             </Text>
           </Animated.View>
         </View>
       )}
-    </ToastContext>
+    </SnackbarContext>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", left: spacing.lg, right: spacing.lg, alignItems: "center", pointerEvents: "none" },
-  toast: {
+  snackbar: {
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",

@@ -4,7 +4,7 @@ import { colors, radii, shadows, spacing } from "../../theme";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+export default function SegmentBar({ label, options, value, onChange, style }) {
   // With enlarged text, equal widths would wrap the longest label inside a word.
   const flexBasis = useWindowDimensions().fontScale > 1 ? "auto" : 0;
   const hasSelection = options.some((option) => option.value === value);

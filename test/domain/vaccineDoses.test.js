@@ -1,6 +1,6 @@
 import { CHILD_SCHEDULE, PREGNANCY_SCHEDULE } from "../../data/vaccineSchedule";
 import { DOSES } from "../../domain/enums";
-import { getVaccineCard, listDueVaccines } from "../../domain/vaccines";
+import { getVaccineCard, listDueVaccines } from "../../domain/vaccineDoses";
 import { buildChild, buildImmunizationEntry, buildPregnantWoman, TODAY } from "../support/factories";
 
 const baby = buildChild({ dob: "2026-01-01", registrationDate: "2026-01-01" });
