@@ -9,8 +9,8 @@ import { useWorkspace } from "./useWorkspace";
 /**
  * Runs `queryFunction(database, params)`, and again whenever one of `tables` changes while the screen is focused.
  * `queryFunction` is declared outside the component and `params` is JSON. The first render has the data of a recent
- * identical query if `tables` have not changed since. The previous data stays while new `params` load.
- * Returns `{ data, error, isLoading, retry }`.
+ * identical query if `tables` have not changed since. Returns `{ data, error, isLoading, hasPreviousData, retry }`:
+ * while new `params` load, `data` is that of the previous ones.
  */
 export function useLiveQuery(queryFunction, params, tables) {
   const { database } = useWorkspace();
@@ -18,7 +18,7 @@ export function useLiveQuery(queryFunction, params, tables) {
   const serializedParams = JSON.stringify(params);
   const [result, setResult] = useState(() => {
     const data = findQueryResult(database, { queryFunction, serializedParams });
-    return { data, error: null, isLoading: data === undefined };
+    return { data, error: null, isLoading: data === undefined, serializedParams };
   });
   const [attemptCount, setAttemptCount] = useState(0);
   const serializedInputs = JSON.stringify({ params, tables, attemptCount });
@@ -31,18 +31,26 @@ export function useLiveQuery(queryFunction, params, tables) {
           storeQueryResult(database, { queryFunction, serializedParams, tables: inputs.tables }, data);
         }
         // The unchanged parts of a result keep their identity, so that React skips the components that show them.
-        setResult((previous) => copyWithStructuralSharing(previous, { data, error: null, isLoading: false }));
+        setResult((previous) =>
+          copyWithStructuralSharing(previous, { data, error: null, isLoading: false, serializedParams }),
+        );
       },
       onError: (error) => {
         crashReports.report(error);
-        setResult({ data: undefined, error, isLoading: false });
+        setResult({ data: undefined, error, isLoading: false, serializedParams });
       },
     });
   }, [crashReports, database, queryFunction, serializedInputs, serializedParams]);
   // Unlike useIsFocused, this does not render the covered screen again while the next one opens.
   useFocusEffect(startWatching);
 
-  return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
+  return {
+    data: result.data,
+    error: result.error,
+    isLoading: result.isLoading,
+    hasPreviousData: result.serializedParams !== serializedParams,
+    retry: () => setAttemptCount(attemptCount + 1),
+  };
 }
 
 // Changes that arrive during a run mark its data as `isStale` and cause one further run, not one each.

@@ -9,7 +9,7 @@ export function useReport(scope, month) {
   return useLiveQuery(getReport, { scope, month, today }, REPORT_TABLES);
 }
 
-/** A live query of the six-month trends that end with the month of `report`. It runs after the report has rendered. */
+/** A live query of the six-month trends of `scope` that end with `month`. */
 export function useTrends({ scope, month, today }, metricNames) {
   return useLiveQuery(getTrends, { scope, month, today, metricNames }, REPORT_TABLES);
 }

@@ -8,12 +8,12 @@ import DownloadNotice from "./DownloadNotice";
 import ReportOverview from "./ReportOverview";
 import UnavailableNotice from "./UnavailableNotice";
 
-function ReportBody({ report, onChooseMonth }) {
+function ReportBody({ report, scoreTrendQuery, onChooseMonth }) {
   if (report.centres.length === 0) {
     return <EmptyState picture="house" title={t("reports.noCentres.title")} message={t("reports.noCentres.message")} />;
   }
   if (!isEmptyFigures(report.figures)) {
-    return <ReportOverview report={report} />;
+    return <ReportOverview report={report} scoreTrendQuery={scoreTrendQuery} />;
   }
   const textKey = report.unavailableCount > 0 ? "reports.pending" : "reports.empty";
   return (
@@ -27,12 +27,12 @@ function ReportBody({ report, onChooseMonth }) {
   );
 }
 
-export default function ReportContent({ report, onChooseMonth }) {
+export default function ReportContent({ report, scoreTrendQuery, onChooseMonth }) {
   return (
     <ScrollContent canPullToSync>
       {report.centre && <DownloadNotice centreId={report.centre.id} />}
       {!isEmptyFigures(report.figures) && <UnavailableNotice report={report} />}
-      <ReportBody report={report} onChooseMonth={onChooseMonth} />
+      <ReportBody report={report} scoreTrendQuery={scoreTrendQuery} onChooseMonth={onChooseMonth} />
     </ScrollContent>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useTrends } from "../../hooks/useReport";
 import { useReportNavigation } from "../../hooks/useReportNavigation";
 import { useProfile } from "../../hooks/useSession";
 import { t } from "../../i18n";
@@ -16,13 +15,13 @@ import NutritionCard from "./NutritionCard";
 import TopicLinkSection from "./TopicLinkSection";
 import VisitsCard from "./VisitsCard";
 
-/** The cards of a report that has figures. */
-export default function ReportOverview({ report }) {
+/** The cards of a report that has figures. `scoreTrendQuery` is a result of useTrends. */
+export default function ReportOverview({ report, scoreTrendQuery }) {
   const navigation = useNavigation();
   const openReportRoute = useReportNavigation(report);
   const { role } = useProfile();
-  const trendQuery = useTrends(report, ["score"]);
-  const scoreTrend = trendQuery.data?.score ?? [];
+  const isTrendLoading = scoreTrendQuery.isLoading || scoreTrendQuery.hasPreviousData;
+  const scoreTrend = (!isTrendLoading && scoreTrendQuery.data?.score) || [];
   const { figures, centre } = report;
   const openTopic = (topic) => openReportRoute("ReportTopic", { topic });
 
@@ -33,7 +32,7 @@ export default function ReportOverview({ report }) {
       <Columns>
         <VisitsCard visits={figures.visits} onPress={() => openTopic("visits")} />
         <AverageScoreCard figures={figures} onPress={() => openTopic("monitoring")}>
-          <MiniBars percentages={scoreTrend.map(({ value }) => value)} isLoading={trendQuery.isLoading} />
+          <MiniBars percentages={scoreTrend.map(({ value }) => value)} isLoading={isTrendLoading} />
         </AverageScoreCard>
       </Columns>
       {centre ? (

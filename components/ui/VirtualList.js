@@ -6,6 +6,8 @@ import SyncRefreshControl from "./SyncRefreshControl";
 
 // In dp. FlashList mounts twice this height of rows beyond the window as soon as the first rows show.
 const DRAW_DISTANCE = 250;
+// A screenful of rows. By default FlashList mounts and measures two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 /** A FlashList with the screen's margins and pull to sync. */
 export default function VirtualList(listProps) {
@@ -15,6 +17,7 @@ export default function VirtualList(listProps) {
     <FlashList
       keyExtractor={(item) => item.id}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Anchoring would hide rows that a save or a filter inserts above the first visible one.

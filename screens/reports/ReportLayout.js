@@ -1,5 +1,3 @@
-import isEqual from "lodash/isEqual";
-
 import ReportContent from "../../components/reports/ReportContent";
 import Chip from "../../components/ui/Chip";
 import ChipBar from "../../components/ui/ChipBar";
@@ -9,6 +7,7 @@ import QueryResult from "../../components/ui/QueryResult";
 import Screen from "../../components/ui/Screen";
 import { toIndiaDate } from "../../domain/calendar";
 import { listReportMonths } from "../../domain/summary/period";
+import { useTrends } from "../../hooks/useReport";
 import { useSheets } from "../../hooks/useSheets";
 import { useSyncState } from "../../hooks/useSyncState";
 import { useToday } from "../../hooks/useToday";
@@ -29,9 +28,10 @@ function describeLastSync(lastSyncedAt, today) {
 export default function ReportLayout({ title, query, scope, month, onChangeMonth, scopeChip }) {
   const { openSheet } = useSheets();
   const today = useToday();
+  const scoreTrendQuery = useTrends({ scope, month, today }, ["score"]);
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
-  // The query keeps the previous report while another loads, and its figures must not show under the new month.
-  const report = query.data?.month === month && isEqual(query.data.scope, scope) ? query.data : null;
+  // The previous figures must not show under the new month or scope.
+  const report = query.hasPreviousData ? null : query.data;
 
   function chooseMonth() {
     const options = listReportMonths(today)
@@ -61,7 +61,7 @@ export default function ReportLayout({ title, query, scope, month, onChangeMonth
       }
     >
       <QueryResult query={{ ...query, isLoading: !report }}>
-        {() => <ReportContent report={report} onChooseMonth={chooseMonth} />}
+        {() => <ReportContent report={report} scoreTrendQuery={scoreTrendQuery} onChooseMonth={chooseMonth} />}
       </QueryResult>
     </Screen>
   );
