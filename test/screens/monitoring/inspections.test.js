@@ -1,5 +1,6 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 
+import { getDraft } from "../../../database/draftRepository";
 import { storePulledRecords } from "../../../database/pulledRecordRepository";
 import { listRecords } from "../../../database/recordRepository";
 import { reviseTemplate } from "../../../domain/checklistTemplates";
@@ -13,8 +14,9 @@ import {
   REGION_ID,
   TEMPLATE_ID,
 } from "../../support/factories";
+import { openRoute, startApp } from "../../support/renderApp";
 import { renderCentre } from "../../support/renderCentre";
-import { pressButton } from "../../support/screenActions";
+import { fillField, pressButton } from "../../support/screenActions";
 
 setClockToToday();
 
@@ -55,6 +57,22 @@ describe("the form", () => {
 
     expect(screen.getByText("Rampur 1 · 1 of 2 answered")).toBeOnTheScreen();
     expect(screen.getByText("80%")).toBeOnTheScreen();
+  });
+
+  test("restores its draft after a restart", async () => {
+    const { user, database, services, sessionManager } = await renderRoute(FORM_ROUTE);
+    await chooseAnswer(user, "Water is safe", "No");
+    await fillField(user, "Observations", "The roof leaks");
+    const draftKey = `inspection:${CENTRE_ID}:${TEMPLATE_ID}`;
+    await waitFor(async () => expect(await getDraft(database, draftKey)).toHaveProperty("observations"));
+
+    screen.unmount();
+    await sessionManager.close();
+    await startApp(services);
+    await openRoute(...FORM_ROUTE);
+
+    expect(await screen.findByLabelText("Observations")).toHaveDisplayValue("The roof leaks");
+    expect(within(screen.getByLabelText("Water is safe")).getByRole("radio", { name: "No" })).toBeChecked();
   });
 
   test("points out an unanswered item and saves nothing", async () => {
