@@ -21,7 +21,7 @@ export default function PickerField({ text, placeholder, icon, disabled, onPress
           <Text variant="subheading" weight="regular" color={text ? "text" : "secondaryText"} style={styles.text}>
             {text || placeholder}
           </Text>
-          <Icon name={disabled ? "lock-closed-outline" : "chevron-forward"} size={20} color="secondaryText" />
+          {!disabled && <Icon name="chevron-forward" size={20} color="secondaryText" />}
         </InputFrame>
       </Touchable>
     </Field>
