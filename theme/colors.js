@@ -14,6 +14,7 @@ export const colors = {
   normal: "#1B6E3C",
   information: "#2456B3",
   chartNormal: "#47AD86",
+  chartMild: "#F8DE8F",
   chartModerate: "#F2B233",
   chartSevere: "#D9483B",
   backdrop: "#12302B80",

@@ -7,15 +7,21 @@ const HEIGHT_TO_WIDTH_RATIO = 2.1;
 // Sheets, snackbars and images give no signal when they have finished animating or loading.
 const ANIMATION_WAIT_MS = 500;
 
+async function resizeWindow(page, width, height = Math.round(width * HEIGHT_TO_WIDTH_RATIO)) {
+  await page.setViewportSize({ width, height });
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
+}
+
 async function captureAtEveryWidth({ page }, filePrefix, height) {
   await expect(page.getByRole("progressbar", { name: t("common.loading"), exact: true })).toHaveCount(0);
   // A sheet that is still animating when the viewport is resized stops at its position for the previous size.
   await page.waitForTimeout(ANIMATION_WAIT_MS);
   for (const width of CAPTURED_WIDTHS) {
-    await page.setViewportSize({ width, height: height ?? Math.round(width * HEIGHT_TO_WIDTH_RATIO) });
-    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await resizeWindow(page, width, height);
     await page.screenshot({ path: `${filePrefix}-${width}.png` });
   }
+  // A tall sheet does not follow a shrinking window, so the next one opens in the smallest.
+  await resizeWindow(page, Math.min(...CAPTURED_WIDTHS));
 }
 
 /**
