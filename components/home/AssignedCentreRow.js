@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "../../i18n";
 import { spacing } from "../../theme";
 import CentreRow from "../centres/CentreRow";
-import ProgressBar from "../ui/ProgressBar";
+import LabelledProgressBar from "../charts/LabelledProgressBar";
 import Text from "../ui/Text";
 
 /** A centre with the share of its children measured this month. */
@@ -12,28 +12,22 @@ export default function AssignedCentreRow({
   counts: { activeCount, countsByType, measuredChildCount },
   onPress,
 }) {
-  const label = t("centres.home.measured");
-
   return (
     <View>
       <CentreRow centre={centre} subtitle={t("centres.beneficiaryCount", { count: activeCount })} onPress={onPress} />
       {countsByType.child > 0 && (
-        <View style={styles.progress}>
-          <View style={styles.line}>
-            <Text variant="caption" color="secondaryText" style={styles.label}>
-              {label}
-            </Text>
-            <Text variant="caption" weight="bold">{`${measuredChildCount} / ${countsByType.child}`}</Text>
-          </View>
-          <ProgressBar label={label} value={measuredChildCount} total={countsByType.child} />
-        </View>
+        <LabelledProgressBar
+          label={t("centres.home.measured")}
+          value={measuredChildCount}
+          total={countsByType.child}
+          trailing={<Text variant="caption" weight="bold">{`${measuredChildCount} / ${countsByType.child}`}</Text>}
+          style={styles.progress}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm, paddingBottom: spacing.md },
-  line: { flexDirection: "row", gap: spacing.sm },
-  label: { flex: 1 },
+  progress: { gap: spacing.sm, paddingHorizontal: 0, paddingBottom: spacing.md },
 });

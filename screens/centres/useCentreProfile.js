@@ -1,7 +1,7 @@
 import { FIGURE_TABLES, getCentreFigures } from "../../database/centreFiguresRepository";
 import { getCentrePeople, getCentreRefusals } from "../../database/centreRepository";
-import { getRecord, listRecords } from "../../database/recordRepository";
-import { buildRegionTree } from "../../domain/regionTree";
+import { getRecord } from "../../database/recordRepository";
+import { loadRegionTree } from "../../database/regionRepository";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
 
@@ -11,17 +11,17 @@ async function loadCentreProfile(database, { centreId, today }) {
   const centre = await getRecord(database, "centres", centreId);
   if (!centre || centre.deleted) return null;
 
-  const [figuresById, refusalsById, regions, people] = await Promise.all([
+  const [figuresById, refusalsById, regionTree, people] = await Promise.all([
     getCentreFigures(database, { centreId, today }),
     getCentreRefusals(database),
-    listRecords(database, "regions"),
+    loadRegionTree(database),
     getCentrePeople(database, { centreId, updatedBy: centre.updatedBy }),
   ]);
   return {
     centre,
     figures: figuresById.get(centreId),
     refusal: refusalsById[centreId],
-    regionTree: buildRegionTree(regions),
+    regionTree,
     ...people,
   };
 }

@@ -13,11 +13,10 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useProfile } from "../../hooks/useSession";
 import { useToday } from "../../hooks/useToday";
 
-// Home loads all of its sections in one query, so that they appear together and none moves another under a finger.
+// Home loads all of its sections in one query, so that they appear together and none shifts the layout during a tap.
 
 const MAX_CENTRE_ROW_COUNT = 4;
 const STAFF_TABLES = [...RISK_TABLES, ...VISIT_LIST_TABLES, ...DAILY_WORK_TABLES, ...DUE_INSPECTION_TABLES];
-const ADMIN_TABLES = [...REPORT_TABLES, "centres", "beneficiaries"];
 
 async function loadStaffOverview(database, { role, centreIds, today }) {
   const scope = { centreIds, today };
@@ -57,5 +56,5 @@ export function useStaffOverview() {
 /** A live query of what Home shows an administrator about her region. */
 export function useAdminOverview() {
   const { regionId } = useProfile();
-  return useLiveQuery(loadAdminOverview, { regionId, today: useToday() }, ADMIN_TABLES);
+  return useLiveQuery(loadAdminOverview, { regionId, today: useToday() }, REPORT_TABLES);
 }
