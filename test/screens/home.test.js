@@ -35,7 +35,7 @@ test("names the reason of a flag", async () => {
   expect(await screen.findByRole("button", { name: /MUAC 11\.0 cm/ })).toHaveTextContent(/Anaya Kumari/);
 });
 
-test("shows how many children of the centre were weighed this month", async () => {
+test("shows how many children of the centre were measured this month", async () => {
   const beneficiaries = [buildChild(), buildChild()];
 
   await renderCentre({

@@ -88,7 +88,7 @@ test.each([
   expect(await photos.getPendingPhoto()).toBe(expectedUri);
 });
 
-test("deletes the picker's and the image loader's copies", async () => {
+test("deletes the picker's cache directory", async () => {
   const directory = { exists: true, delete: jest.fn() };
   Directory.mockReturnValue(directory);
 
@@ -96,5 +96,12 @@ test("deletes the picker's and the image loader's copies", async () => {
 
   expect(Directory).toHaveBeenCalledWith("file:///cache", "ImagePicker");
   expect(directory.delete).toHaveBeenCalled();
+});
+
+test("clears the image loader's disk cache", async () => {
+  Directory.mockReturnValue({ exists: false });
+
+  await photos.removePickedFiles();
+
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 
-import { getDraft } from "../../../database/draftRepository";
+import { getDraft, saveDraft } from "../../../database/draftRepository";
 import { storePulledRecords } from "../../../database/pulledRecordRepository";
 import { listRecords } from "../../../database/recordRepository";
 import { reviseTemplate } from "../../../domain/checklistTemplates";
@@ -186,4 +186,12 @@ test("a supervisor's Home lists a centre that was last inspected in an earlier m
   await renderRoute(undefined, { monitoringRecords: [mayInspection] });
 
   expect(await screen.findByText("Last time: 50% on 12 May")).toBeOnTheScreen();
+});
+
+test("a supervisor's Home marks a centre that has a draft", async () => {
+  const { database } = await renderRoute();
+
+  await act(() => saveDraft(database, `inspection:${CENTRE_ID}:${TEMPLATE_ID}`, { observations: "The roof leaks" }));
+
+  expect(await screen.findByText("Draft")).toBeOnTheScreen();
 });
