@@ -20,8 +20,8 @@ async function captureAtEveryWidth({ page }, filePrefix, height) {
     await resizeWindow(page, width, height);
     await page.screenshot({ path: `${filePrefix}-${width}.png` });
   }
-  // A tall sheet does not follow a shrinking window, so the next one opens in the smallest.
-  await resizeWindow(page, Math.min(...CAPTURED_WIDTHS));
+  // A tall sheet does not follow a shrinking window, so the next one opens at the smallest width.
+  await resizeWindow(page, Math.min(...CAPTURED_WIDTHS), height);
 }
 
 /**

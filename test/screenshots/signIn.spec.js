@@ -1,5 +1,6 @@
 import accounts from "../../dev/accounts.json";
 import { t } from "../../i18n";
+import { expect } from "../e2e/support/fixtures";
 import { defineScreenshots } from "./defineScreenshots";
 
 defineScreenshots("signIn", "form and first download", async ({ openPhone, capture }) => {
@@ -22,4 +23,24 @@ defineScreenshots("signIn", "form and first download", async ({ openPhone, captu
   await (await heldPull).abort();
   await phone.getText(t("auth.firstSync.pausedTitle")).waitFor();
   await capture(phone, "downloadPaused");
+
+  await phone.getButton(t("auth.signOut")).click();
+  await phone.submitCredentials(accounts.worker);
+  await phone.getText(t("auth.firstSync.pausedTitle")).waitFor();
+  await phone.setOnline(true);
+  await phone.getButton(t("sync.password.action")).waitFor();
+  await capture(phone, "downloadNeedsPassword");
+});
+
+defineScreenshots("signIn", "a first download that cannot be stored", async ({ openPhone, capture }) => {
+  const phone = await openPhone();
+  await phone.page.route("**/sync/pull*", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), changes: { centres: [{ id: null }] } } });
+  });
+
+  await phone.submitCredentials(accounts.worker);
+  await phone.getText(t("auth.firstSync.failedMessage")).waitFor();
+  await capture(phone, "downloadFailed");
+  expect(phone.errors.splice(0)).toHaveLength(1);
 });
