@@ -17,7 +17,7 @@ const SOURCE_TABLES = ["centres", "beneficiaries", "entries", "home_visits", "mo
  */
 
 // The parsed value of each cache row that was read, as `{ computationId, value }`, by database, name and centre id.
-// It spares transferring and parsing a sector's values again at every keystroke or write.
+// It avoids transferring and parsing a sector's values again at every keystroke or write.
 const parsedRowsByDatabase = new WeakMap();
 
 function getParsedRows(database, name) {

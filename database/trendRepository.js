@@ -29,7 +29,7 @@ async function sumServerFigures(database, { centreIds, month, groups }) {
 
 /** Returns the figures of the held centres in `month`, of which only `groups` are complete. */
 async function listLocalFigures(database, { centreIds, month, today, groups }) {
-  // Every overview shows the score trend. It needs the inspections alone, which spares reading six months of entries.
+  // Every overview shows the score trend. It needs the inspections alone, which avoids reading six months of entries.
   if (groups.every((group) => group === "monitoring")) {
     const { startDate, endDate } = getPeriod(month, today);
     // The filter compares UTC timestamps, so it takes a day more on each side.

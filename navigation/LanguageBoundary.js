@@ -2,7 +2,7 @@ import { Fragment } from "react";
 
 import { useLanguage } from "../hooks/useLanguage";
 
-/** Mounts `children` afresh when the language changes, so components can call `t` without subscribing. */
+/** Remounts `children` when the language changes, so components can call `t` without subscribing. */
 export default function LanguageBoundary({ children }) {
   const { language } = useLanguage();
   return <Fragment key={language}>{children}</Fragment>;

@@ -13,7 +13,6 @@ export function formatFieldError(fieldPath, { code, message, ...limits }) {
 
 /** Returns the message for a failure that users can act on, or null for a defect, which the caller reports. */
 export function formatExpectedFailure(error) {
-  // SQLite's SQLITE_FULL text and the file system's ENOSPC text.
   if (isDiskFullError(error)) {
     return t("common.errors.storageFull");
   }

@@ -4,10 +4,10 @@ import { useBottomInset } from "../../hooks/useBottomInset";
 import { spacing } from "../../theme";
 import SyncRefreshControl from "./SyncRefreshControl";
 
-// In dp. FlashList mounts twice this height of rows beyond the window as soon as the first rows show.
+// In dp. It is FlashList's default on a phone; in a browser the default is twice as large.
 const DRAW_DISTANCE = 250;
 // A screenful of rows. By default FlashList mounts and measures two rows at a time.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
+const INITIAL_DRAW_PROPS = { initialDrawBatchSize: 8 };
 
 /** A FlashList with the screen's margins and pull to sync. */
 export default function VirtualList(listProps) {
@@ -17,7 +17,7 @@ export default function VirtualList(listProps) {
     <FlashList
       keyExtractor={(item) => item.id}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_DRAW}
+      overrideProps={INITIAL_DRAW_PROPS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Anchoring would hide rows that a save or a filter inserts above the first visible one.

@@ -41,7 +41,7 @@ export default function SignInScreen({ navigation }) {
     formatError: formatSessionError,
   });
 
-  // The key mounts the content afresh in the chosen language, while `form` keeps what is typed.
+  // The key remounts the content in the chosen language, while `form` keeps what is typed.
   return <SignInContent key={language} form={form} navigation={navigation} />;
 }
 

@@ -138,7 +138,7 @@ describe.each(CONTRACT_SERVERS)("merging on %s", (_, startServer) => {
       expect(await pullChild({ since: pulledAt })).toMatchObject({ phone: SECOND_PHONE });
     });
 
-    test("evaluates a refused change afresh", async () => {
+    test("evaluates a refused change again", async () => {
       const newChild = fixture.buildChild();
       const entryChange = buildChange("entries", buildGrowthEntry(newChild), { sequenceNumber: 2 });
       await worker.pushChanges([entryChange]);
